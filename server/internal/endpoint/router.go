@@ -1,0 +1,139 @@
+// Package endpoint registers typed handlers with authentication, access checks and error mapping.
+package endpoint
+
+import (
+	"context"
+	"encoding/json"
+	"io"
+	"net/http"
+	"strings"
+
+	"github.com/danielgtaylor/huma/v2"
+	"github.com/danielgtaylor/huma/v2/adapters/humafiber"
+	jsonv2 "github.com/go-json-experiment/json"
+	"github.com/gofiber/fiber/v3"
+
+	"growbench/server/internal/access"
+	"growbench/server/internal/apperror"
+	"growbench/server/internal/calendar"
+)
+
+// MaxJSONBytes is the default limit of a request body.
+const MaxJSONBytes = 1 << 20
+
+// Access levels for operations that need no organization.
+const (
+	Public   access.Permission = "public"
+	SignedIn access.Permission = "signed-in"
+)
+
+// Authenticator resolves a bearer token to its principal.
+type Authenticator func(ctx context.Context, token string) (*access.Principal, error)
+
+// Router is where features register their operations.
+type Router struct {
+	Fiber        *fiber.App
+	API          huma.API
+	clock        calendar.Clock
+	authenticate Authenticator
+}
+
+// Operation describes one route.
+type Operation struct {
+	// ID names the generated hook: "listAreas" gives useListAreasQuery.
+	ID string
+	// Route is a method and a path, such as "GET /areas/{areaId}".
+	Route      string
+	Permission access.Permission
+	// Tags are the app's cache tags: a GET provides them and any other method invalidates them.
+	Tags []string
+	// MaxBodyBytes overrides MaxJSONBytes.
+	MaxBodyBytes int64
+}
+
+// Empty is the input or result of an operation that has none.
+type Empty struct{}
+
+// File is a generated document. JSON carries the content as base64.
+type File struct {
+	FileName    string `json:"fileName"`
+	ContentType string `json:"contentType"`
+	Content     []byte `json:"content"`
+}
+
+type principalKey struct{}
+
+type response[Result any] struct{ Body Result }
+
+func init() {
+	huma.DefaultArrayNullable = false
+	huma.NewError = newProblem
+	huma.NewErrorWithContext = newRequestProblem
+}
+
+// NewRouter mounts the typed API on app.
+func NewRouter(app *fiber.App, clock calendar.Clock, authenticate Authenticator) *Router {
+	config := huma.DefaultConfig("Growbench API", "1")
+	config.CreateHooks, config.DocsPath, config.SchemasPath, config.OpenAPIPath = nil, "", "", ""
+	config.Components.SecuritySchemes = map[string]*huma.SecurityScheme{"bearer": {Type: "http", Scheme: "bearer", BearerFormat: "JWT"}}
+	// JSON v2 writes a nil slice as [], which is what the schemas promise.
+	format := huma.Format{
+		Marshal:   func(writer io.Writer, value any) error { return jsonv2.MarshalWrite(writer, value) },
+		Unmarshal: json.Unmarshal,
+	}
+	config.Formats = map[string]huma.Format{"application/json": format, "json": format}
+	return &Router{Fiber: app, API: humafiber.New(app, config), clock: clock, authenticate: authenticate}
+}
+
+// Authorize authenticates an Authorization header and checks the permission. Plain Fiber routes call it themselves.
+func (r *Router) Authorize(ctx context.Context, header string, permission access.Permission) (*access.Principal, error) {
+	if permission == Public {
+		return &access.Principal{Now: r.clock(ctx)}, nil
+	}
+	principal, err := r.authenticate(ctx, strings.TrimPrefix(header, "Bearer "))
+	if err != nil || permission == SignedIn {
+		return principal, err
+	}
+	return principal, principal.Require(permission)
+}
+
+// Register adds an operation. The permission is checked before the request is parsed.
+func Register[Input, Result any](router *Router, operation Operation, handle func(context.Context, *access.Principal, *Input) (Result, error)) {
+	description := Describe(operation)
+	description.Middlewares = huma.Middlewares{func(request huma.Context, next func(huma.Context)) {
+		principal, err := router.Authorize(request.Context(), request.Header("Authorization"), operation.Permission)
+		if err != nil {
+			problem := apperror.Convert(err)
+			_ = huma.WriteErr(router.API, request, problem.Status, problem.Title, problem)
+			return
+		}
+		next(huma.WithValue(request, principalKey{}, principal))
+	}}
+	huma.Register(router.API, description, func(ctx context.Context, input *Input) (*response[Result], error) {
+		result, err := handle(ctx, ctx.Value(principalKey{}).(*access.Principal), input)
+		if err != nil {
+			return nil, apperror.Convert(err)
+		}
+		return &response[Result]{Body: result}, nil
+	})
+}
+
+// Describe returns the OpenAPI description of an operation. Plain Fiber routes add theirs to API.OpenAPI().
+func Describe(operation Operation) huma.Operation {
+	method, path, _ := strings.Cut(operation.Route, " ")
+	description := huma.Operation{
+		OperationID:   operation.ID,
+		Method:        method,
+		Path:          path,
+		Tags:          operation.Tags,
+		DefaultStatus: http.StatusOK,
+		MaxBodyBytes:  max(operation.MaxBodyBytes, MaxJSONBytes),
+		// Fiber has read the whole body before Huma runs.
+		BodyReadTimeout: -1,
+		Extensions:      map[string]any{"x-permission": operation.Permission},
+	}
+	if operation.Permission != Public {
+		description.Security = []map[string][]string{{"bearer": {}}}
+	}
+	return description
+}

@@ -1,0 +1,3 @@
+package httpserver_test
+
+var salesAccessCases = []accessCase{}

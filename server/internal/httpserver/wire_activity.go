@@ -1,0 +1,7 @@
+package httpserver
+
+import "growbench/server/internal/activity"
+
+func (s *Server) addActivities() {
+	s.Activities = activity.NewService(s.DB)
+}

@@ -1,0 +1,7 @@
+package httpserver
+
+import "growbench/server/internal/discussion"
+
+func (s *Server) addDiscussions() {
+	s.Discussions = discussion.NewService(s.DB)
+}

@@ -1,0 +1,7 @@
+package httpserver
+
+import "growbench/server/internal/exporter"
+
+func (s *Server) addExporter() {
+	s.Exporter = exporter.NewService(s.DB)
+}

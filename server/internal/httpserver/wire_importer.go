@@ -1,0 +1,7 @@
+package httpserver
+
+import "growbench/server/internal/importer"
+
+func (s *Server) addImporter() {
+	s.Importer = importer.NewService(s.DB)
+}

@@ -1,0 +1,7 @@
+package httpserver
+
+import "growbench/server/internal/knowledge"
+
+func (s *Server) addKnowledge() {
+	s.Knowledge = knowledge.NewService(s.DB)
+}

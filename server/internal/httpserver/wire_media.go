@@ -1,0 +1,7 @@
+package httpserver
+
+import "growbench/server/internal/media"
+
+func (s *Server) addMedia() {
+	s.Media = media.NewService(s.DB)
+}

@@ -1,0 +1,7 @@
+package httpserver
+
+import "growbench/server/internal/notification"
+
+func (s *Server) addNotifications() {
+	s.Notifications = notification.NewService(s.DB)
+}

@@ -1,0 +1,7 @@
+package httpserver
+
+import "growbench/server/internal/planning"
+
+func (s *Server) addPlanning() {
+	s.Planning = planning.NewService(s.DB)
+}

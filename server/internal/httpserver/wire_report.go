@@ -1,0 +1,7 @@
+package httpserver
+
+import "growbench/server/internal/report"
+
+func (s *Server) addReports() {
+	s.Reports = report.NewService(s.DB)
+}

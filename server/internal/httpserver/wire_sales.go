@@ -1,0 +1,7 @@
+package httpserver
+
+import "growbench/server/internal/sales"
+
+func (s *Server) addSales() {
+	s.Sales = sales.NewService(s.DB)
+}

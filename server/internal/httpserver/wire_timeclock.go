@@ -1,0 +1,7 @@
+package httpserver
+
+import "growbench/server/internal/timeclock"
+
+func (s *Server) addTimeclock() {
+	s.Timeclock = timeclock.NewService(s.DB)
+}

@@ -1,0 +1,7 @@
+package httpserver
+
+import "growbench/server/internal/timesheet"
+
+func (s *Server) addTimesheets() {
+	s.Timesheets = timesheet.NewService(s.DB)
+}

@@ -1,0 +1,12 @@
+// Package leave implements the leave feature.
+package leave
+
+import "growbench/server/internal/database"
+
+// Service implements the package's use cases.
+type Service struct {
+	db *database.DB
+}
+
+// NewService creates the service.
+func NewService(db *database.DB) *Service { return &Service{db: db} }

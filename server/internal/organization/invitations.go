@@ -1,0 +1,146 @@
+package organization
+
+import (
+	"context"
+	"crypto/rand"
+	"crypto/sha256"
+	"embed"
+	"errors"
+	"log/slog"
+	"net/http"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"growbench/server/internal/access"
+	"growbench/server/internal/apperror"
+	"growbench/server/internal/database"
+	"growbench/server/internal/mail"
+	"growbench/server/internal/realtime"
+	"growbench/server/internal/translation"
+)
+
+const invitationLifetime = 7 * 24 * time.Hour
+
+var (
+	errInvalidInvitation = apperror.Define(http.StatusNotFound, "auth.invalid_invitation", "The invitation code is unknown, used or expired")
+	errAlreadyMember     = apperror.Define(http.StatusConflict, "auth.already_member", "The account already has a member in this organization")
+	errInactiveMember    = apperror.Define(http.StatusConflict, "admin.inactive_member", "A deactivated member cannot be invited")
+
+	//go:embed messages.json
+	messageFiles embed.FS
+	messages     = translation.MustLoadCatalog(messageFiles, "messages.json")
+
+	// codeNormalizer removes separators and maps digits to the base32 letters that they resemble.
+	codeNormalizer = strings.NewReplacer("-", "", " ", "", "0", "O", "1", "I", "8", "B")
+)
+
+// InvitationInput is the request to invite a member.
+type InvitationInput struct {
+	Email string `json:"email,omitempty" format:"email" maxLength:"254"`
+}
+
+// Invitation is a newly issued invitation. Only the hash of its code is stored.
+type Invitation struct {
+	MemberID    uuid.UUID `json:"memberId"`
+	DisplayName string    `json:"displayName"`
+	Code        string    `json:"code"`
+	ExpiresAt   time.Time `json:"expiresAt"`
+	MailStatus  string    `json:"mailStatus" enum:"none,queued,failed"`
+}
+
+// InvitationPreview tells the invited person what a code is for.
+type InvitationPreview struct {
+	OrganizationName string `json:"organizationName"`
+	DisplayName      string `json:"displayName"`
+}
+
+func hashInvitationCode(code string) []byte {
+	hash := sha256.Sum256([]byte(codeNormalizer.Replace(strings.ToUpper(code))))
+	return hash[:]
+}
+
+// InviteMember issues a single-use code that replaces the member's previous one, and mails it when there is an address.
+func (s *Service) InviteMember(ctx context.Context, actor *access.Principal, memberID uuid.UUID, input InvitationInput) (Invitation, error) {
+	query := s.db.Use(ctx)
+	member, err := database.Find[Member](query, actor.OrgID, memberID)
+	if err != nil {
+		return Invitation{}, err
+	}
+	if !member.Active {
+		return Invitation{}, errInactiveMember
+	}
+	random := rand.Text()
+	issued := Invitation{
+		MemberID: member.ID, DisplayName: member.DisplayName, MailStatus: "none",
+		Code: random[0:4] + "-" + random[4:8] + "-" + random[8:12], ExpiresAt: actor.Now.Add(invitationLifetime),
+	}
+	row := invitation{MemberID: member.ID, OrgID: member.OrgID, CodeHash: hashInvitationCode(issued.Code), ExpiresAt: issued.ExpiresAt}
+	if err := query.Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil || input.Email == "" {
+		return issued, err
+	}
+	issued.MailStatus = "queued"
+	if err := s.mailInvitation(ctx, member, input.Email, issued.Code); err != nil {
+		slog.Warn("invitation mail not enqueued", "memberId", member.ID, "error", err)
+		issued.MailStatus = "failed"
+	}
+	return issued, nil
+}
+
+func (s *Service) mailInvitation(ctx context.Context, member Member, address, code string) error {
+	employer, err := s.Get(ctx, member.OrgID)
+	if err != nil {
+		return err
+	}
+	language := employer.DefaultLanguage
+	if member.Language != nil {
+		language = *member.Language
+	}
+	placeholders := []string{"{name}", member.DisplayName, "{organization}", employer.Name, "{code}", code}
+	return s.enqueueMail(ctx, mail.Message{
+		To:      address,
+		Subject: messages.Format(language, "invitationSubject", placeholders...),
+		Body:    messages.Format(language, "invitationBody", placeholders...),
+	})
+}
+
+// PreviewInvitation returns who a valid code is for.
+func (s *Service) PreviewInvitation(ctx context.Context, now time.Time, code string) (preview InvitationPreview, err error) {
+	err = s.db.Use(ctx).Table("invitations").Select("organizations.name AS organization_name, members.display_name").
+		Joins("JOIN members ON members.id = invitations.member_id").
+		Joins("JOIN organizations ON organizations.id = invitations.org_id").
+		Where("code_hash = ? AND expires_at > ?", hashInvitationCode(code), now).Take(&preview).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return preview, errInvalidInvitation.WithField("code")
+	}
+	return preview, err
+}
+
+// ConsumeInvitation uses up a code and returns its member, locked and unlinked, with the account that it had.
+// The caller must call LinkAccount in the same transaction.
+func ConsumeInvitation(query *gorm.DB, now time.Time, code string) (member Member, previousAccountID *uuid.UUID, err error) {
+	var consumed invitation
+	result := query.Clauses(clause.Returning{}).Where("code_hash = ? AND expires_at > ?", hashInvitationCode(code), now).Delete(&consumed)
+	if result.Error != nil {
+		return member, nil, result.Error
+	}
+	if result.RowsAffected == 0 {
+		return member, nil, errInvalidInvitation.WithField("code")
+	}
+	if member, err = database.Lock[Member](query, consumed.OrgID, consumed.MemberID); err != nil {
+		return member, nil, err
+	}
+	if err := query.Model(&Member{}).Where("id = ?", member.ID).Update("user_id", nil).Error; err != nil {
+		return member, nil, err
+	}
+	return member, member.UserID, realtime.Disconnect(query, realtime.FormatRoom(realtime.MemberRoom, member.ID))
+}
+
+// LinkAccount gives the member to the account.
+func LinkAccount(query *gorm.DB, memberID, accountID uuid.UUID) error {
+	err := query.Model(&Member{}).Where("id = ?", memberID).Update("user_id", accountID).Error
+	return database.MapConstraint(err, "members_account_unique", errAlreadyMember)
+}

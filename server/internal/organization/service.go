@@ -1,0 +1,31 @@
+package organization
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"growbench/server/internal/access"
+	"growbench/server/internal/database"
+	"growbench/server/internal/mail"
+)
+
+// DeactivationListener runs inside the transaction that deactivates a member.
+type DeactivationListener func(ctx context.Context, actor *access.Principal, memberID uuid.UUID) error
+
+// Service implements the organization's use cases.
+type Service struct {
+	db                    *database.DB
+	enqueueMail           mail.Sender
+	deactivationListeners []DeactivationListener
+}
+
+// NewService creates the service.
+func NewService(db *database.DB, enqueueMail mail.Sender) *Service {
+	return &Service{db: db, enqueueMail: enqueueMail}
+}
+
+// AddDeactivationListener registers a listener. Call it before serving.
+func (s *Service) AddDeactivationListener(listener DeactivationListener) {
+	s.deactivationListeners = append(s.deactivationListeners, listener)
+}

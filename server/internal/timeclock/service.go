@@ -1,0 +1,12 @@
+// Package timeclock implements the timeclock feature.
+package timeclock
+
+import "growbench/server/internal/database"
+
+// Service implements the package's use cases.
+type Service struct {
+	db *database.DB
+}
+
+// NewService creates the service.
+func NewService(db *database.DB) *Service { return &Service{db: db} }

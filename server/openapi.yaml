@@ -1,0 +1,1260 @@
+components:
+  schemas:
+    Account:
+      additionalProperties: false
+      properties:
+        email:
+          type: string
+        id:
+          type: string
+        username:
+          type: string
+      required:
+        - id
+        - username
+      type: object
+    Area:
+      additionalProperties: false
+      properties:
+        archivedAt:
+          format: date-time
+          type: string
+        id:
+          type: string
+        name:
+          type: string
+      required:
+        - id
+        - name
+      type: object
+    ChangeEmailInput:
+      additionalProperties: false
+      properties:
+        currentPassword:
+          maxLength: 200
+          type: string
+        email:
+          format: email
+          maxLength: 254
+          type: string
+      required:
+        - currentPassword
+      type: object
+    ChangePasswordInput:
+      additionalProperties: false
+      properties:
+        currentPassword:
+          maxLength: 200
+          type: string
+        newPassword:
+          maxLength: 200
+          type: string
+      required:
+        - currentPassword
+        - newPassword
+      type: object
+    Colleague:
+      additionalProperties: false
+      properties:
+        active:
+          type: boolean
+        areaIds:
+          items:
+            type: string
+          type: array
+        displayName:
+          type: string
+        hasAccount:
+          type: boolean
+        id:
+          type: string
+        roles:
+          items:
+            enum:
+              - worker
+              - supervisor
+              - sales
+              - admin
+            type: string
+          type: array
+        startDate:
+          format: date
+          type: string
+      required:
+        - id
+        - displayName
+        - roles
+        - areaIds
+        - startDate
+        - active
+        - hasAccount
+      type: object
+    CreateAccountInput:
+      additionalProperties: false
+      properties:
+        code:
+          maxLength: 40
+          type: string
+        email:
+          format: email
+          maxLength: 254
+          type: string
+        password:
+          maxLength: 200
+          type: string
+        username:
+          maxLength: 100
+          type: string
+      required:
+        - code
+        - username
+        - password
+      type: object
+    CreateAreaInput:
+      additionalProperties: false
+      properties:
+        clientId:
+          type: string
+        name:
+          maxLength: 80
+          type: string
+      required:
+        - clientId
+        - name
+      type: object
+    CreateMemberInput:
+      additionalProperties: false
+      properties:
+        areaIds:
+          items:
+            type: string
+          maxItems: 200
+          type: array
+        clientId:
+          type: string
+        contractMin:
+          format: int64
+          maximum: 10080
+          minimum: 1
+          type: integer
+        displayName:
+          maxLength: 120
+          type: string
+        language:
+          enum:
+            - en
+            - es
+            - nl
+            - pl
+            - ro
+            - uk
+          type: string
+        payrollNumber:
+          maxLength: 40
+          type: string
+        roles:
+          items:
+            enum:
+              - worker
+              - supervisor
+              - sales
+              - admin
+            type: string
+          minItems: 1
+          type: array
+          uniqueItems: true
+        startDate:
+          format: date
+          type: string
+        workingMinutes:
+          description: Monday first. Defaults to 480 from Monday to Friday.
+          items:
+            format: int32
+            type: integer
+          maxItems: 7
+          minItems: 7
+          type: array
+      required:
+        - clientId
+        - displayName
+        - roles
+        - areaIds
+        - startDate
+      type: object
+    DeactivationInput:
+      additionalProperties: false
+      properties:
+        reason:
+          maxLength: 500
+          type: string
+      required:
+        - reason
+      type: object
+    Empty:
+      additionalProperties: false
+      type: object
+    Invitation:
+      additionalProperties: false
+      properties:
+        code:
+          type: string
+        displayName:
+          type: string
+        expiresAt:
+          format: date-time
+          type: string
+        mailStatus:
+          enum:
+            - none
+            - queued
+            - failed
+          type: string
+        memberId:
+          type: string
+      required:
+        - memberId
+        - displayName
+        - code
+        - expiresAt
+        - mailStatus
+      type: object
+    InvitationCode:
+      additionalProperties: false
+      properties:
+        code:
+          maxLength: 40
+          type: string
+      required:
+        - code
+      type: object
+    InvitationInput:
+      additionalProperties: false
+      properties:
+        email:
+          format: email
+          maxLength: 254
+          type: string
+      type: object
+    InvitationPreview:
+      additionalProperties: false
+      properties:
+        displayName:
+          type: string
+        organizationName:
+          type: string
+      required:
+        - organizationName
+        - displayName
+      type: object
+    LanguageInput:
+      additionalProperties: false
+      properties:
+        language:
+          enum:
+            - en
+            - es
+            - nl
+            - pl
+            - ro
+            - uk
+          type: string
+      type: object
+    Member:
+      additionalProperties: false
+      properties:
+        active:
+          type: boolean
+        areaIds:
+          items:
+            type: string
+          type: array
+        contractMin:
+          format: int64
+          type: integer
+        displayName:
+          type: string
+        id:
+          type: string
+        language:
+          enum:
+            - en
+            - es
+            - nl
+            - pl
+            - ro
+            - uk
+          type: string
+        orgId:
+          type: string
+        payrollNumber:
+          type: string
+        roles:
+          items:
+            enum:
+              - worker
+              - supervisor
+              - sales
+              - admin
+            type: string
+          type: array
+        startDate:
+          format: date
+          type: string
+        userId:
+          type: string
+        workingMinutes:
+          description: Monday first.
+          items:
+            format: int32
+            type: integer
+          type: array
+      required:
+        - id
+        - orgId
+        - displayName
+        - roles
+        - areaIds
+        - startDate
+        - active
+        - workingMinutes
+        - payrollNumber
+      type: object
+    MemberChange:
+      additionalProperties: false
+      properties:
+        actorName:
+          type: string
+        at:
+          format: date-time
+          type: string
+        contractMin:
+          format: int64
+          type: integer
+        id:
+          format: int64
+          type: integer
+        kind:
+          enum:
+            - contract
+            - deactivation
+            - reactivation
+          type: string
+        reason:
+          type: string
+      required:
+        - id
+        - kind
+        - reason
+        - actorName
+        - at
+      type: object
+    MemberDetail:
+      additionalProperties: false
+      properties:
+        changes:
+          items:
+            $ref: "#/components/schemas/MemberChange"
+          type: array
+        invitationExpiresAt:
+          format: date-time
+          type: string
+        member:
+          $ref: "#/components/schemas/Member"
+        username:
+          type: string
+      required:
+        - member
+        - changes
+      type: object
+    MemberInput:
+      additionalProperties: false
+      properties:
+        areaIds:
+          items:
+            type: string
+          maxItems: 200
+          type: array
+        contractMin:
+          format: int64
+          maximum: 10080
+          minimum: 1
+          type: integer
+        displayName:
+          maxLength: 120
+          type: string
+        language:
+          enum:
+            - en
+            - es
+            - nl
+            - pl
+            - ro
+            - uk
+          type: string
+        payrollNumber:
+          maxLength: 40
+          type: string
+        roles:
+          items:
+            enum:
+              - worker
+              - supervisor
+              - sales
+              - admin
+            type: string
+          minItems: 1
+          type: array
+          uniqueItems: true
+        startDate:
+          format: date
+          type: string
+        workingMinutes:
+          description: Monday first. Defaults to 480 from Monday to Friday.
+          items:
+            format: int32
+            type: integer
+          maxItems: 7
+          minItems: 7
+          type: array
+      required:
+        - displayName
+        - roles
+        - areaIds
+        - startDate
+      type: object
+    Membership:
+      additionalProperties: false
+      properties:
+        memberId:
+          type: string
+        orgId:
+          type: string
+        organizationName:
+          type: string
+        roles:
+          items:
+            enum:
+              - worker
+              - supervisor
+              - sales
+              - admin
+            type: string
+          type: array
+      required:
+        - memberId
+        - orgId
+        - organizationName
+        - roles
+      type: object
+    MembershipList:
+      additionalProperties: false
+      properties:
+        account:
+          $ref: "#/components/schemas/Account"
+        memberships:
+          items:
+            $ref: "#/components/schemas/Membership"
+          type: array
+      required:
+        - account
+        - memberships
+      type: object
+    Organization:
+      additionalProperties: false
+      properties:
+        defaultLanguage:
+          enum:
+            - en
+            - es
+            - nl
+            - pl
+            - ro
+            - uk
+          type: string
+        id:
+          type: string
+        isWeekStartLocked:
+          type: boolean
+        modules:
+          items:
+            enum:
+              - time
+              - leave
+              - planning
+              - crop
+              - sales
+              - knowledge
+            type: string
+          type: array
+        name:
+          type: string
+        timeZone:
+          type: string
+        weekStartsOn:
+          description: 0 is Sunday.
+          format: int64
+          type: integer
+      required:
+        - id
+        - name
+        - modules
+        - defaultLanguage
+        - timeZone
+        - weekStartsOn
+        - isWeekStartLocked
+      type: object
+    OrganizationSelection:
+      additionalProperties: false
+      properties:
+        orgId:
+          type: string
+      required:
+        - orgId
+      type: object
+    Problem:
+      additionalProperties: false
+      properties:
+        code:
+          enum:
+            - admin.inactive_member
+            - admin.invalid_time_zone
+            - admin.last_admin
+            - admin.sales_needs_crop
+            - admin.week_start_locked
+            - auth.already_member
+            - auth.invalid_invitation
+            - auth.invalid_username
+            - auth.password_too_long
+            - auth.too_many_attempts
+            - auth.username_taken
+            - auth.wrong_password
+            - common.body_too_large
+            - common.duplicate
+            - common.forbidden
+            - common.internal
+            - common.invalid
+            - common.invalid_week
+            - common.not_found
+            - common.required
+            - common.too_high
+            - common.too_long
+            - common.too_low
+            - common.too_short
+            - common.unauthenticated
+          type: string
+        field:
+          description: The request property that the problem is about.
+          type: string
+        parameters:
+          additionalProperties: {}
+          type: object
+        status:
+          format: int64
+          type: integer
+        title:
+          description: English description for developers and logs.
+          type: string
+      required:
+        - status
+        - code
+        - title
+      type: object
+    Profile:
+      additionalProperties: false
+      properties:
+        account:
+          $ref: "#/components/schemas/Account"
+        isNewStarter:
+          type: boolean
+        member:
+          $ref: "#/components/schemas/Member"
+        organization:
+          $ref: "#/components/schemas/Organization"
+        permissions:
+          items:
+            enum:
+              - crop.administer
+              - crop.manage
+              - crop.read
+              - crop.record
+              - directory.read
+              - inbox.use
+              - knowledge.administer
+              - knowledge.read
+              - leave.administer
+              - leave.manage
+              - leave.request
+              - organization.administer
+              - planning.administer
+              - planning.manage
+              - planning.record
+              - products.manage
+              - profile.use
+              - reports.read
+              - sales.manage
+              - staff.manage
+              - time.administer
+              - time.manage
+              - time.record
+              - today.use
+              - updates.send
+            type: string
+          type: array
+      required:
+        - account
+        - member
+        - organization
+        - permissions
+        - isNewStarter
+      type: object
+    ReactivationInput:
+      additionalProperties: false
+      properties:
+        startDate:
+          format: date
+          type: string
+      required:
+        - startDate
+      type: object
+    SessionToken:
+      additionalProperties: false
+      properties:
+        token:
+          type: string
+      required:
+        - token
+      type: object
+    SettingsInput:
+      additionalProperties: false
+      properties:
+        defaultLanguage:
+          enum:
+            - en
+            - es
+            - nl
+            - pl
+            - ro
+            - uk
+          type: string
+        modules:
+          items:
+            enum:
+              - time
+              - leave
+              - planning
+              - crop
+              - sales
+              - knowledge
+            type: string
+          type: array
+          uniqueItems: true
+        name:
+          maxLength: 120
+          type: string
+        timeZone:
+          maxLength: 64
+          type: string
+        weekStartsOn:
+          format: int64
+          maximum: 6
+          minimum: 0
+          type: integer
+      required:
+        - name
+        - modules
+        - defaultLanguage
+        - timeZone
+        - weekStartsOn
+      type: object
+    UpdateAreaInput:
+      additionalProperties: false
+      properties:
+        isArchived:
+          type: boolean
+        name:
+          maxLength: 80
+          type: string
+      required:
+        - name
+        - isArchived
+      type: object
+  securitySchemes:
+    bearer:
+      bearerFormat: JWT
+      scheme: bearer
+      type: http
+info:
+  title: Growbench API
+  version: "1"
+openapi: 3.1.0
+paths:
+  /accounts:
+    post:
+      operationId: createAccount
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateAccountInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SessionToken"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      x-permission: public
+  /areas:
+    get:
+      operationId: listAreas
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/Area"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Areas
+      x-permission: directory.read
+    post:
+      operationId: createArea
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateAreaInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Area"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Areas
+      x-permission: organization.administer
+  /areas/{areaId}:
+    put:
+      operationId: updateArea
+      parameters:
+        - in: path
+          name: areaId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateAreaInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Area"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Areas
+      x-permission: organization.administer
+  /invitations/preview:
+    post:
+      operationId: previewInvitation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvitationCode"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvitationPreview"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      x-permission: public
+  /me:
+    get:
+      operationId: getProfile
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Profile"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Profile
+      x-permission: profile.use
+  /me/email:
+    put:
+      operationId: changeEmail
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChangeEmailInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Empty"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Profile
+      x-permission: signed-in
+  /me/language:
+    put:
+      operationId: setLanguage
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LanguageInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Empty"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Profile
+      x-permission: profile.use
+  /me/memberships:
+    get:
+      operationId: listMemberships
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MembershipList"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Profile
+      x-permission: signed-in
+    post:
+      operationId: acceptInvitation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvitationCode"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SessionToken"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      x-permission: signed-in
+  /me/organization:
+    post:
+      operationId: selectOrganization
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OrganizationSelection"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SessionToken"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      x-permission: signed-in
+  /me/password:
+    put:
+      operationId: changePassword
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChangePasswordInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Empty"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      x-permission: signed-in
+  /me/session:
+    delete:
+      operationId: signOut
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Empty"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      x-permission: signed-in
+  /members:
+    get:
+      operationId: listColleagues
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/Colleague"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Members
+      x-permission: directory.read
+    post:
+      operationId: createMember
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateMemberInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Members
+      x-permission: organization.administer
+  /members/{memberId}:
+    get:
+      operationId: getMember
+      parameters:
+        - in: path
+          name: memberId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Members
+      x-permission: organization.administer
+    put:
+      operationId: updateMember
+      parameters:
+        - in: path
+          name: memberId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MemberInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Members
+        - Profile
+      x-permission: organization.administer
+  /members/{memberId}/deactivation:
+    post:
+      operationId: deactivateMember
+      parameters:
+        - in: path
+          name: memberId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DeactivationInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Members
+      x-permission: organization.administer
+  /members/{memberId}/invitation:
+    post:
+      operationId: inviteMember
+      parameters:
+        - in: path
+          name: memberId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvitationInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invitation"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Members
+      x-permission: organization.administer
+  /members/{memberId}/reactivation:
+    post:
+      operationId: reactivateMember
+      parameters:
+        - in: path
+          name: memberId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReactivationInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Members
+      x-permission: organization.administer
+  /oauth/authorize:
+    get:
+      description: OAuth 2.0 authorization endpoint. Requires response_type=code, an allowed redirect_uri and an S256 code_challenge; ui_locales selects the language.
+      operationId: showSignInPage
+      responses:
+        "200":
+          description: The HTML sign-in page.
+      x-permission: public
+  /oauth/token:
+    post:
+      description: OAuth 2.0 token endpoint. Takes the form fields grant_type=authorization_code, code, code_verifier and redirect_uri.
+      operationId: exchangeAuthorizationCode
+      responses:
+        "200":
+          description: JSON with access_token.
+        "400":
+          description: JSON with an OAuth error code.
+      x-permission: public
+  /organization:
+    put:
+      operationId: updateOrganization
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SettingsInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organization"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Profile
+      x-permission: organization.administer
