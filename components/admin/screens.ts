@@ -1,0 +1,3 @@
+import { AdminScreen } from './AdminScreen';
+
+export const adminScreens = { Admin: AdminScreen };

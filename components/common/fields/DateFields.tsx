@@ -1,0 +1,126 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { addDays, addWeeks, getMondayOfWeek, getWeekOfDate, listWeeks } from '@/utils/dates';
+
+import { Button } from '../Button';
+import { useServices } from '../services';
+import { Sheet } from '../Sheet';
+import { useFormat, useToday } from '../useFormat';
+import { Field, FieldButton, type FieldProps } from './Field';
+import { SelectField, type Option } from './SelectField';
+
+const SELECTABLE_WEEK_COUNT = 104;
+
+interface DateLimits {
+  minimumDate?: string;
+  maximumDate?: string;
+}
+
+interface DatePickerSheetProps extends DateLimits {
+  title: string;
+  mode: 'date' | 'time';
+  initialValue: string;
+  onPick: (value: string) => void;
+  onClose: () => void;
+}
+
+/** The platform's date or time picker, open while it is rendered. */
+export function DatePickerSheet({ title, initialValue, onPick, onClose, ...pickerProps }: DatePickerSheetProps) {
+  const { t, i18n } = useTranslation();
+  const { datePicker } = useServices().adapters;
+  const [value, setValue] = useState(initialValue);
+  const confirmValue = (picked: string) => {
+    onClose();
+    onPick(picked);
+  };
+  const picker = (
+    <datePicker.View
+      {...pickerProps}
+      value={value}
+      language={i18n.language}
+      onChange={datePicker.isDialog ? confirmValue : setValue}
+      onDismiss={onClose}
+    />
+  );
+  if (datePicker.isDialog) return picker;
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={() => confirmValue(value)} />}
+    >
+      {picker}
+    </Sheet>
+  );
+}
+
+type OptionalFieldProps = FieldProps<string | undefined, string> & { onClear?: () => void };
+
+function PickerInput({
+  mode,
+  label,
+  value,
+  onChange,
+  onClear,
+  minimumDate,
+  maximumDate,
+  ...frame
+}: OptionalFieldProps & DateLimits & { mode: 'date' | 'time' }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const isDate = mode === 'date';
+  const defaultDate = minimumDate && minimumDate > today ? minimumDate : today;
+  return (
+    <Field label={label} {...frame}>
+      <FieldButton
+        label={label}
+        text={value && isDate ? formatDate(value, 'full') : value}
+        placeholder={t('common.choose')}
+        icon={isDate ? 'calendar-blank-outline' : 'clock-outline'}
+        error={frame.error}
+        onPress={() => setIsOpen(true)}
+      />
+      {onClear && value ? (
+        <Button label={t('common.clear')} variant="text" className="self-end" onPress={onClear} />
+      ) : null}
+      {isOpen && (
+        <DatePickerSheet
+          {...{ mode, minimumDate, maximumDate }}
+          title={label}
+          initialValue={value || (isDate ? defaultDate : '07:00')}
+          onPick={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}
+
+/** The value is a calendar date such as "2027-02-15". */
+export function DateField(props: OptionalFieldProps & DateLimits) {
+  return <PickerInput mode="date" {...props} />;
+}
+
+/** The value is a time of day such as "07:00". */
+export function TimeField(props: OptionalFieldProps) {
+  return <PickerInput mode="time" {...props} />;
+}
+
+/** The value is an ISO week such as "2027-W14". The list starts `pastWeekCount` weeks before this one. */
+export function WeekField({ pastWeekCount = 0, ...props }: OptionalFieldProps & { pastWeekCount?: number }) {
+  const { formatWeek, formatDate } = useFormat();
+  const weeks = listWeeks(addWeeks(getWeekOfDate(useToday()), -pastWeekCount), SELECTABLE_WEEK_COUNT);
+  if (props.value && !weeks.includes(props.value)) weeks.unshift(props.value);
+  const options = weeks.map((week): Option => {
+    const monday = getMondayOfWeek(week);
+    return {
+      value: week,
+      label: formatWeek(week),
+      detail: `${formatDate(monday)} – ${formatDate(addDays(monday, 6), 'full')}`,
+    };
+  });
+  return <SelectField {...props} icon="calendar-week-outline" options={options} />;
+}

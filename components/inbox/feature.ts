@@ -1,0 +1,3 @@
+import type { Feature } from '@/components/common';
+
+export const inboxFeature: Feature = {};

@@ -1,0 +1,3 @@
+import { OutboxScreen } from './OutboxScreen';
+
+export const outboxScreens = { Outbox: OutboxScreen };

@@ -1,0 +1,3 @@
+import type { MemoryServer } from './MemoryServer';
+
+export const addHoursRoutes: (server: MemoryServer) => void = () => undefined;

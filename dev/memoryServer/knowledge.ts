@@ -1,0 +1,3 @@
+import type { MemoryServer } from './MemoryServer';
+
+export const addKnowledgeRoutes: (server: MemoryServer) => void = () => undefined;

@@ -1,0 +1,3 @@
+import type { MemoryServer } from './MemoryServer';
+
+export const addLeaveRoutes: (server: MemoryServer) => void = () => undefined;

@@ -1,0 +1,3 @@
+import type { MemoryServer } from './MemoryServer';
+
+export const addPlanningRoutes: (server: MemoryServer) => void = () => undefined;

@@ -1,0 +1,3 @@
+import type { MemoryServer } from './MemoryServer';
+
+export const addSalesRoutes: (server: MemoryServer) => void = () => undefined;

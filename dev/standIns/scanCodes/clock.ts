@@ -1,0 +1,3 @@
+import type { ScanCodeSource } from './types';
+
+export const listClockCodes: ScanCodeSource = () => Promise.resolve([]);

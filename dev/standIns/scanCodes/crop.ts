@@ -1,0 +1,3 @@
+import type { ScanCodeSource } from './types';
+
+export const listCropCodes: ScanCodeSource = () => Promise.resolve([]);

@@ -1,0 +1,72 @@
+import {
+  addDays,
+  getDateInZone,
+  getMondayOfWeek,
+  getTimeInZone,
+  getWeekNumber,
+  moment,
+  type Instant,
+} from '@/utils/dates';
+
+import { t, type Language, type TranslatedText } from './index';
+
+export type DateStyle = 'dayMonth' | 'dayMonthLong' | 'weekdayShort' | 'weekdayLong' | 'full' | 'weekday' | 'monthYear';
+
+const MINUS_SIGN = '−';
+
+/** Returns the formatters for one language, in the organization's time zone. */
+export function createFormatter(language: Language, defaultLanguage: Language, timeZone: string) {
+  const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
+  const getToday = () => getDateInZone(Date.now(), timeZone);
+
+  const formatNumber = (value: number) => (value < 0 ? MINUS_SIGN : '') + numberFormat.format(Math.abs(value));
+  const formatDate = (date: string, style: DateStyle = 'dayMonth') =>
+    moment
+      .utc(date)
+      .locale(language)
+      .format(t(`common.dateFormats.${style}`));
+  const formatTime = (instant: Instant) => getTimeInZone(instant, timeZone);
+
+  /** "today", "yesterday", "tomorrow", "29 March", or with the year when it is not this one. */
+  function formatDay(date: string): string {
+    const today = getToday();
+    if (date === today) return t('common.today');
+    if (date === addDays(today, -1)) return t('common.yesterday');
+    if (date === addDays(today, 1)) return t('common.tomorrow');
+    return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonthLong' : 'full');
+  }
+
+  /** "3 h 42 min", "96 h" or "30 min". */
+  function formatDuration(totalMinutes: number): string {
+    const sign = totalMinutes < 0 ? MINUS_SIGN : '';
+    const roundedMinutes = Math.round(Math.abs(totalMinutes));
+    const parts = { hours: Math.floor(roundedMinutes / 60), minutes: roundedMinutes % 60 };
+    if (parts.minutes === 0) return sign + t('common.duration.hours', parts);
+    return sign + (parts.hours === 0 ? t('common.duration.minutes', parts) : t('common.duration.hoursMinutes', parts));
+  }
+
+  return {
+    language,
+    timeZone,
+    formatNumber,
+    formatSignedNumber: (value: number) => (value > 0 ? '+' : '') + formatNumber(value),
+    formatDuration,
+    formatDate,
+    formatDay,
+    formatTime,
+    /** "today 09:14". */
+    formatDateTime: (instant: Instant) => `${formatDay(getDateInZone(instant, timeZone))} ${formatTime(instant)}`,
+    /** "15 Feb – 19 Feb". */
+    formatDateRange: (from: string, to: string) =>
+      from === to ? formatDate(from, 'weekdayShort') : `${formatDate(from)} – ${formatDate(to)}`,
+    /** "Week 15". */
+    formatWeek: (week: string) => t('common.week', { number: getWeekNumber(week) }),
+    /** "12 Apr". */
+    formatWeekStart: (week: string) => formatDate(getMondayOfWeek(week)),
+    /** Picks the reader's language, then the organization's, then any. */
+    pickText: (text: TranslatedText | undefined) =>
+      text?.[language] || text?.[defaultLanguage] || Object.values(text ?? {}).find(Boolean) || '',
+  };
+}
+
+export type Formatter = ReturnType<typeof createFormatter>;

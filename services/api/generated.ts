@@ -1,0 +1,543 @@
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = ["Areas", "Profile", "Members"] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      createAccount: build.mutation<
+        CreateAccountApiResponse,
+        CreateAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounts`,
+          method: "POST",
+          body: queryArg.createAccountInput,
+        }),
+        invalidatesTags: [],
+      }),
+      listAreas: build.query<ListAreasApiResponse, ListAreasApiArg>({
+        query: () => ({ url: `/areas` }),
+        providesTags: ["Areas"],
+      }),
+      createArea: build.mutation<CreateAreaApiResponse, CreateAreaApiArg>({
+        query: (queryArg) => ({
+          url: `/areas`,
+          method: "POST",
+          body: queryArg.createAreaInput,
+        }),
+        invalidatesTags: ["Areas"],
+      }),
+      updateArea: build.mutation<UpdateAreaApiResponse, UpdateAreaApiArg>({
+        query: (queryArg) => ({
+          url: `/areas/${queryArg.areaId}`,
+          method: "PUT",
+          body: queryArg.updateAreaInput,
+        }),
+        invalidatesTags: ["Areas"],
+      }),
+      previewInvitation: build.mutation<
+        PreviewInvitationApiResponse,
+        PreviewInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invitations/preview`,
+          method: "POST",
+          body: queryArg.invitationCode,
+        }),
+        invalidatesTags: [],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["Profile"],
+      }),
+      changeEmail: build.mutation<ChangeEmailApiResponse, ChangeEmailApiArg>({
+        query: (queryArg) => ({
+          url: `/me/email`,
+          method: "PUT",
+          body: queryArg.changeEmailInput,
+        }),
+        invalidatesTags: ["Profile"],
+      }),
+      setLanguage: build.mutation<SetLanguageApiResponse, SetLanguageApiArg>({
+        query: (queryArg) => ({
+          url: `/me/language`,
+          method: "PUT",
+          body: queryArg.languageInput,
+        }),
+        invalidatesTags: ["Profile"],
+      }),
+      listMemberships: build.query<
+        ListMembershipsApiResponse,
+        ListMembershipsApiArg
+      >({
+        query: () => ({ url: `/me/memberships` }),
+        providesTags: ["Profile"],
+      }),
+      acceptInvitation: build.mutation<
+        AcceptInvitationApiResponse,
+        AcceptInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/memberships`,
+          method: "POST",
+          body: queryArg.invitationCode,
+        }),
+        invalidatesTags: [],
+      }),
+      selectOrganization: build.mutation<
+        SelectOrganizationApiResponse,
+        SelectOrganizationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/organization`,
+          method: "POST",
+          body: queryArg.organizationSelection,
+        }),
+        invalidatesTags: [],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: "PUT",
+          body: queryArg.changePasswordInput,
+        }),
+        invalidatesTags: [],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/me/session`, method: "DELETE" }),
+        invalidatesTags: [],
+      }),
+      listColleagues: build.query<
+        ListColleaguesApiResponse,
+        ListColleaguesApiArg
+      >({
+        query: () => ({ url: `/members` }),
+        providesTags: ["Members"],
+      }),
+      createMember: build.mutation<CreateMemberApiResponse, CreateMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/members`,
+            method: "POST",
+            body: queryArg.createMemberInput,
+          }),
+          invalidatesTags: ["Members"],
+        },
+      ),
+      getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
+        query: (queryArg) => ({ url: `/members/${queryArg.memberId}` }),
+        providesTags: ["Members"],
+      }),
+      updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/members/${queryArg.memberId}`,
+            method: "PUT",
+            body: queryArg.memberInput,
+          }),
+          invalidatesTags: ["Members", "Profile"],
+        },
+      ),
+      deactivateMember: build.mutation<
+        DeactivateMemberApiResponse,
+        DeactivateMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.memberId}/deactivation`,
+          method: "POST",
+          body: queryArg.deactivationInput,
+        }),
+        invalidatesTags: ["Members"],
+      }),
+      inviteMember: build.mutation<InviteMemberApiResponse, InviteMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/members/${queryArg.memberId}/invitation`,
+            method: "POST",
+            body: queryArg.invitationInput,
+          }),
+          invalidatesTags: ["Members"],
+        },
+      ),
+      reactivateMember: build.mutation<
+        ReactivateMemberApiResponse,
+        ReactivateMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.memberId}/reactivation`,
+          method: "POST",
+          body: queryArg.reactivationInput,
+        }),
+        invalidatesTags: ["Members"],
+      }),
+      showSignInPage: build.query<
+        ShowSignInPageApiResponse,
+        ShowSignInPageApiArg
+      >({
+        query: () => ({ url: `/oauth/authorize` }),
+        providesTags: [],
+      }),
+      exchangeAuthorizationCode: build.mutation<
+        ExchangeAuthorizationCodeApiResponse,
+        ExchangeAuthorizationCodeApiArg
+      >({
+        query: () => ({ url: `/oauth/token`, method: "POST" }),
+        invalidatesTags: [],
+      }),
+      updateOrganization: build.mutation<
+        UpdateOrganizationApiResponse,
+        UpdateOrganizationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/organization`,
+          method: "PUT",
+          body: queryArg.settingsInput,
+        }),
+        invalidatesTags: ["Profile"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type CreateAccountApiResponse = /** status 200 OK */ SessionToken;
+export type CreateAccountApiArg = {
+  createAccountInput: CreateAccountInput;
+};
+export type ListAreasApiResponse = /** status 200 OK */ Area[];
+export type ListAreasApiArg = void;
+export type CreateAreaApiResponse = /** status 200 OK */ Area;
+export type CreateAreaApiArg = {
+  createAreaInput: CreateAreaInput;
+};
+export type UpdateAreaApiResponse = /** status 200 OK */ Area;
+export type UpdateAreaApiArg = {
+  areaId: string;
+  updateAreaInput: UpdateAreaInput;
+};
+export type PreviewInvitationApiResponse =
+  /** status 200 OK */ InvitationPreview;
+export type PreviewInvitationApiArg = {
+  invitationCode: InvitationCode;
+};
+export type GetProfileApiResponse = /** status 200 OK */ Profile;
+export type GetProfileApiArg = void;
+export type ChangeEmailApiResponse = /** status 200 OK */ Empty;
+export type ChangeEmailApiArg = {
+  changeEmailInput: ChangeEmailInput;
+};
+export type SetLanguageApiResponse = /** status 200 OK */ Empty;
+export type SetLanguageApiArg = {
+  languageInput: LanguageInput;
+};
+export type ListMembershipsApiResponse = /** status 200 OK */ MembershipList;
+export type ListMembershipsApiArg = void;
+export type AcceptInvitationApiResponse = /** status 200 OK */ SessionToken;
+export type AcceptInvitationApiArg = {
+  invitationCode: InvitationCode;
+};
+export type SelectOrganizationApiResponse = /** status 200 OK */ SessionToken;
+export type SelectOrganizationApiArg = {
+  organizationSelection: OrganizationSelection;
+};
+export type ChangePasswordApiResponse = /** status 200 OK */ Empty;
+export type ChangePasswordApiArg = {
+  changePasswordInput: ChangePasswordInput;
+};
+export type SignOutApiResponse = /** status 200 OK */ Empty;
+export type SignOutApiArg = void;
+export type ListColleaguesApiResponse = /** status 200 OK */ Colleague[];
+export type ListColleaguesApiArg = void;
+export type CreateMemberApiResponse = /** status 200 OK */ Member;
+export type CreateMemberApiArg = {
+  createMemberInput: CreateMemberInput;
+};
+export type GetMemberApiResponse = /** status 200 OK */ MemberDetail;
+export type GetMemberApiArg = {
+  memberId: string;
+};
+export type UpdateMemberApiResponse = /** status 200 OK */ Member;
+export type UpdateMemberApiArg = {
+  memberId: string;
+  memberInput: MemberInput;
+};
+export type DeactivateMemberApiResponse = /** status 200 OK */ Member;
+export type DeactivateMemberApiArg = {
+  memberId: string;
+  deactivationInput: DeactivationInput;
+};
+export type InviteMemberApiResponse = /** status 200 OK */ Invitation;
+export type InviteMemberApiArg = {
+  memberId: string;
+  invitationInput: InvitationInput;
+};
+export type ReactivateMemberApiResponse = /** status 200 OK */ Member;
+export type ReactivateMemberApiArg = {
+  memberId: string;
+  reactivationInput: ReactivationInput;
+};
+export type ShowSignInPageApiResponse = unknown;
+export type ShowSignInPageApiArg = void;
+export type ExchangeAuthorizationCodeApiResponse = unknown;
+export type ExchangeAuthorizationCodeApiArg = void;
+export type UpdateOrganizationApiResponse = /** status 200 OK */ Organization;
+export type UpdateOrganizationApiArg = {
+  settingsInput: SettingsInput;
+};
+export type SessionToken = {
+  token: string;
+};
+export type Problem = {
+  code:
+    | "admin.inactive_member"
+    | "admin.invalid_time_zone"
+    | "admin.last_admin"
+    | "admin.sales_needs_crop"
+    | "admin.week_start_locked"
+    | "auth.already_member"
+    | "auth.invalid_invitation"
+    | "auth.invalid_username"
+    | "auth.password_too_long"
+    | "auth.too_many_attempts"
+    | "auth.username_taken"
+    | "auth.wrong_password"
+    | "common.body_too_large"
+    | "common.duplicate"
+    | "common.forbidden"
+    | "common.internal"
+    | "common.invalid"
+    | "common.invalid_week"
+    | "common.not_found"
+    | "common.required"
+    | "common.too_high"
+    | "common.too_long"
+    | "common.too_low"
+    | "common.too_short"
+    | "common.unauthenticated";
+  /** The request property that the problem is about. */
+  field?: string;
+  parameters?: {
+    [key: string]: unknown;
+  };
+  status: number;
+  /** English description for developers and logs. */
+  title: string;
+};
+export type CreateAccountInput = {
+  code: string;
+  email?: string;
+  password: string;
+  username: string;
+};
+export type Area = {
+  archivedAt?: string;
+  id: string;
+  name: string;
+};
+export type CreateAreaInput = {
+  clientId: string;
+  name: string;
+};
+export type UpdateAreaInput = {
+  isArchived: boolean;
+  name: string;
+};
+export type InvitationPreview = {
+  displayName: string;
+  organizationName: string;
+};
+export type InvitationCode = {
+  code: string;
+};
+export type Account = {
+  email?: string;
+  id: string;
+  username: string;
+};
+export type Member = {
+  active: boolean;
+  areaIds: string[];
+  contractMin?: number;
+  displayName: string;
+  id: string;
+  language?: "en" | "es" | "nl" | "pl" | "ro" | "uk";
+  orgId: string;
+  payrollNumber: string;
+  roles: ("worker" | "supervisor" | "sales" | "admin")[];
+  startDate: string;
+  userId?: string;
+  /** Monday first. */
+  workingMinutes: number[];
+};
+export type Organization = {
+  defaultLanguage: "en" | "es" | "nl" | "pl" | "ro" | "uk";
+  id: string;
+  isWeekStartLocked: boolean;
+  modules: ("time" | "leave" | "planning" | "crop" | "sales" | "knowledge")[];
+  name: string;
+  timeZone: string;
+  /** 0 is Sunday. */
+  weekStartsOn: number;
+};
+export type Profile = {
+  account: Account;
+  isNewStarter: boolean;
+  member: Member;
+  organization: Organization;
+  permissions: (
+    | "crop.administer"
+    | "crop.manage"
+    | "crop.read"
+    | "crop.record"
+    | "directory.read"
+    | "inbox.use"
+    | "knowledge.administer"
+    | "knowledge.read"
+    | "leave.administer"
+    | "leave.manage"
+    | "leave.request"
+    | "organization.administer"
+    | "planning.administer"
+    | "planning.manage"
+    | "planning.record"
+    | "products.manage"
+    | "profile.use"
+    | "reports.read"
+    | "sales.manage"
+    | "staff.manage"
+    | "time.administer"
+    | "time.manage"
+    | "time.record"
+    | "today.use"
+    | "updates.send"
+  )[];
+};
+export type Empty = object;
+export type ChangeEmailInput = {
+  currentPassword: string;
+  email?: string;
+};
+export type LanguageInput = {
+  language?: "en" | "es" | "nl" | "pl" | "ro" | "uk";
+};
+export type Membership = {
+  memberId: string;
+  orgId: string;
+  organizationName: string;
+  roles: ("worker" | "supervisor" | "sales" | "admin")[];
+};
+export type MembershipList = {
+  account: Account;
+  memberships: Membership[];
+};
+export type OrganizationSelection = {
+  orgId: string;
+};
+export type ChangePasswordInput = {
+  currentPassword: string;
+  newPassword: string;
+};
+export type Colleague = {
+  active: boolean;
+  areaIds: string[];
+  displayName: string;
+  hasAccount: boolean;
+  id: string;
+  roles: ("worker" | "supervisor" | "sales" | "admin")[];
+  startDate: string;
+};
+export type CreateMemberInput = {
+  areaIds: string[];
+  clientId: string;
+  contractMin?: number;
+  displayName: string;
+  language?: "en" | "es" | "nl" | "pl" | "ro" | "uk";
+  payrollNumber?: string;
+  roles: ("worker" | "supervisor" | "sales" | "admin")[];
+  startDate: string;
+  /** Monday first. Defaults to 480 from Monday to Friday. */
+  workingMinutes?: number[];
+};
+export type MemberChange = {
+  actorName: string;
+  at: string;
+  contractMin?: number;
+  id: number;
+  kind: "contract" | "deactivation" | "reactivation";
+  reason: string;
+};
+export type MemberDetail = {
+  changes: MemberChange[];
+  invitationExpiresAt?: string;
+  member: Member;
+  username?: string;
+};
+export type MemberInput = {
+  areaIds: string[];
+  contractMin?: number;
+  displayName: string;
+  language?: "en" | "es" | "nl" | "pl" | "ro" | "uk";
+  payrollNumber?: string;
+  roles: ("worker" | "supervisor" | "sales" | "admin")[];
+  startDate: string;
+  /** Monday first. Defaults to 480 from Monday to Friday. */
+  workingMinutes?: number[];
+};
+export type DeactivationInput = {
+  reason: string;
+};
+export type Invitation = {
+  code: string;
+  displayName: string;
+  expiresAt: string;
+  mailStatus: "none" | "queued" | "failed";
+  memberId: string;
+};
+export type InvitationInput = {
+  email?: string;
+};
+export type ReactivationInput = {
+  startDate: string;
+};
+export type SettingsInput = {
+  defaultLanguage: "en" | "es" | "nl" | "pl" | "ro" | "uk";
+  modules: ("time" | "leave" | "planning" | "crop" | "sales" | "knowledge")[];
+  name: string;
+  timeZone: string;
+  weekStartsOn: number;
+};
+export const {
+  useCreateAccountMutation,
+  useListAreasQuery,
+  useLazyListAreasQuery,
+  useCreateAreaMutation,
+  useUpdateAreaMutation,
+  usePreviewInvitationMutation,
+  useGetProfileQuery,
+  useLazyGetProfileQuery,
+  useChangeEmailMutation,
+  useSetLanguageMutation,
+  useListMembershipsQuery,
+  useLazyListMembershipsQuery,
+  useAcceptInvitationMutation,
+  useSelectOrganizationMutation,
+  useChangePasswordMutation,
+  useSignOutMutation,
+  useListColleaguesQuery,
+  useLazyListColleaguesQuery,
+  useCreateMemberMutation,
+  useGetMemberQuery,
+  useLazyGetMemberQuery,
+  useUpdateMemberMutation,
+  useDeactivateMemberMutation,
+  useInviteMemberMutation,
+  useReactivateMemberMutation,
+  useShowSignInPageQuery,
+  useLazyShowSignInPageQuery,
+  useExchangeAuthorizationCodeMutation,
+  useUpdateOrganizationMutation,
+} = injectedRtkApi;

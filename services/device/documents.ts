@@ -1,0 +1,41 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import type { Documents } from './adapters';
+
+const A4_POINTS = { width: 595, height: 842 };
+
+function createCacheFile(fileName: string): File {
+  const file = new File(Paths.cache, fileName.replace(/[\\/:*?"<>|%#]/g, '-'));
+  if (file.exists) file.delete();
+  return file;
+}
+
+export const documents: Documents = {
+  async print(document) {
+    // iOS rejects when the user closes the print dialog.
+    await printAsync({ html: document.markup, ...A4_POINTS }).catch((error: { code?: string }) => {
+      if (error.code !== 'ERR_PRINT_INCOMPLETE') throw new Error('Printing failed', { cause: error });
+    });
+  },
+  async sharePdf(document, fileName) {
+    const { uri } = await printToFileAsync({ html: document.markup, ...A4_POINTS });
+    const file = createCacheFile(fileName);
+    await new File(uri).move(file);
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+  async shareFile({ fileName, contentType, content }) {
+    const file = createCacheFile(fileName);
+    file.write(content, { encoding: 'base64' });
+    await shareAsync(file.uri, { mimeType: contentType });
+  },
+  async pick() {
+    const asset = (await getDocumentAsync()).assets?.[0];
+    if (!asset) return undefined;
+    // React Native's FormData streams a file from this descriptor, which the DOM types do not describe.
+    const descriptor = { uri: asset.uri, name: asset.name, type: asset.mimeType ?? 'application/octet-stream' };
+    return { name: asset.name, byteCount: asset.size ?? 0, formPart: descriptor as unknown as Blob };
+  },
+};

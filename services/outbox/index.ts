@@ -1,0 +1,3 @@
+export { Outbox, OutboxStorageError } from './Outbox';
+export { readEntries } from './storage';
+export type { OutboxDraft, OutboxEntry, OutboxKind, SendContext } from './types';
