@@ -1,4 +1,4 @@
-// Package activity implements the activity feature.
+// Package activity records the work that members did.
 package activity
 
 import "growbench/server/internal/database"

@@ -1,4 +1,4 @@
-// Package planning implements the planning feature.
+// Package planning manages activity types, crews and the day plans that assign work to members.
 package planning
 
 import "growbench/server/internal/database"
