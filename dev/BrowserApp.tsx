@@ -3,12 +3,15 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { App } from '@/app/App';
 import { changeLanguage } from '@/i18n';
 import type { Adapters } from '@/services/device/adapters';
+import { createSocketPushGateway } from '@/services/push';
 import { createSocket } from '@/services/realtime/socket';
 
 import { datePicker } from './standIns/datePicker';
 import { authorizeWithDemoAccounts, DemoSignIn } from './standIns/DemoSignIn';
 import { documents } from './standIns/documents';
+import { FakePushGateway } from './standIns/FakePushGateway';
 import { ImageViewer } from './standIns/ImageViewer';
+import { photos } from './standIns/photos';
 import { scanner } from './standIns/scanner';
 import { files, secureStorage } from './standIns/storage';
 
@@ -19,8 +22,10 @@ const adapters: Adapters = {
   datePicker,
   files,
   documents,
+  photos,
   ImageViewer,
   createSocket,
+  createPushGateway: (socket) => new FakePushGateway(createSocketPushGateway(socket)),
 };
 
 // The sign-in popup loads this page again, to hand over the authorization code.

@@ -459,6 +459,29 @@ components:
         - account
         - memberships
       type: object
+    Notification:
+      additionalProperties: false
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          format: int64
+          type: integer
+        kind:
+          type: string
+        parameters:
+          additionalProperties: {}
+          type: object
+        readAt:
+          format: date-time
+          type: string
+      required:
+        - id
+        - kind
+        - parameters
+        - createdAt
+      type: object
     Organization:
       additionalProperties: false
       properties:
@@ -511,6 +534,35 @@ components:
       required:
         - orgId
       type: object
+    PageNotification:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Notification"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
+    Photo:
+      additionalProperties: false
+      properties:
+        byteCount:
+          format: int64
+          type: integer
+        contentType:
+          type: string
+        key:
+          description: The value to store in a record's photoKeys.
+          type: string
+      required:
+        - key
+        - contentType
+        - byteCount
+      type: object
     Problem:
       additionalProperties: false
       properties:
@@ -541,6 +593,9 @@ components:
             - common.too_low
             - common.too_short
             - common.unauthenticated
+            - media.storage_unavailable
+            - media.too_many_pixels
+            - media.unreadable
           type: string
         field:
           description: The request property that the problem is about.
@@ -616,6 +671,18 @@ components:
       required:
         - startDate
       type: object
+    ReadNotificationsInput:
+      additionalProperties: false
+      properties:
+        id:
+          format: int64
+          type: integer
+        includesEarlier:
+          description: Also marks every notification with a lower id.
+          type: boolean
+      required:
+        - id
+      type: object
     SessionToken:
       additionalProperties: false
       properties:
@@ -665,6 +732,16 @@ components:
         - defaultLanguage
         - timeZone
         - weekStartsOn
+      type: object
+    UnreadNotifications:
+      additionalProperties: false
+      properties:
+        count:
+          description: At most 100.
+          format: int64
+          type: integer
+      required:
+        - count
       type: object
     UpdateAreaInput:
       additionalProperties: false
@@ -1005,6 +1082,84 @@ paths:
       security:
         - bearer: []
       x-permission: signed-in
+  /media:
+    post:
+      description: Stores a JPEG, PNG or WebP image of at most 10 MB and 50 megapixels. The clientId becomes its key.
+      operationId: uploadPhoto
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              properties:
+                clientId:
+                  format: uuid
+                  type: string
+                file:
+                  contentMediaType: application/octet-stream
+                  format: binary
+                  type: string
+                scope:
+                  enum:
+                    - crop
+                    - knowledge
+                  type: string
+              required:
+                - clientId
+                - scope
+                - file
+              type: object
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Photo"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      x-permission: profile.use
+  /media/{key}:
+    get:
+      operationId: downloadPhoto
+      parameters:
+        - in: path
+          name: key
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: size
+          schema:
+            enum:
+              - full
+              - thumbnail
+            type: string
+      responses:
+        "200":
+          content:
+            image/*:
+              schema:
+                contentMediaType: application/octet-stream
+                format: binary
+                type: string
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      x-permission: profile.use
   /members:
     get:
       operationId: listColleagues
@@ -1213,6 +1368,93 @@ paths:
       tags:
         - Members
       x-permission: organization.administer
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageNotification"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Inbox
+      x-permission: inbox.use
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReadNotificationsInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Empty"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Inbox
+      x-permission: inbox.use
+  /notifications/unread:
+    get:
+      operationId: countUnreadNotifications
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnreadNotifications"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Inbox
+      x-permission: inbox.use
   /oauth/authorize:
     get:
       description: OAuth 2.0 authorization endpoint. Requires response_type=code, an allowed redirect_uri and an S256 code_challenge; ui_locales selects the language.

@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { writeSession } from '@/app/storedSession';
 import { buildProfile, createMemoryServer, type MemoryServer } from '@/dev/memoryServer';
+import { FakePushGateway } from '@/dev/standIns/FakePushGateway';
 import { FakeSocket } from '@/dev/standIns/FakeSocket';
 import { ImageViewer } from '@/dev/standIns/ImageViewer';
 import { files, secureStorage } from '@/dev/standIns/storage';
@@ -25,18 +26,20 @@ export async function renderApp({
   signsIn = true,
 }: RenderOptions = {}) {
   const socket = new FakeSocket();
+  const pushGateway = new FakePushGateway();
   const adapters: Adapters = {
     ...phoneAdapters,
     secureStorage,
     files,
     ImageViewer,
     createSocket: () => socket,
+    createPushGateway: () => pushGateway,
     httpAdapter: server.adapter,
     ...overrides,
   };
   if (signsIn) await writeSession(adapters, { token: 'member-token', profile: server.profile });
   await render(<App adapters={adapters} apiUrl={API_URL} />);
-  return { server, socket, adapters };
+  return { server, socket, pushGateway, adapters };
 }
 
 export async function pressButton(name: string | RegExp) {

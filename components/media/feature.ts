@@ -1,3 +1,5 @@
 import type { Feature } from '@/components/common';
 
-export const mediaFeature: Feature = {};
+import { photoUploadKind } from './uploads';
+
+export const mediaFeature: Feature = { outboxKinds: [photoUploadKind] };

@@ -1,5 +1,5 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["Areas", "Profile", "Members"] as const;
+export const addTagTypes = ["Areas", "Profile", "Members", "Inbox"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -112,6 +112,25 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/session`, method: "DELETE" }),
         invalidatesTags: [],
       }),
+      uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      downloadPhoto: build.query<DownloadPhotoApiResponse, DownloadPhotoApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/media/${queryArg.key}`,
+            params: {
+              size: queryArg.size,
+            },
+          }),
+          providesTags: [],
+        },
+      ),
       listColleagues: build.query<
         ListColleaguesApiResponse,
         ListColleaguesApiArg
@@ -174,6 +193,37 @@ const injectedRtkApi = api
           body: queryArg.reactivationInput,
         }),
         invalidatesTags: ["Members"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Inbox"],
+      }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/read`,
+          method: "POST",
+          body: queryArg.readNotificationsInput,
+        }),
+        invalidatesTags: ["Inbox"],
+      }),
+      countUnreadNotifications: build.query<
+        CountUnreadNotificationsApiResponse,
+        CountUnreadNotificationsApiArg
+      >({
+        query: () => ({ url: `/notifications/unread` }),
+        providesTags: ["Inbox"],
       }),
       showSignInPage: build.query<
         ShowSignInPageApiResponse,
@@ -250,6 +300,19 @@ export type ChangePasswordApiArg = {
 };
 export type SignOutApiResponse = /** status 200 OK */ Empty;
 export type SignOutApiArg = void;
+export type UploadPhotoApiResponse = /** status 200 OK */ Photo;
+export type UploadPhotoApiArg = {
+  body: {
+    clientId: string;
+    file: Blob;
+    scope: "crop" | "knowledge";
+  };
+};
+export type DownloadPhotoApiResponse = /** status 200 OK */ Blob;
+export type DownloadPhotoApiArg = {
+  key: string;
+  size?: "full" | "thumbnail";
+};
 export type ListColleaguesApiResponse = /** status 200 OK */ Colleague[];
 export type ListColleaguesApiArg = void;
 export type CreateMemberApiResponse = /** status 200 OK */ Member;
@@ -280,6 +343,20 @@ export type ReactivateMemberApiArg = {
   memberId: string;
   reactivationInput: ReactivationInput;
 };
+export type ListNotificationsApiResponse =
+  /** status 200 OK */ PageNotification;
+export type ListNotificationsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type MarkNotificationsReadApiResponse = /** status 200 OK */ Empty;
+export type MarkNotificationsReadApiArg = {
+  readNotificationsInput: ReadNotificationsInput;
+};
+export type CountUnreadNotificationsApiResponse =
+  /** status 200 OK */ UnreadNotifications;
+export type CountUnreadNotificationsApiArg = void;
 export type ShowSignInPageApiResponse = unknown;
 export type ShowSignInPageApiArg = void;
 export type ExchangeAuthorizationCodeApiResponse = unknown;
@@ -317,7 +394,10 @@ export type Problem = {
     | "common.too_long"
     | "common.too_low"
     | "common.too_short"
-    | "common.unauthenticated";
+    | "common.unauthenticated"
+    | "media.storage_unavailable"
+    | "media.too_many_pixels"
+    | "media.unreadable";
   /** The request property that the problem is about. */
   field?: string;
   parameters?: {
@@ -441,6 +521,12 @@ export type ChangePasswordInput = {
   currentPassword: string;
   newPassword: string;
 };
+export type Photo = {
+  byteCount: number;
+  contentType: string;
+  /** The value to store in a record's photoKeys. */
+  key: string;
+};
 export type Colleague = {
   active: boolean;
   areaIds: string[];
@@ -503,6 +589,29 @@ export type InvitationInput = {
 export type ReactivationInput = {
   startDate: string;
 };
+export type Notification = {
+  createdAt: string;
+  id: number;
+  kind: string;
+  parameters: {
+    [key: string]: unknown;
+  };
+  readAt?: string;
+};
+export type PageNotification = {
+  items: Notification[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type ReadNotificationsInput = {
+  id: number;
+  /** Also marks every notification with a lower id. */
+  includesEarlier?: boolean;
+};
+export type UnreadNotifications = {
+  /** At most 100. */
+  count: number;
+};
 export type SettingsInput = {
   defaultLanguage: "en" | "es" | "nl" | "pl" | "ro" | "uk";
   modules: ("time" | "leave" | "planning" | "crop" | "sales" | "knowledge")[];
@@ -527,6 +636,9 @@ export const {
   useSelectOrganizationMutation,
   useChangePasswordMutation,
   useSignOutMutation,
+  useUploadPhotoMutation,
+  useDownloadPhotoQuery,
+  useLazyDownloadPhotoQuery,
   useListColleaguesQuery,
   useLazyListColleaguesQuery,
   useCreateMemberMutation,
@@ -536,6 +648,11 @@ export const {
   useDeactivateMemberMutation,
   useInviteMemberMutation,
   useReactivateMemberMutation,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useMarkNotificationsReadMutation,
+  useCountUnreadNotificationsQuery,
+  useLazyCountUnreadNotificationsQuery,
   useShowSignInPageQuery,
   useLazyShowSignInPageQuery,
   useExchangeAuthorizationCodeMutation,

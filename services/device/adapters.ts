@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { PushGateway } from '@/services/push';
 import type { RealtimeSocket } from '@/services/realtime/socket';
 import type { Html } from '@/utils/html';
 
@@ -65,6 +66,20 @@ export interface Documents {
   pick(): Promise<PickedDocument | undefined>;
 }
 
+export type PhotoSource = 'camera' | 'library';
+
+export interface Photos {
+  requestPermission(source: PhotoSource): Promise<PermissionStatus>;
+  /** Resolves to the temporary URI of a downscaled JPEG, or to undefined when the user cancels. */
+  pick(source: PhotoSource): Promise<string | undefined>;
+  /** Copies a picked photo to the document directory, which the system never empties. */
+  store(key: string, uri: string): Promise<void>;
+  findStoredUri(key: string): string | undefined;
+  remove(key: string): Promise<void>;
+  /** Resolves to the value to append to a FormData. */
+  createFormPart(uri: string): Promise<Blob>;
+}
+
 export interface ImageViewerProps {
   images: { uri: string; headers?: Record<string, string> }[];
   initialIndex: number;
@@ -79,8 +94,10 @@ export interface Adapters {
   datePicker: DatePickerAdapter;
   files: Files;
   documents: Documents;
+  photos: Photos;
   ImageViewer: ComponentType<ImageViewerProps>;
   createSocket: (apiUrl: string, token: string) => RealtimeSocket;
+  createPushGateway: (socket: RealtimeSocket) => PushGateway;
   /** Replaces axios's network transport. */
   httpAdapter?: AxiosAdapter;
 }

@@ -1,3 +1,4 @@
+import { createSocketPushGateway } from '@/services/push';
 import { createSocket } from '@/services/realtime/socket';
 
 import type { Adapters } from './adapters';
@@ -5,6 +6,7 @@ import { authorize } from './authorize';
 import { datePicker } from './datePicker';
 import { documents } from './documents';
 import { files } from './files';
+import { photos } from './photos';
 import { scanner } from './scanner';
 import { secureStorage } from './secureStorage';
 
@@ -16,5 +18,7 @@ export const phoneAdapters: Omit<Adapters, 'ImageViewer'> = {
   datePicker,
   files,
   documents,
+  photos,
   createSocket,
+  createPushGateway: createSocketPushGateway,
 };

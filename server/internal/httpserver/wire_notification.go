@@ -4,4 +4,5 @@ import "growbench/server/internal/notification"
 
 func (s *Server) addNotifications() {
 	s.Notifications = notification.NewService(s.DB)
+	s.Notifications.RegisterRoutes(s.Router)
 }

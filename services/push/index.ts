@@ -1,0 +1,2 @@
+export { createSocketPushGateway } from './socketPushGateway';
+export type { PushGateway, PushMessage } from './types';
