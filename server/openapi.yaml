@@ -13,6 +13,24 @@ components:
         - id
         - username
       type: object
+    AddedClockEvent:
+      additionalProperties: false
+      properties:
+        at:
+          format: date-time
+          type: string
+        clientId:
+          type: string
+        kind:
+          enum:
+            - in
+            - out
+          type: string
+      required:
+        - clientId
+        - kind
+        - at
+      type: object
     Area:
       additionalProperties: false
       properties:
@@ -26,6 +44,24 @@ components:
       required:
         - id
         - name
+      type: object
+    Badge:
+      additionalProperties: false
+      properties:
+        id:
+          type: string
+        issuedAt:
+          format: date-time
+          type: string
+        memberId:
+          type: string
+        revokedAt:
+          format: date-time
+          type: string
+      required:
+        - id
+        - memberId
+        - issuedAt
       type: object
     ChangeEmailInput:
       additionalProperties: false
@@ -52,6 +88,144 @@ components:
       required:
         - currentPassword
         - newPassword
+      type: object
+    ClockCorrection:
+      additionalProperties: false
+      properties:
+        events:
+          description: The voided and the added events, in order.
+          items:
+            $ref: "#/components/schemas/ClockEvent"
+          type: array
+      required:
+        - events
+      type: object
+    ClockCorrectionInput:
+      additionalProperties: false
+      properties:
+        addEvents:
+          items:
+            $ref: "#/components/schemas/AddedClockEvent"
+          maxItems: 50
+          type: array
+        reason:
+          maxLength: 500
+          type: string
+        voidEventIds:
+          items:
+            type: string
+          maxItems: 50
+          type: array
+      required:
+        - reason
+        - voidEventIds
+        - addEvents
+      type: object
+    ClockEvent:
+      additionalProperties: false
+      properties:
+        at:
+          format: date-time
+          type: string
+        enteredBy:
+          description: The supervisor who recorded the event for the member.
+          type: string
+        flags:
+          items:
+            enum:
+              - late
+              - skew
+              - typed_time
+              - retired_code
+              - unpaired
+            type: string
+          type: array
+        id:
+          type: string
+        kind:
+          enum:
+            - in
+            - out
+          type: string
+        manual:
+          description: Recorded without scanning a poster or badge.
+          type: boolean
+        memberId:
+          type: string
+        rawAt:
+          description: The time that the phone sent, when it differs from at.
+          format: date-time
+          type: string
+        reason:
+          description: Present when a correction added the event.
+          type: string
+        receivedAt:
+          format: date-time
+          type: string
+        resolvedAt:
+          description: When a supervisor accepted the event's flags.
+          format: date-time
+          type: string
+        resolvedBy:
+          type: string
+        siteId:
+          type: string
+        voidReason:
+          type: string
+        voidedAt:
+          format: date-time
+          type: string
+        voidedBy:
+          type: string
+      required:
+        - id
+        - memberId
+        - kind
+        - at
+        - receivedAt
+        - manual
+        - flags
+      type: object
+    ClockEventInput:
+      additionalProperties: false
+      properties:
+        at:
+          format: date-time
+          type: string
+        clientId:
+          type: string
+        code:
+          description: The scanned site code. Without it the event is manual.
+          maxLength: 200
+          type: string
+        isTyped:
+          description: A person typed the time, so it is not corrected for skew.
+          type: boolean
+        kind:
+          enum:
+            - in
+            - out
+          type: string
+        sentAt:
+          description: The device's time at this attempt to send.
+          format: date-time
+          type: string
+      required:
+        - clientId
+        - kind
+        - at
+        - sentAt
+      type: object
+    ClockState:
+      additionalProperties: false
+      properties:
+        events:
+          description: This week's events and the one before them, in order.
+          items:
+            $ref: "#/components/schemas/ClockEvent"
+          type: array
+      required:
+        - events
       type: object
     Colleague:
       additionalProperties: false
@@ -181,6 +355,50 @@ components:
         - areaIds
         - startDate
       type: object
+    CreateSiteInput:
+      additionalProperties: false
+      properties:
+        areaId:
+          type: string
+        clientId:
+          type: string
+        name:
+          maxLength: 80
+          type: string
+      required:
+        - clientId
+        - areaId
+        - name
+      type: object
+    CrewClockEventInput:
+      additionalProperties: false
+      properties:
+        at:
+          format: date-time
+          type: string
+        badgeId:
+          description: The scanned badge. Without it the event is manual.
+          type: string
+        clientId:
+          type: string
+        isTyped:
+          description: A person typed the time, so it is not corrected for skew.
+          type: boolean
+        kind:
+          enum:
+            - in
+            - out
+          type: string
+        sentAt:
+          description: The device's time at this attempt to send.
+          format: date-time
+          type: string
+      required:
+        - clientId
+        - kind
+        - at
+        - sentAt
+      type: object
     DeactivationInput:
       additionalProperties: false
       properties:
@@ -245,6 +463,18 @@ components:
       required:
         - organizationName
         - displayName
+      type: object
+    IssueBadgesInput:
+      additionalProperties: false
+      properties:
+        memberIds:
+          items:
+            type: string
+          maxItems: 2000
+          minItems: 1
+          type: array
+      required:
+        - memberIds
       type: object
     LanguageInput:
       additionalProperties: false
@@ -469,6 +699,8 @@ components:
           format: int64
           type: integer
         kind:
+          enum:
+            - clock.corrected
           type: string
         parameters:
           additionalProperties: {}
@@ -580,6 +812,15 @@ components:
             - auth.too_many_attempts
             - auth.username_taken
             - auth.wrong_password
+            - clock.already_clocked_in
+            - clock.empty_correction
+            - clock.foreign_code
+            - clock.future_time
+            - clock.invalid_badge
+            - clock.invalid_code
+            - clock.not_clocked_in
+            - clock.own_time
+            - clock.unpaired_event
             - common.body_too_large
             - common.duplicate
             - common.forbidden
@@ -683,6 +924,23 @@ components:
       required:
         - id
       type: object
+    RevokeBadgeInput:
+      additionalProperties: false
+      properties:
+        reason:
+          maxLength: 500
+          type: string
+      required:
+        - reason
+      type: object
+    RotateSiteCodeInput:
+      additionalProperties: false
+      properties:
+        clientId:
+          type: string
+      required:
+        - clientId
+      type: object
     SessionToken:
       additionalProperties: false
       properties:
@@ -733,6 +991,37 @@ components:
         - timeZone
         - weekStartsOn
       type: object
+    Site:
+      additionalProperties: false
+      properties:
+        archivedAt:
+          format: date-time
+          type: string
+        areaId:
+          type: string
+        id:
+          type: string
+        name:
+          type: string
+        rotatedAt:
+          format: date-time
+          type: string
+      required:
+        - id
+        - areaId
+        - name
+      type: object
+    SitePoster:
+      additionalProperties: false
+      properties:
+        code:
+          type: string
+        site:
+          $ref: "#/components/schemas/Site"
+      required:
+        - site
+        - code
+      type: object
     UnreadNotifications:
       additionalProperties: false
       properties:
@@ -752,6 +1041,21 @@ components:
           maxLength: 80
           type: string
       required:
+        - name
+        - isArchived
+      type: object
+    UpdateSiteInput:
+      additionalProperties: false
+      properties:
+        areaId:
+          type: string
+        isArchived:
+          type: boolean
+        name:
+          maxLength: 80
+          type: string
+      required:
+        - areaId
         - name
         - isArchived
       type: object
@@ -870,6 +1174,148 @@ paths:
       tags:
         - Areas
       x-permission: organization.administer
+  /badges:
+    post:
+      operationId: issueBadges
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/IssueBadgesInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/Badge"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Badges
+      x-permission: staff.manage
+  /badges/{badgeId}/revocation:
+    post:
+      operationId: revokeBadge
+      parameters:
+        - in: path
+          name: badgeId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RevokeBadgeInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Badge"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Badges
+      x-permission: staff.manage
+  /clock:
+    get:
+      operationId: getClockState
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClockState"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Clock
+      x-permission: time.record
+  /clock-events:
+    post:
+      operationId: recordClockEvent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ClockEventInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClockEvent"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Clock
+        - Board
+        - Timesheets
+      x-permission: time.record
+  /clock-events/{eventId}/resolution:
+    post:
+      operationId: resolveClockFlags
+      parameters:
+        - in: path
+          name: eventId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClockEvent"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Clock
+        - Board
+        - Timesheets
+        - Approvals
+      x-permission: time.manage
   /invitations/preview:
     post:
       operationId: previewInvitation
@@ -1269,6 +1715,77 @@ paths:
         - Members
         - Profile
       x-permission: organization.administer
+  /members/{memberId}/clock-corrections:
+    post:
+      operationId: correctClockEvents
+      parameters:
+        - in: path
+          name: memberId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ClockCorrectionInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClockCorrection"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Clock
+        - Board
+        - Timesheets
+        - Approvals
+      x-permission: time.manage
+  /members/{memberId}/clock-events:
+    post:
+      operationId: recordCrewClockEvent
+      parameters:
+        - in: path
+          name: memberId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CrewClockEventInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClockEvent"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Clock
+        - Board
+        - Timesheets
+      x-permission: time.manage
   /members/{memberId}/deactivation:
     post:
       operationId: deactivateMember
@@ -1500,3 +2017,145 @@ paths:
       tags:
         - Profile
       x-permission: organization.administer
+  /sites:
+    get:
+      operationId: listSites
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/Site"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Sites
+      x-permission: time.record
+    post:
+      operationId: createSite
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateSiteInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Site"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Sites
+      x-permission: time.administer
+  /sites/{siteId}:
+    put:
+      operationId: updateSite
+      parameters:
+        - in: path
+          name: siteId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateSiteInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Site"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Sites
+      x-permission: time.administer
+  /sites/{siteId}/poster:
+    get:
+      operationId: getSitePoster
+      parameters:
+        - in: path
+          name: siteId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SitePoster"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Sites
+      x-permission: time.administer
+  /sites/{siteId}/rotations:
+    post:
+      operationId: rotateSiteCode
+      parameters:
+        - in: path
+          name: siteId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RotateSiteCodeInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SitePoster"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Sites
+      x-permission: time.administer

@@ -1,5 +1,16 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["Areas", "Profile", "Members", "Inbox"] as const;
+export const addTagTypes = [
+  "Areas",
+  "Badges",
+  "Clock",
+  "Board",
+  "Timesheets",
+  "Approvals",
+  "Profile",
+  "Members",
+  "Inbox",
+  "Sites",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -36,6 +47,49 @@ const injectedRtkApi = api
           body: queryArg.updateAreaInput,
         }),
         invalidatesTags: ["Areas"],
+      }),
+      issueBadges: build.mutation<IssueBadgesApiResponse, IssueBadgesApiArg>({
+        query: (queryArg) => ({
+          url: `/badges`,
+          method: "POST",
+          body: queryArg.issueBadgesInput,
+        }),
+        invalidatesTags: ["Badges"],
+      }),
+      revokeBadge: build.mutation<RevokeBadgeApiResponse, RevokeBadgeApiArg>({
+        query: (queryArg) => ({
+          url: `/badges/${queryArg.badgeId}/revocation`,
+          method: "POST",
+          body: queryArg.revokeBadgeInput,
+        }),
+        invalidatesTags: ["Badges"],
+      }),
+      getClockState: build.query<GetClockStateApiResponse, GetClockStateApiArg>(
+        {
+          query: () => ({ url: `/clock` }),
+          providesTags: ["Clock"],
+        },
+      ),
+      recordClockEvent: build.mutation<
+        RecordClockEventApiResponse,
+        RecordClockEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clock-events`,
+          method: "POST",
+          body: queryArg.clockEventInput,
+        }),
+        invalidatesTags: ["Clock", "Board", "Timesheets"],
+      }),
+      resolveClockFlags: build.mutation<
+        ResolveClockFlagsApiResponse,
+        ResolveClockFlagsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clock-events/${queryArg.eventId}/resolution`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Clock", "Board", "Timesheets", "Approvals"],
       }),
       previewInvitation: build.mutation<
         PreviewInvitationApiResponse,
@@ -162,6 +216,28 @@ const injectedRtkApi = api
           invalidatesTags: ["Members", "Profile"],
         },
       ),
+      correctClockEvents: build.mutation<
+        CorrectClockEventsApiResponse,
+        CorrectClockEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.memberId}/clock-corrections`,
+          method: "POST",
+          body: queryArg.clockCorrectionInput,
+        }),
+        invalidatesTags: ["Clock", "Board", "Timesheets", "Approvals"],
+      }),
+      recordCrewClockEvent: build.mutation<
+        RecordCrewClockEventApiResponse,
+        RecordCrewClockEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.memberId}/clock-events`,
+          method: "POST",
+          body: queryArg.crewClockEventInput,
+        }),
+        invalidatesTags: ["Clock", "Board", "Timesheets"],
+      }),
       deactivateMember: build.mutation<
         DeactivateMemberApiResponse,
         DeactivateMemberApiArg
@@ -250,6 +326,43 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Profile"],
       }),
+      listSites: build.query<ListSitesApiResponse, ListSitesApiArg>({
+        query: () => ({ url: `/sites` }),
+        providesTags: ["Sites"],
+      }),
+      createSite: build.mutation<CreateSiteApiResponse, CreateSiteApiArg>({
+        query: (queryArg) => ({
+          url: `/sites`,
+          method: "POST",
+          body: queryArg.createSiteInput,
+        }),
+        invalidatesTags: ["Sites"],
+      }),
+      updateSite: build.mutation<UpdateSiteApiResponse, UpdateSiteApiArg>({
+        query: (queryArg) => ({
+          url: `/sites/${queryArg.siteId}`,
+          method: "PUT",
+          body: queryArg.updateSiteInput,
+        }),
+        invalidatesTags: ["Sites"],
+      }),
+      getSitePoster: build.query<GetSitePosterApiResponse, GetSitePosterApiArg>(
+        {
+          query: (queryArg) => ({ url: `/sites/${queryArg.siteId}/poster` }),
+          providesTags: ["Sites"],
+        },
+      ),
+      rotateSiteCode: build.mutation<
+        RotateSiteCodeApiResponse,
+        RotateSiteCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sites/${queryArg.siteId}/rotations`,
+          method: "POST",
+          body: queryArg.rotateSiteCodeInput,
+        }),
+        invalidatesTags: ["Sites"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -268,6 +381,25 @@ export type UpdateAreaApiResponse = /** status 200 OK */ Area;
 export type UpdateAreaApiArg = {
   areaId: string;
   updateAreaInput: UpdateAreaInput;
+};
+export type IssueBadgesApiResponse = /** status 200 OK */ Badge[];
+export type IssueBadgesApiArg = {
+  issueBadgesInput: IssueBadgesInput;
+};
+export type RevokeBadgeApiResponse = /** status 200 OK */ Badge;
+export type RevokeBadgeApiArg = {
+  badgeId: string;
+  revokeBadgeInput: RevokeBadgeInput;
+};
+export type GetClockStateApiResponse = /** status 200 OK */ ClockState;
+export type GetClockStateApiArg = void;
+export type RecordClockEventApiResponse = /** status 200 OK */ ClockEvent;
+export type RecordClockEventApiArg = {
+  clockEventInput: ClockEventInput;
+};
+export type ResolveClockFlagsApiResponse = /** status 200 OK */ ClockEvent;
+export type ResolveClockFlagsApiArg = {
+  eventId: string;
 };
 export type PreviewInvitationApiResponse =
   /** status 200 OK */ InvitationPreview;
@@ -328,6 +460,17 @@ export type UpdateMemberApiArg = {
   memberId: string;
   memberInput: MemberInput;
 };
+export type CorrectClockEventsApiResponse =
+  /** status 200 OK */ ClockCorrection;
+export type CorrectClockEventsApiArg = {
+  memberId: string;
+  clockCorrectionInput: ClockCorrectionInput;
+};
+export type RecordCrewClockEventApiResponse = /** status 200 OK */ ClockEvent;
+export type RecordCrewClockEventApiArg = {
+  memberId: string;
+  crewClockEventInput: CrewClockEventInput;
+};
 export type DeactivateMemberApiResponse = /** status 200 OK */ Member;
 export type DeactivateMemberApiArg = {
   memberId: string;
@@ -365,6 +508,26 @@ export type UpdateOrganizationApiResponse = /** status 200 OK */ Organization;
 export type UpdateOrganizationApiArg = {
   settingsInput: SettingsInput;
 };
+export type ListSitesApiResponse = /** status 200 OK */ Site[];
+export type ListSitesApiArg = void;
+export type CreateSiteApiResponse = /** status 200 OK */ Site;
+export type CreateSiteApiArg = {
+  createSiteInput: CreateSiteInput;
+};
+export type UpdateSiteApiResponse = /** status 200 OK */ Site;
+export type UpdateSiteApiArg = {
+  siteId: string;
+  updateSiteInput: UpdateSiteInput;
+};
+export type GetSitePosterApiResponse = /** status 200 OK */ SitePoster;
+export type GetSitePosterApiArg = {
+  siteId: string;
+};
+export type RotateSiteCodeApiResponse = /** status 200 OK */ SitePoster;
+export type RotateSiteCodeApiArg = {
+  siteId: string;
+  rotateSiteCodeInput: RotateSiteCodeInput;
+};
 export type SessionToken = {
   token: string;
 };
@@ -382,6 +545,15 @@ export type Problem = {
     | "auth.too_many_attempts"
     | "auth.username_taken"
     | "auth.wrong_password"
+    | "clock.already_clocked_in"
+    | "clock.empty_correction"
+    | "clock.foreign_code"
+    | "clock.future_time"
+    | "clock.invalid_badge"
+    | "clock.invalid_code"
+    | "clock.not_clocked_in"
+    | "clock.own_time"
+    | "clock.unpaired_event"
     | "common.body_too_large"
     | "common.duplicate"
     | "common.forbidden"
@@ -425,6 +597,56 @@ export type CreateAreaInput = {
 export type UpdateAreaInput = {
   isArchived: boolean;
   name: string;
+};
+export type Badge = {
+  id: string;
+  issuedAt: string;
+  memberId: string;
+  revokedAt?: string;
+};
+export type IssueBadgesInput = {
+  memberIds: string[];
+};
+export type RevokeBadgeInput = {
+  reason: string;
+};
+export type ClockEvent = {
+  at: string;
+  /** The supervisor who recorded the event for the member. */
+  enteredBy?: string;
+  flags: ("late" | "skew" | "typed_time" | "retired_code" | "unpaired")[];
+  id: string;
+  kind: "in" | "out";
+  /** Recorded without scanning a poster or badge. */
+  manual: boolean;
+  memberId: string;
+  /** The time that the phone sent, when it differs from at. */
+  rawAt?: string;
+  /** Present when a correction added the event. */
+  reason?: string;
+  receivedAt: string;
+  /** When a supervisor accepted the event's flags. */
+  resolvedAt?: string;
+  resolvedBy?: string;
+  siteId?: string;
+  voidReason?: string;
+  voidedAt?: string;
+  voidedBy?: string;
+};
+export type ClockState = {
+  /** This week's events and the one before them, in order. */
+  events: ClockEvent[];
+};
+export type ClockEventInput = {
+  at: string;
+  clientId: string;
+  /** The scanned site code. Without it the event is manual. */
+  code?: string;
+  /** A person typed the time, so it is not corrected for skew. */
+  isTyped?: boolean;
+  kind: "in" | "out";
+  /** The device's time at this attempt to send. */
+  sentAt: string;
 };
 export type InvitationPreview = {
   displayName: string;
@@ -573,6 +795,31 @@ export type MemberInput = {
   /** Monday first. Defaults to 480 from Monday to Friday. */
   workingMinutes?: number[];
 };
+export type ClockCorrection = {
+  /** The voided and the added events, in order. */
+  events: ClockEvent[];
+};
+export type AddedClockEvent = {
+  at: string;
+  clientId: string;
+  kind: "in" | "out";
+};
+export type ClockCorrectionInput = {
+  addEvents: AddedClockEvent[];
+  reason: string;
+  voidEventIds: string[];
+};
+export type CrewClockEventInput = {
+  at: string;
+  /** The scanned badge. Without it the event is manual. */
+  badgeId?: string;
+  clientId: string;
+  /** A person typed the time, so it is not corrected for skew. */
+  isTyped?: boolean;
+  kind: "in" | "out";
+  /** The device's time at this attempt to send. */
+  sentAt: string;
+};
 export type DeactivationInput = {
   reason: string;
 };
@@ -592,7 +839,7 @@ export type ReactivationInput = {
 export type Notification = {
   createdAt: string;
   id: number;
-  kind: string;
+  kind: "clock.corrected";
   parameters: {
     [key: string]: unknown;
   };
@@ -619,12 +866,42 @@ export type SettingsInput = {
   timeZone: string;
   weekStartsOn: number;
 };
+export type Site = {
+  archivedAt?: string;
+  areaId: string;
+  id: string;
+  name: string;
+  rotatedAt?: string;
+};
+export type CreateSiteInput = {
+  areaId: string;
+  clientId: string;
+  name: string;
+};
+export type UpdateSiteInput = {
+  areaId: string;
+  isArchived: boolean;
+  name: string;
+};
+export type SitePoster = {
+  code: string;
+  site: Site;
+};
+export type RotateSiteCodeInput = {
+  clientId: string;
+};
 export const {
   useCreateAccountMutation,
   useListAreasQuery,
   useLazyListAreasQuery,
   useCreateAreaMutation,
   useUpdateAreaMutation,
+  useIssueBadgesMutation,
+  useRevokeBadgeMutation,
+  useGetClockStateQuery,
+  useLazyGetClockStateQuery,
+  useRecordClockEventMutation,
+  useResolveClockFlagsMutation,
   usePreviewInvitationMutation,
   useGetProfileQuery,
   useLazyGetProfileQuery,
@@ -645,6 +922,8 @@ export const {
   useGetMemberQuery,
   useLazyGetMemberQuery,
   useUpdateMemberMutation,
+  useCorrectClockEventsMutation,
+  useRecordCrewClockEventMutation,
   useDeactivateMemberMutation,
   useInviteMemberMutation,
   useReactivateMemberMutation,
@@ -657,4 +936,11 @@ export const {
   useLazyShowSignInPageQuery,
   useExchangeAuthorizationCodeMutation,
   useUpdateOrganizationMutation,
+  useListSitesQuery,
+  useLazyListSitesQuery,
+  useCreateSiteMutation,
+  useUpdateSiteMutation,
+  useGetSitePosterQuery,
+  useLazyGetSitePosterQuery,
+  useRotateSiteCodeMutation,
 } = injectedRtkApi;
