@@ -296,6 +296,54 @@ components:
         - clientId
         - name
       type: object
+    CreateHolidayInput:
+      additionalProperties: false
+      properties:
+        clientId:
+          type: string
+        date:
+          format: date
+          type: string
+        name:
+          maxLength: 80
+          type: string
+      required:
+        - clientId
+        - date
+        - name
+      type: object
+    CreateLeaveTypeInput:
+      additionalProperties: false
+      properties:
+        clientId:
+          type: string
+        iconName:
+          maxLength: 40
+          type: string
+        isUnpaid:
+          type: boolean
+        name:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - clientId
+        - name
+        - iconName
+        - isUnpaid
+      type: object
     CreateMemberInput:
       additionalProperties: false
       properties:
@@ -411,6 +459,21 @@ components:
     Empty:
       additionalProperties: false
       type: object
+    Holiday:
+      additionalProperties: false
+      properties:
+        date:
+          format: date
+          type: string
+        id:
+          type: string
+        name:
+          type: string
+      required:
+        - id
+        - date
+        - name
+      type: object
     Invitation:
       additionalProperties: false
       properties:
@@ -488,6 +551,585 @@ components:
             - ro
             - uk
           type: string
+      type: object
+    LeaveAbsence:
+      additionalProperties: false
+      properties:
+        from:
+          format: date
+          type: string
+        isPending:
+          type: boolean
+        memberId:
+          type: string
+        memberName:
+          type: string
+        requestId:
+          type: string
+        to:
+          format: date
+          type: string
+      required:
+        - requestId
+        - memberId
+        - memberName
+        - from
+        - to
+        - isPending
+      type: object
+    LeaveAdjustmentInput:
+      additionalProperties: false
+      properties:
+        clientId:
+          type: string
+        kind:
+          enum:
+            - grant
+            - correction
+            - expiry
+            - payout
+          type: string
+        leaveTypeId:
+          type: string
+        memberIds:
+          items:
+            type: string
+          maxItems: 5000
+          minItems: 1
+          type: array
+        minutes:
+          description: The amount per member. Only a correction may be negative.
+          format: int64
+          maximum: 240000
+          minimum: -240000
+          type: integer
+        note:
+          description: Required for a correction.
+          maxLength: 500
+          type: string
+        remainingMin:
+          description: "For an expiry or payout, instead of minutes: deducts whatever each balance has above this."
+          format: int64
+          maximum: 240000
+          minimum: 0
+          type: integer
+      required:
+        - clientId
+        - leaveTypeId
+        - memberIds
+        - kind
+      type: object
+    LeaveAdjustmentResult:
+      additionalProperties: false
+      properties:
+        memberCount:
+          format: int64
+          type: integer
+        totalMin:
+          description: Negative for a deduction.
+          format: int64
+          type: integer
+      required:
+        - memberCount
+        - totalMin
+      type: object
+    LeaveBalance:
+      additionalProperties: false
+      properties:
+        grantedMin:
+          description: The balance directly after the latest grant; 0 without a grant.
+          format: int64
+          type: integer
+        leaveTypeId:
+          type: string
+        memberId:
+          type: string
+        minutes:
+          format: int64
+          type: integer
+      required:
+        - memberId
+        - leaveTypeId
+        - minutes
+        - grantedMin
+      type: object
+    LeaveBalanceSummary:
+      additionalProperties: false
+      properties:
+        grantedMin:
+          description: The balance directly after the latest grant; 0 without a grant.
+          format: int64
+          type: integer
+        leaveType:
+          $ref: "#/components/schemas/LeaveType"
+        leaveTypeId:
+          type: string
+        memberId:
+          type: string
+        minutes:
+          format: int64
+          type: integer
+        pendingMin:
+          format: int64
+          type: integer
+      required:
+        - pendingMin
+        - leaveType
+        - memberId
+        - leaveTypeId
+        - minutes
+        - grantedMin
+      type: object
+    LeaveLedgerEntry:
+      additionalProperties: false
+      properties:
+        actorName:
+          type: string
+        at:
+          format: date-time
+          type: string
+        balanceMin:
+          description: The balance after this entry.
+          format: int64
+          type: integer
+        date:
+          description: The first date of the leave, the start of the week that earned time off in lieu, or the date of an adjustment.
+          format: date
+          type: string
+        id:
+          format: int64
+          type: integer
+        kind:
+          enum:
+            - grant
+            - leave
+            - cancellation
+            - toil
+            - correction
+            - expiry
+            - payout
+          type: string
+        leaveTypeId:
+          type: string
+        memberId:
+          type: string
+        minutes:
+          description: Negative for a deduction.
+          format: int64
+          type: integer
+        note:
+          type: string
+        requestId:
+          type: string
+      required:
+        - id
+        - memberId
+        - leaveTypeId
+        - kind
+        - minutes
+        - balanceMin
+        - date
+        - note
+        - actorName
+        - at
+      type: object
+    LeaveQuote:
+      additionalProperties: false
+      properties:
+        availableMin:
+          description: The balance less pending requests. Absent for an unpaid type.
+          format: int64
+          type: integer
+        days:
+          items:
+            $ref: "#/components/schemas/LeaveRequestDay"
+          type: array
+        holidays:
+          description: The holidays that fall on the member's working days.
+          items:
+            $ref: "#/components/schemas/Holiday"
+          type: array
+        minutes:
+          format: int64
+          type: integer
+        refusal:
+          $ref: "#/components/schemas/Problem"
+          description: The problem that submitting would return.
+      required:
+        - minutes
+        - days
+        - holidays
+      type: object
+    LeaveReasonInput:
+      additionalProperties: false
+      properties:
+        reason:
+          description: Optional only when members cancel their own leave.
+          maxLength: 500
+          type: string
+      type: object
+    LeaveRequest:
+      additionalProperties: false
+      properties:
+        cancellationReason:
+          type: string
+        cancelledAt:
+          format: date-time
+          type: string
+        cancelledBy:
+          type: string
+        createdAt:
+          format: date-time
+          type: string
+        createdBy:
+          type: string
+        decidedAt:
+          format: date-time
+          type: string
+        deciderId:
+          type: string
+        from:
+          format: date
+          type: string
+        id:
+          type: string
+        leaveTypeId:
+          type: string
+        memberId:
+          type: string
+        minutes:
+          description: The cost, fixed when the request was made.
+          format: int64
+          type: integer
+        partDayMin:
+          format: int64
+          type: integer
+        reason:
+          type: string
+        rejectionReason:
+          type: string
+        status:
+          enum:
+            - pending
+            - approved
+            - rejected
+            - cancelled
+          type: string
+        to:
+          format: date
+          type: string
+      required:
+        - id
+        - memberId
+        - leaveTypeId
+        - from
+        - to
+        - minutes
+        - reason
+        - status
+        - createdBy
+        - createdAt
+        - rejectionReason
+        - cancellationReason
+      type: object
+    LeaveRequestDay:
+      additionalProperties: false
+      properties:
+        date:
+          format: date
+          type: string
+        minutes:
+          format: int64
+          type: integer
+      required:
+        - date
+        - minutes
+      type: object
+    LeaveRequestDetail:
+      additionalProperties: false
+      properties:
+        absences:
+          description: "For supervisors: the first 20 overlapping requests of colleagues in the member's areas."
+          items:
+            $ref: "#/components/schemas/LeaveAbsence"
+          type: array
+        absentCount:
+          description: The number of colleagues with an overlapping request.
+          format: int64
+          type: integer
+        balanceMin:
+          description: The member's current balance. Absent for an unpaid type.
+          format: int64
+          type: integer
+        canCancel:
+          type: boolean
+        canDecide:
+          type: boolean
+        cancellationReason:
+          type: string
+        cancelledAt:
+          format: date-time
+          type: string
+        cancelledBy:
+          type: string
+        cancellerName:
+          type: string
+        createdAt:
+          format: date-time
+          type: string
+        createdBy:
+          type: string
+        days:
+          items:
+            $ref: "#/components/schemas/LeaveRequestDay"
+          type: array
+        decidedAt:
+          format: date-time
+          type: string
+        deciderId:
+          type: string
+        deciderName:
+          type: string
+        from:
+          format: date
+          type: string
+        id:
+          type: string
+        leaveTypeId:
+          type: string
+        memberId:
+          type: string
+        memberName:
+          type: string
+        minutes:
+          description: The cost, fixed when the request was made.
+          format: int64
+          type: integer
+        partDayMin:
+          format: int64
+          type: integer
+        reason:
+          type: string
+        rejectionReason:
+          type: string
+        status:
+          enum:
+            - pending
+            - approved
+            - rejected
+            - cancelled
+          type: string
+        to:
+          format: date
+          type: string
+        typeIconName:
+          type: string
+        typeName:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - deciderName
+        - cancellerName
+        - days
+        - canDecide
+        - canCancel
+        - memberName
+        - typeName
+        - typeIconName
+        - absences
+        - absentCount
+        - id
+        - memberId
+        - leaveTypeId
+        - from
+        - to
+        - minutes
+        - reason
+        - status
+        - createdBy
+        - createdAt
+        - rejectionReason
+        - cancellationReason
+      type: object
+    LeaveRequestInput:
+      additionalProperties: false
+      properties:
+        clientId:
+          type: string
+        from:
+          format: date
+          type: string
+        leaveTypeId:
+          type: string
+        partDayMin:
+          format: int64
+          maximum: 1440
+          minimum: 1
+          type: integer
+        reason:
+          maxLength: 500
+          type: string
+        to:
+          format: date
+          type: string
+      required:
+        - clientId
+        - leaveTypeId
+        - from
+        - to
+      type: object
+    LeaveRequestSummary:
+      additionalProperties: false
+      properties:
+        absences:
+          description: "For supervisors: the first 20 overlapping requests of colleagues in the member's areas."
+          items:
+            $ref: "#/components/schemas/LeaveAbsence"
+          type: array
+        absentCount:
+          description: The number of colleagues with an overlapping request.
+          format: int64
+          type: integer
+        balanceMin:
+          description: The member's current balance. Absent for an unpaid type.
+          format: int64
+          type: integer
+        cancellationReason:
+          type: string
+        cancelledAt:
+          format: date-time
+          type: string
+        cancelledBy:
+          type: string
+        createdAt:
+          format: date-time
+          type: string
+        createdBy:
+          type: string
+        decidedAt:
+          format: date-time
+          type: string
+        deciderId:
+          type: string
+        from:
+          format: date
+          type: string
+        id:
+          type: string
+        leaveTypeId:
+          type: string
+        memberId:
+          type: string
+        memberName:
+          type: string
+        minutes:
+          description: The cost, fixed when the request was made.
+          format: int64
+          type: integer
+        partDayMin:
+          format: int64
+          type: integer
+        reason:
+          type: string
+        rejectionReason:
+          type: string
+        status:
+          enum:
+            - pending
+            - approved
+            - rejected
+            - cancelled
+          type: string
+        to:
+          format: date
+          type: string
+        typeIconName:
+          type: string
+        typeName:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - memberName
+        - typeName
+        - typeIconName
+        - absences
+        - absentCount
+        - id
+        - memberId
+        - leaveTypeId
+        - from
+        - to
+        - minutes
+        - reason
+        - status
+        - createdBy
+        - createdAt
+        - rejectionReason
+        - cancellationReason
+      type: object
+    LeaveType:
+      additionalProperties: false
+      properties:
+        archivedAt:
+          format: date-time
+          type: string
+        iconName:
+          type: string
+        id:
+          type: string
+        isToil:
+          type: boolean
+        isUnpaid:
+          description: An unpaid type needs no balance.
+          type: boolean
+        name:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - id
+        - name
+        - iconName
+        - isToil
+        - isUnpaid
       type: object
     Member:
       additionalProperties: false
@@ -701,6 +1343,12 @@ components:
         kind:
           enum:
             - clock.corrected
+            - leave.approved
+            - leave.cancelled
+            - leave.recorded
+            - leave.rejected
+            - leave.requested
+            - leave.withdrawn
           type: string
         parameters:
           additionalProperties: {}
@@ -766,6 +1414,32 @@ components:
       required:
         - orgId
       type: object
+    PageLeaveLedgerEntry:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/LeaveLedgerEntry"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
+    PageLeaveRequestSummary:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/LeaveRequestSummary"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
     PageNotification:
       additionalProperties: false
       properties:
@@ -778,6 +1452,15 @@ components:
           type: string
       required:
         - items
+      type: object
+    PendingLeaveCount:
+      additionalProperties: false
+      properties:
+        count:
+          format: int64
+          type: integer
+      required:
+        - count
       type: object
     Photo:
       additionalProperties: false
@@ -834,6 +1517,20 @@ components:
             - common.too_low
             - common.too_short
             - common.unauthenticated
+            - leave.already_decided
+            - leave.deduction_over_balance
+            - leave.duplicate_holiday
+            - leave.end_before_start
+            - leave.insufficient_balance
+            - leave.no_working_time
+            - leave.nothing_to_deduct
+            - leave.overlap
+            - leave.part_day_on_range
+            - leave.part_day_too_long
+            - leave.range_too_long
+            - leave.toil_required
+            - leave.type_archived
+            - leave.type_has_no_balance
             - media.storage_unavailable
             - media.too_many_pixels
             - media.unreadable
@@ -1042,6 +1739,51 @@ components:
           type: string
       required:
         - name
+        - isArchived
+      type: object
+    UpdateHolidayInput:
+      additionalProperties: false
+      properties:
+        date:
+          format: date
+          type: string
+        isArchived:
+          type: boolean
+        name:
+          maxLength: 80
+          type: string
+      required:
+        - date
+        - name
+        - isArchived
+      type: object
+    UpdateLeaveTypeInput:
+      additionalProperties: false
+      properties:
+        iconName:
+          maxLength: 40
+          type: string
+        isArchived:
+          type: boolean
+        name:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - name
+        - iconName
         - isArchived
       type: object
     UpdateSiteInput:
@@ -1316,6 +2058,105 @@ paths:
         - Timesheets
         - Approvals
       x-permission: time.manage
+  /holidays:
+    get:
+      operationId: listHolidays
+      parameters:
+        - explode: false
+          in: query
+          name: from
+          required: true
+          schema:
+            format: date
+            type: string
+        - explode: false
+          in: query
+          name: to
+          required: true
+          schema:
+            format: date
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/Holiday"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+      x-permission: leave.request
+    post:
+      operationId: createHoliday
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateHolidayInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Holiday"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+        - Timesheets
+      x-permission: leave.administer
+  /holidays/{holidayId}:
+    put:
+      operationId: updateHoliday
+      parameters:
+        - in: path
+          name: holidayId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateHolidayInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Holiday"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+        - Timesheets
+      x-permission: leave.administer
   /invitations/preview:
     post:
       operationId: previewInvitation
@@ -1339,6 +2180,559 @@ paths:
                 $ref: "#/components/schemas/Problem"
           description: Error
       x-permission: public
+  /leave-adjustments:
+    post:
+      operationId: adjustLeaveBalances
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LeaveAdjustmentInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaveAdjustmentResult"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+        - Timesheets
+      x-permission: leave.administer
+  /leave-approvals:
+    get:
+      operationId: listLeaveApprovals
+      parameters:
+        - explode: false
+          in: query
+          name: status
+          schema:
+            default: pending
+            enum:
+              - pending
+              - approved
+            type: string
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageLeaveRequestSummary"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+      x-permission: leave.manage
+  /leave-approvals/count:
+    get:
+      operationId: getPendingLeaveCount
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PendingLeaveCount"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+      x-permission: leave.manage
+  /leave-balances:
+    get:
+      operationId: listLeaveBalances
+      parameters:
+        - description: A member whom the caller supervises. Defaults to the caller.
+          explode: false
+          in: query
+          name: memberId
+          schema:
+            description: A member whom the caller supervises. Defaults to the caller.
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/LeaveBalanceSummary"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+      x-permission: leave.request
+  /leave-quote:
+    get:
+      operationId: getLeaveQuote
+      parameters:
+        - description: A member whom the caller supervises. Defaults to the caller.
+          explode: false
+          in: query
+          name: memberId
+          schema:
+            description: A member whom the caller supervises. Defaults to the caller.
+            type: string
+        - explode: false
+          in: query
+          name: leaveTypeId
+          required: true
+          schema:
+            type: string
+        - explode: false
+          in: query
+          name: from
+          required: true
+          schema:
+            format: date
+            type: string
+        - explode: false
+          in: query
+          name: to
+          required: true
+          schema:
+            format: date
+            type: string
+        - explode: false
+          in: query
+          name: partDayMin
+          schema:
+            format: int64
+            maximum: 1440
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaveQuote"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+      x-permission: leave.request
+  /leave-requests:
+    get:
+      operationId: listLeaveRequests
+      parameters:
+        - description: A member whom the caller supervises. Defaults to the caller.
+          explode: false
+          in: query
+          name: memberId
+          schema:
+            description: A member whom the caller supervises. Defaults to the caller.
+            type: string
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageLeaveRequestSummary"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+      x-permission: leave.request
+    post:
+      operationId: requestLeave
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LeaveRequestInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaveRequest"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+        - Approvals
+        - Board
+        - Plans
+      x-permission: leave.request
+  /leave-requests/{requestId}:
+    get:
+      operationId: getLeaveRequest
+      parameters:
+        - in: path
+          name: requestId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaveRequestDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+      x-permission: leave.request
+  /leave-requests/{requestId}/approval:
+    post:
+      operationId: approveLeaveRequest
+      parameters:
+        - in: path
+          name: requestId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaveRequest"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+        - Approvals
+        - Board
+        - Plans
+      x-permission: leave.manage
+  /leave-requests/{requestId}/cancellation:
+    post:
+      operationId: cancelLeaveRequest
+      parameters:
+        - in: path
+          name: requestId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LeaveReasonInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaveRequest"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+        - Approvals
+        - Board
+        - Plans
+      x-permission: leave.request
+  /leave-requests/{requestId}/rejection:
+    post:
+      operationId: rejectLeaveRequest
+      parameters:
+        - in: path
+          name: requestId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LeaveReasonInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaveRequest"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+        - Approvals
+        - Board
+        - Plans
+      x-permission: leave.manage
+  /leave-types:
+    get:
+      operationId: listLeaveTypes
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/LeaveType"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - LeaveTypes
+      x-permission: leave.request
+    post:
+      operationId: createLeaveType
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateLeaveTypeInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaveType"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - LeaveTypes
+        - Leave
+      x-permission: leave.administer
+  /leave-types/{leaveTypeId}:
+    put:
+      operationId: updateLeaveType
+      parameters:
+        - in: path
+          name: leaveTypeId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateLeaveTypeInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaveType"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - LeaveTypes
+        - Leave
+      x-permission: leave.administer
+  /leave-types/{leaveTypeId}/balances:
+    get:
+      operationId: listMemberLeaveBalances
+      parameters:
+        - in: path
+          name: leaveTypeId
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/LeaveBalance"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+      x-permission: leave.administer
+  /leave-types/{leaveTypeId}/ledger:
+    get:
+      operationId: listLeaveLedger
+      parameters:
+        - in: path
+          name: leaveTypeId
+          required: true
+          schema:
+            type: string
+        - description: A member whom the caller supervises. Defaults to the caller.
+          explode: false
+          in: query
+          name: memberId
+          schema:
+            description: A member whom the caller supervises. Defaults to the caller.
+            type: string
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageLeaveLedgerEntry"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+      x-permission: leave.request
   /me:
     get:
       operationId: getProfile
@@ -1852,6 +3246,42 @@ paths:
       tags:
         - Members
       x-permission: organization.administer
+  /members/{memberId}/leave:
+    post:
+      operationId: recordLeave
+      parameters:
+        - in: path
+          name: memberId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LeaveRequestInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaveRequest"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+        - Approvals
+        - Board
+        - Plans
+      x-permission: leave.manage
   /members/{memberId}/reactivation:
     post:
       operationId: reactivateMember

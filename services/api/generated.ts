@@ -6,6 +6,9 @@ export const addTagTypes = [
   "Board",
   "Timesheets",
   "Approvals",
+  "Leave",
+  "Plans",
+  "LeaveTypes",
   "Profile",
   "Members",
   "Inbox",
@@ -91,6 +94,38 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Clock", "Board", "Timesheets", "Approvals"],
       }),
+      listHolidays: build.query<ListHolidaysApiResponse, ListHolidaysApiArg>({
+        query: (queryArg) => ({
+          url: `/holidays`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["Leave"],
+      }),
+      createHoliday: build.mutation<
+        CreateHolidayApiResponse,
+        CreateHolidayApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/holidays`,
+          method: "POST",
+          body: queryArg.createHolidayInput,
+        }),
+        invalidatesTags: ["Leave", "Timesheets"],
+      }),
+      updateHoliday: build.mutation<
+        UpdateHolidayApiResponse,
+        UpdateHolidayApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/holidays/${queryArg.holidayId}`,
+          method: "PUT",
+          body: queryArg.updateHolidayInput,
+        }),
+        invalidatesTags: ["Leave", "Timesheets"],
+      }),
       previewInvitation: build.mutation<
         PreviewInvitationApiResponse,
         PreviewInvitationApiArg
@@ -101,6 +136,180 @@ const injectedRtkApi = api
           body: queryArg.invitationCode,
         }),
         invalidatesTags: [],
+      }),
+      adjustLeaveBalances: build.mutation<
+        AdjustLeaveBalancesApiResponse,
+        AdjustLeaveBalancesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-adjustments`,
+          method: "POST",
+          body: queryArg.leaveAdjustmentInput,
+        }),
+        invalidatesTags: ["Leave", "Timesheets"],
+      }),
+      listLeaveApprovals: build.query<
+        ListLeaveApprovalsApiResponse,
+        ListLeaveApprovalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-approvals`,
+          params: {
+            status: queryArg.status,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Leave"],
+      }),
+      getPendingLeaveCount: build.query<
+        GetPendingLeaveCountApiResponse,
+        GetPendingLeaveCountApiArg
+      >({
+        query: () => ({ url: `/leave-approvals/count` }),
+        providesTags: ["Leave"],
+      }),
+      listLeaveBalances: build.query<
+        ListLeaveBalancesApiResponse,
+        ListLeaveBalancesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-balances`,
+          params: {
+            memberId: queryArg.memberId,
+          },
+        }),
+        providesTags: ["Leave"],
+      }),
+      getLeaveQuote: build.query<GetLeaveQuoteApiResponse, GetLeaveQuoteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/leave-quote`,
+            params: {
+              memberId: queryArg.memberId,
+              leaveTypeId: queryArg.leaveTypeId,
+              from: queryArg["from"],
+              to: queryArg.to,
+              partDayMin: queryArg.partDayMin,
+            },
+          }),
+          providesTags: ["Leave"],
+        },
+      ),
+      listLeaveRequests: build.query<
+        ListLeaveRequestsApiResponse,
+        ListLeaveRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-requests`,
+          params: {
+            memberId: queryArg.memberId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Leave"],
+      }),
+      requestLeave: build.mutation<RequestLeaveApiResponse, RequestLeaveApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/leave-requests`,
+            method: "POST",
+            body: queryArg.leaveRequestInput,
+          }),
+          invalidatesTags: ["Leave", "Approvals", "Board", "Plans"],
+        },
+      ),
+      getLeaveRequest: build.query<
+        GetLeaveRequestApiResponse,
+        GetLeaveRequestApiArg
+      >({
+        query: (queryArg) => ({ url: `/leave-requests/${queryArg.requestId}` }),
+        providesTags: ["Leave"],
+      }),
+      approveLeaveRequest: build.mutation<
+        ApproveLeaveRequestApiResponse,
+        ApproveLeaveRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-requests/${queryArg.requestId}/approval`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Leave", "Approvals", "Board", "Plans"],
+      }),
+      cancelLeaveRequest: build.mutation<
+        CancelLeaveRequestApiResponse,
+        CancelLeaveRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-requests/${queryArg.requestId}/cancellation`,
+          method: "POST",
+          body: queryArg.leaveReasonInput,
+        }),
+        invalidatesTags: ["Leave", "Approvals", "Board", "Plans"],
+      }),
+      rejectLeaveRequest: build.mutation<
+        RejectLeaveRequestApiResponse,
+        RejectLeaveRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-requests/${queryArg.requestId}/rejection`,
+          method: "POST",
+          body: queryArg.leaveReasonInput,
+        }),
+        invalidatesTags: ["Leave", "Approvals", "Board", "Plans"],
+      }),
+      listLeaveTypes: build.query<
+        ListLeaveTypesApiResponse,
+        ListLeaveTypesApiArg
+      >({
+        query: () => ({ url: `/leave-types` }),
+        providesTags: ["LeaveTypes"],
+      }),
+      createLeaveType: build.mutation<
+        CreateLeaveTypeApiResponse,
+        CreateLeaveTypeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-types`,
+          method: "POST",
+          body: queryArg.createLeaveTypeInput,
+        }),
+        invalidatesTags: ["LeaveTypes", "Leave"],
+      }),
+      updateLeaveType: build.mutation<
+        UpdateLeaveTypeApiResponse,
+        UpdateLeaveTypeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-types/${queryArg.leaveTypeId}`,
+          method: "PUT",
+          body: queryArg.updateLeaveTypeInput,
+        }),
+        invalidatesTags: ["LeaveTypes", "Leave"],
+      }),
+      listMemberLeaveBalances: build.query<
+        ListMemberLeaveBalancesApiResponse,
+        ListMemberLeaveBalancesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-types/${queryArg.leaveTypeId}/balances`,
+        }),
+        providesTags: ["Leave"],
+      }),
+      listLeaveLedger: build.query<
+        ListLeaveLedgerApiResponse,
+        ListLeaveLedgerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-types/${queryArg.leaveTypeId}/ledger`,
+          params: {
+            memberId: queryArg.memberId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Leave"],
       }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/me` }),
@@ -259,6 +468,14 @@ const injectedRtkApi = api
           invalidatesTags: ["Members"],
         },
       ),
+      recordLeave: build.mutation<RecordLeaveApiResponse, RecordLeaveApiArg>({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.memberId}/leave`,
+          method: "POST",
+          body: queryArg.leaveRequestInput,
+        }),
+        invalidatesTags: ["Leave", "Approvals", "Board", "Plans"],
+      }),
       reactivateMember: build.mutation<
         ReactivateMemberApiResponse,
         ReactivateMemberApiArg
@@ -401,10 +618,113 @@ export type ResolveClockFlagsApiResponse = /** status 200 OK */ ClockEvent;
 export type ResolveClockFlagsApiArg = {
   eventId: string;
 };
+export type ListHolidaysApiResponse = /** status 200 OK */ Holiday[];
+export type ListHolidaysApiArg = {
+  from: string;
+  to: string;
+};
+export type CreateHolidayApiResponse = /** status 200 OK */ Holiday;
+export type CreateHolidayApiArg = {
+  createHolidayInput: CreateHolidayInput;
+};
+export type UpdateHolidayApiResponse = /** status 200 OK */ Holiday;
+export type UpdateHolidayApiArg = {
+  holidayId: string;
+  updateHolidayInput: UpdateHolidayInput;
+};
 export type PreviewInvitationApiResponse =
   /** status 200 OK */ InvitationPreview;
 export type PreviewInvitationApiArg = {
   invitationCode: InvitationCode;
+};
+export type AdjustLeaveBalancesApiResponse =
+  /** status 200 OK */ LeaveAdjustmentResult;
+export type AdjustLeaveBalancesApiArg = {
+  leaveAdjustmentInput: LeaveAdjustmentInput;
+};
+export type ListLeaveApprovalsApiResponse =
+  /** status 200 OK */ PageLeaveRequestSummary;
+export type ListLeaveApprovalsApiArg = {
+  status?: "pending" | "approved";
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type GetPendingLeaveCountApiResponse =
+  /** status 200 OK */ PendingLeaveCount;
+export type GetPendingLeaveCountApiArg = void;
+export type ListLeaveBalancesApiResponse =
+  /** status 200 OK */ LeaveBalanceSummary[];
+export type ListLeaveBalancesApiArg = {
+  /** A member whom the caller supervises. Defaults to the caller. */
+  memberId?: string;
+};
+export type GetLeaveQuoteApiResponse = /** status 200 OK */ LeaveQuote;
+export type GetLeaveQuoteApiArg = {
+  /** A member whom the caller supervises. Defaults to the caller. */
+  memberId?: string;
+  leaveTypeId: string;
+  from: string;
+  to: string;
+  partDayMin?: number;
+};
+export type ListLeaveRequestsApiResponse =
+  /** status 200 OK */ PageLeaveRequestSummary;
+export type ListLeaveRequestsApiArg = {
+  /** A member whom the caller supervises. Defaults to the caller. */
+  memberId?: string;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type RequestLeaveApiResponse = /** status 200 OK */ LeaveRequest;
+export type RequestLeaveApiArg = {
+  leaveRequestInput: LeaveRequestInput;
+};
+export type GetLeaveRequestApiResponse =
+  /** status 200 OK */ LeaveRequestDetail;
+export type GetLeaveRequestApiArg = {
+  requestId: string;
+};
+export type ApproveLeaveRequestApiResponse = /** status 200 OK */ LeaveRequest;
+export type ApproveLeaveRequestApiArg = {
+  requestId: string;
+};
+export type CancelLeaveRequestApiResponse = /** status 200 OK */ LeaveRequest;
+export type CancelLeaveRequestApiArg = {
+  requestId: string;
+  leaveReasonInput: LeaveReasonInput;
+};
+export type RejectLeaveRequestApiResponse = /** status 200 OK */ LeaveRequest;
+export type RejectLeaveRequestApiArg = {
+  requestId: string;
+  leaveReasonInput: LeaveReasonInput;
+};
+export type ListLeaveTypesApiResponse = /** status 200 OK */ LeaveType[];
+export type ListLeaveTypesApiArg = void;
+export type CreateLeaveTypeApiResponse = /** status 200 OK */ LeaveType;
+export type CreateLeaveTypeApiArg = {
+  createLeaveTypeInput: CreateLeaveTypeInput;
+};
+export type UpdateLeaveTypeApiResponse = /** status 200 OK */ LeaveType;
+export type UpdateLeaveTypeApiArg = {
+  leaveTypeId: string;
+  updateLeaveTypeInput: UpdateLeaveTypeInput;
+};
+export type ListMemberLeaveBalancesApiResponse =
+  /** status 200 OK */ LeaveBalance[];
+export type ListMemberLeaveBalancesApiArg = {
+  leaveTypeId: string;
+};
+export type ListLeaveLedgerApiResponse =
+  /** status 200 OK */ PageLeaveLedgerEntry;
+export type ListLeaveLedgerApiArg = {
+  leaveTypeId: string;
+  /** A member whom the caller supervises. Defaults to the caller. */
+  memberId?: string;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
 };
 export type GetProfileApiResponse = /** status 200 OK */ Profile;
 export type GetProfileApiArg = void;
@@ -480,6 +800,11 @@ export type InviteMemberApiResponse = /** status 200 OK */ Invitation;
 export type InviteMemberApiArg = {
   memberId: string;
   invitationInput: InvitationInput;
+};
+export type RecordLeaveApiResponse = /** status 200 OK */ LeaveRequest;
+export type RecordLeaveApiArg = {
+  memberId: string;
+  leaveRequestInput: LeaveRequestInput;
 };
 export type ReactivateMemberApiResponse = /** status 200 OK */ Member;
 export type ReactivateMemberApiArg = {
@@ -567,6 +892,20 @@ export type Problem = {
     | "common.too_low"
     | "common.too_short"
     | "common.unauthenticated"
+    | "leave.already_decided"
+    | "leave.deduction_over_balance"
+    | "leave.duplicate_holiday"
+    | "leave.end_before_start"
+    | "leave.insufficient_balance"
+    | "leave.no_working_time"
+    | "leave.nothing_to_deduct"
+    | "leave.overlap"
+    | "leave.part_day_on_range"
+    | "leave.part_day_too_long"
+    | "leave.range_too_long"
+    | "leave.toil_required"
+    | "leave.type_archived"
+    | "leave.type_has_no_balance"
     | "media.storage_unavailable"
     | "media.too_many_pixels"
     | "media.unreadable";
@@ -648,12 +987,268 @@ export type ClockEventInput = {
   /** The device's time at this attempt to send. */
   sentAt: string;
 };
+export type Holiday = {
+  date: string;
+  id: string;
+  name: string;
+};
+export type CreateHolidayInput = {
+  clientId: string;
+  date: string;
+  name: string;
+};
+export type UpdateHolidayInput = {
+  date: string;
+  isArchived: boolean;
+  name: string;
+};
 export type InvitationPreview = {
   displayName: string;
   organizationName: string;
 };
 export type InvitationCode = {
   code: string;
+};
+export type LeaveAdjustmentResult = {
+  memberCount: number;
+  /** Negative for a deduction. */
+  totalMin: number;
+};
+export type LeaveAdjustmentInput = {
+  clientId: string;
+  kind: "grant" | "correction" | "expiry" | "payout";
+  leaveTypeId: string;
+  memberIds: string[];
+  /** The amount per member. Only a correction may be negative. */
+  minutes?: number;
+  /** Required for a correction. */
+  note?: string;
+  /** For an expiry or payout, instead of minutes: deducts whatever each balance has above this. */
+  remainingMin?: number;
+};
+export type LeaveAbsence = {
+  from: string;
+  isPending: boolean;
+  memberId: string;
+  memberName: string;
+  requestId: string;
+  to: string;
+};
+export type LeaveRequestSummary = {
+  /** For supervisors: the first 20 overlapping requests of colleagues in the member's areas. */
+  absences: LeaveAbsence[];
+  /** The number of colleagues with an overlapping request. */
+  absentCount: number;
+  /** The member's current balance. Absent for an unpaid type. */
+  balanceMin?: number;
+  cancellationReason: string;
+  cancelledAt?: string;
+  cancelledBy?: string;
+  createdAt: string;
+  createdBy: string;
+  decidedAt?: string;
+  deciderId?: string;
+  from: string;
+  id: string;
+  leaveTypeId: string;
+  memberId: string;
+  memberName: string;
+  /** The cost, fixed when the request was made. */
+  minutes: number;
+  partDayMin?: number;
+  reason: string;
+  rejectionReason: string;
+  status: "pending" | "approved" | "rejected" | "cancelled";
+  to: string;
+  typeIconName: string;
+  typeName: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type PageLeaveRequestSummary = {
+  items: LeaveRequestSummary[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type PendingLeaveCount = {
+  count: number;
+};
+export type LeaveType = {
+  archivedAt?: string;
+  iconName: string;
+  id: string;
+  isToil: boolean;
+  /** An unpaid type needs no balance. */
+  isUnpaid: boolean;
+  name: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type LeaveBalanceSummary = {
+  /** The balance directly after the latest grant; 0 without a grant. */
+  grantedMin: number;
+  leaveType: LeaveType;
+  leaveTypeId: string;
+  memberId: string;
+  minutes: number;
+  pendingMin: number;
+};
+export type LeaveRequestDay = {
+  date: string;
+  minutes: number;
+};
+export type LeaveQuote = {
+  /** The balance less pending requests. Absent for an unpaid type. */
+  availableMin?: number;
+  days: LeaveRequestDay[];
+  /** The holidays that fall on the member's working days. */
+  holidays: Holiday[];
+  minutes: number;
+  /** The problem that submitting would return. */
+  refusal?: Problem;
+};
+export type LeaveRequest = {
+  cancellationReason: string;
+  cancelledAt?: string;
+  cancelledBy?: string;
+  createdAt: string;
+  createdBy: string;
+  decidedAt?: string;
+  deciderId?: string;
+  from: string;
+  id: string;
+  leaveTypeId: string;
+  memberId: string;
+  /** The cost, fixed when the request was made. */
+  minutes: number;
+  partDayMin?: number;
+  reason: string;
+  rejectionReason: string;
+  status: "pending" | "approved" | "rejected" | "cancelled";
+  to: string;
+};
+export type LeaveRequestInput = {
+  clientId: string;
+  from: string;
+  leaveTypeId: string;
+  partDayMin?: number;
+  reason?: string;
+  to: string;
+};
+export type LeaveRequestDetail = {
+  /** For supervisors: the first 20 overlapping requests of colleagues in the member's areas. */
+  absences: LeaveAbsence[];
+  /** The number of colleagues with an overlapping request. */
+  absentCount: number;
+  /** The member's current balance. Absent for an unpaid type. */
+  balanceMin?: number;
+  canCancel: boolean;
+  canDecide: boolean;
+  cancellationReason: string;
+  cancelledAt?: string;
+  cancelledBy?: string;
+  cancellerName: string;
+  createdAt: string;
+  createdBy: string;
+  days: LeaveRequestDay[];
+  decidedAt?: string;
+  deciderId?: string;
+  deciderName: string;
+  from: string;
+  id: string;
+  leaveTypeId: string;
+  memberId: string;
+  memberName: string;
+  /** The cost, fixed when the request was made. */
+  minutes: number;
+  partDayMin?: number;
+  reason: string;
+  rejectionReason: string;
+  status: "pending" | "approved" | "rejected" | "cancelled";
+  to: string;
+  typeIconName: string;
+  typeName: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type LeaveReasonInput = {
+  /** Optional only when members cancel their own leave. */
+  reason?: string;
+};
+export type CreateLeaveTypeInput = {
+  clientId: string;
+  iconName: string;
+  isUnpaid: boolean;
+  name: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type UpdateLeaveTypeInput = {
+  iconName: string;
+  isArchived: boolean;
+  name: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type LeaveBalance = {
+  /** The balance directly after the latest grant; 0 without a grant. */
+  grantedMin: number;
+  leaveTypeId: string;
+  memberId: string;
+  minutes: number;
+};
+export type LeaveLedgerEntry = {
+  actorName: string;
+  at: string;
+  /** The balance after this entry. */
+  balanceMin: number;
+  /** The first date of the leave, the start of the week that earned time off in lieu, or the date of an adjustment. */
+  date: string;
+  id: number;
+  kind:
+    | "grant"
+    | "leave"
+    | "cancellation"
+    | "toil"
+    | "correction"
+    | "expiry"
+    | "payout";
+  leaveTypeId: string;
+  memberId: string;
+  /** Negative for a deduction. */
+  minutes: number;
+  note: string;
+  requestId?: string;
+};
+export type PageLeaveLedgerEntry = {
+  items: LeaveLedgerEntry[];
+  /** Absent on the last page. */
+  nextCursor?: string;
 };
 export type Account = {
   email?: string;
@@ -839,7 +1434,14 @@ export type ReactivationInput = {
 export type Notification = {
   createdAt: string;
   id: number;
-  kind: "clock.corrected";
+  kind:
+    | "clock.corrected"
+    | "leave.approved"
+    | "leave.cancelled"
+    | "leave.recorded"
+    | "leave.rejected"
+    | "leave.requested"
+    | "leave.withdrawn";
   parameters: {
     [key: string]: unknown;
   };
@@ -902,7 +1504,36 @@ export const {
   useLazyGetClockStateQuery,
   useRecordClockEventMutation,
   useResolveClockFlagsMutation,
+  useListHolidaysQuery,
+  useLazyListHolidaysQuery,
+  useCreateHolidayMutation,
+  useUpdateHolidayMutation,
   usePreviewInvitationMutation,
+  useAdjustLeaveBalancesMutation,
+  useListLeaveApprovalsQuery,
+  useLazyListLeaveApprovalsQuery,
+  useGetPendingLeaveCountQuery,
+  useLazyGetPendingLeaveCountQuery,
+  useListLeaveBalancesQuery,
+  useLazyListLeaveBalancesQuery,
+  useGetLeaveQuoteQuery,
+  useLazyGetLeaveQuoteQuery,
+  useListLeaveRequestsQuery,
+  useLazyListLeaveRequestsQuery,
+  useRequestLeaveMutation,
+  useGetLeaveRequestQuery,
+  useLazyGetLeaveRequestQuery,
+  useApproveLeaveRequestMutation,
+  useCancelLeaveRequestMutation,
+  useRejectLeaveRequestMutation,
+  useListLeaveTypesQuery,
+  useLazyListLeaveTypesQuery,
+  useCreateLeaveTypeMutation,
+  useUpdateLeaveTypeMutation,
+  useListMemberLeaveBalancesQuery,
+  useLazyListMemberLeaveBalancesQuery,
+  useListLeaveLedgerQuery,
+  useLazyListLeaveLedgerQuery,
   useGetProfileQuery,
   useLazyGetProfileQuery,
   useChangeEmailMutation,
@@ -926,6 +1557,7 @@ export const {
   useRecordCrewClockEventMutation,
   useDeactivateMemberMutation,
   useInviteMemberMutation,
+  useRecordLeaveMutation,
   useReactivateMemberMutation,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
