@@ -1,4 +1,3 @@
-// Package sales implements the sales feature.
 package sales
 
 import "growbench/server/internal/database"
