@@ -49,6 +49,7 @@ function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; on
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
+      testID="tab-bar"
       role="tablist"
       className="absolute inset-x-0 bottom-0 flex-row rounded-t-3xl bg-tab-bar px-3"
       style={{ paddingBottom: Math.max(insets.bottom, 6) }}

@@ -63,6 +63,18 @@ components:
         - memberId
         - issuedAt
       type: object
+    BulkInvitationInput:
+      additionalProperties: false
+      properties:
+        memberIds:
+          items:
+            type: string
+          maxItems: 5000
+          minItems: 1
+          type: array
+      required:
+        - memberIds
+      type: object
     ChangeEmailInput:
       additionalProperties: false
       properties:
@@ -2157,6 +2169,35 @@ paths:
         - Leave
         - Timesheets
       x-permission: leave.administer
+  /invitations:
+    post:
+      operationId: inviteMembers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BulkInvitationInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/Invitation"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Members
+      x-permission: organization.administer
   /invitations/preview:
     post:
       operationId: previewInvitation

@@ -104,7 +104,7 @@ export function Screen({ title, actions, header, footer, isScrollable = true, on
         <View className="flex-1 gap-3 px-5">{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <KeyboardStickyView testID="keyboard-footer" offset={{ opened: insets.bottom }}>
           <View
             className="gap-2 border-t border-border bg-white px-5 pt-3"
             style={{ paddingBottom: paddingBottom - 4 }}

@@ -71,7 +71,7 @@ export function ProfileScreen() {
         />
         <ListRow
           title={t('profile.email')}
-          subtitle={account.email ?? t('profile.noEmail')}
+          subtitle={account.email ?? t('common.notSet')}
           leading={<IconDisc name="email-outline" />}
           onPress={() => setOpenSheet('email')}
         />

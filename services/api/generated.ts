@@ -7,10 +7,10 @@ export const addTagTypes = [
   "Timesheets",
   "Approvals",
   "Leave",
+  "Members",
   "Plans",
   "LeaveTypes",
   "Profile",
-  "Members",
   "Inbox",
   "Sites",
 ] as const;
@@ -125,6 +125,17 @@ const injectedRtkApi = api
           body: queryArg.updateHolidayInput,
         }),
         invalidatesTags: ["Leave", "Timesheets"],
+      }),
+      inviteMembers: build.mutation<
+        InviteMembersApiResponse,
+        InviteMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invitations`,
+          method: "POST",
+          body: queryArg.bulkInvitationInput,
+        }),
+        invalidatesTags: ["Members"],
       }),
       previewInvitation: build.mutation<
         PreviewInvitationApiResponse,
@@ -632,6 +643,10 @@ export type UpdateHolidayApiArg = {
   holidayId: string;
   updateHolidayInput: UpdateHolidayInput;
 };
+export type InviteMembersApiResponse = /** status 200 OK */ Invitation[];
+export type InviteMembersApiArg = {
+  bulkInvitationInput: BulkInvitationInput;
+};
 export type PreviewInvitationApiResponse =
   /** status 200 OK */ InvitationPreview;
 export type PreviewInvitationApiArg = {
@@ -1001,6 +1016,16 @@ export type UpdateHolidayInput = {
   date: string;
   isArchived: boolean;
   name: string;
+};
+export type Invitation = {
+  code: string;
+  displayName: string;
+  expiresAt: string;
+  mailStatus: "none" | "queued" | "failed";
+  memberId: string;
+};
+export type BulkInvitationInput = {
+  memberIds: string[];
 };
 export type InvitationPreview = {
   displayName: string;
@@ -1418,13 +1443,6 @@ export type CrewClockEventInput = {
 export type DeactivationInput = {
   reason: string;
 };
-export type Invitation = {
-  code: string;
-  displayName: string;
-  expiresAt: string;
-  mailStatus: "none" | "queued" | "failed";
-  memberId: string;
-};
 export type InvitationInput = {
   email?: string;
 };
@@ -1508,6 +1526,7 @@ export const {
   useLazyListHolidaysQuery,
   useCreateHolidayMutation,
   useUpdateHolidayMutation,
+  useInviteMembersMutation,
   usePreviewInvitationMutation,
   useAdjustLeaveBalancesMutation,
   useListLeaveApprovalsQuery,

@@ -43,4 +43,7 @@ var organizationAccessCases = []accessCase{
 	{operationID: "inviteMember", roles: adminRoles, build: func(actor *apitest.Member) request {
 		return request{http.MethodPost, createMemberPath(actor) + "/invitation", apitest.Body{}}
 	}},
+	{operationID: "inviteMembers", roles: adminRoles, build: func(actor *apitest.Member) request {
+		return request{http.MethodPost, "/invitations", apitest.Body{"memberIds": []uuid.UUID{actor.ID}}}
+	}},
 }

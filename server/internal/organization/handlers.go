@@ -75,4 +75,8 @@ func (s *Service) registerMemberRoutes(router *endpoint.Router) {
 		func(ctx context.Context, actor *access.Principal, input *memberRequest[InvitationInput]) (Invitation, error) {
 			return s.InviteMember(ctx, actor, input.MemberID, input.Body)
 		})
+	endpoint.Register(router, endpoint.Operation{ID: "inviteMembers", Route: "POST /invitations", Permission: access.Administer, Tags: tags},
+		func(ctx context.Context, actor *access.Principal, input *struct{ Body BulkInvitationInput }) ([]Invitation, error) {
+			return s.InviteMembers(ctx, actor, input.Body.MemberIDs)
+		})
 }

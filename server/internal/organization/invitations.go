@@ -43,6 +43,11 @@ type InvitationInput struct {
 	Email string `json:"email,omitempty" format:"email" maxLength:"254"`
 }
 
+// BulkInvitationInput is the request to invite several members.
+type BulkInvitationInput struct {
+	MemberIDs database.UUIDArray `json:"memberIds" minItems:"1" maxItems:"5000"`
+}
+
 // Invitation is a newly issued invitation. Only the hash of its code is stored.
 type Invitation struct {
 	MemberID    uuid.UUID `json:"memberId"`
@@ -63,34 +68,52 @@ func hashInvitationCode(code string) []byte {
 	return hash[:]
 }
 
-// InviteMember issues a single-use code that replaces the member's previous one, and mails it when there is an address.
-func (s *Service) InviteMember(ctx context.Context, actor *access.Principal, memberID uuid.UUID, input InvitationInput) (Invitation, error) {
+// InviteMembers issues a single-use code for each member, in name order. It replaces the member's previous code.
+func (s *Service) InviteMembers(ctx context.Context, actor *access.Principal, memberIDs database.UUIDArray) ([]Invitation, error) {
 	query := s.db.Use(ctx)
-	member, err := database.Find[Member](query, actor.OrgID, memberID)
+	var members []Member
+	if err := query.Where("org_id = ? AND id = ANY(?)", actor.OrgID, memberIDs).Order("display_name, id").Find(&members).Error; err != nil {
+		return nil, err
+	}
+	if len(members) != len(memberIDs.Unique()) {
+		return nil, apperror.ErrNotFound
+	}
+	issued, rows := make([]Invitation, len(members)), make([]invitation, len(members))
+	for index, member := range members {
+		if !member.Active {
+			return nil, errInactiveMember
+		}
+		random := rand.Text()
+		code, expiresAt := random[0:4]+"-"+random[4:8]+"-"+random[8:12], actor.Now.Add(invitationLifetime)
+		issued[index] = Invitation{MemberID: member.ID, DisplayName: member.DisplayName, Code: code, ExpiresAt: expiresAt, MailStatus: "none"}
+		rows[index] = invitation{MemberID: member.ID, OrgID: member.OrgID, CodeHash: hashInvitationCode(code), ExpiresAt: expiresAt}
+	}
+	return issued, query.Clauses(clause.OnConflict{UpdateAll: true}).Create(&rows).Error
+}
+
+// InviteMember issues one invitation, and mails it when there is an address.
+func (s *Service) InviteMember(ctx context.Context, actor *access.Principal, memberID uuid.UUID, input InvitationInput) (Invitation, error) {
+	invitations, err := s.InviteMembers(ctx, actor, database.UUIDArray{memberID})
 	if err != nil {
 		return Invitation{}, err
 	}
-	if !member.Active {
-		return Invitation{}, errInactiveMember
-	}
-	random := rand.Text()
-	issued := Invitation{
-		MemberID: member.ID, DisplayName: member.DisplayName, MailStatus: "none",
-		Code: random[0:4] + "-" + random[4:8] + "-" + random[8:12], ExpiresAt: actor.Now.Add(invitationLifetime),
-	}
-	row := invitation{MemberID: member.ID, OrgID: member.OrgID, CodeHash: hashInvitationCode(issued.Code), ExpiresAt: issued.ExpiresAt}
-	if err := query.Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil || input.Email == "" {
-		return issued, err
+	issued := invitations[0]
+	if input.Email == "" {
+		return issued, nil
 	}
 	issued.MailStatus = "queued"
-	if err := s.mailInvitation(ctx, member, input.Email, issued.Code); err != nil {
-		slog.Warn("invitation mail not enqueued", "memberId", member.ID, "error", err)
+	if err := s.mailInvitation(ctx, actor, issued, input.Email); err != nil {
+		slog.Warn("invitation mail not enqueued", "memberId", memberID, "error", err)
 		issued.MailStatus = "failed"
 	}
 	return issued, nil
 }
 
-func (s *Service) mailInvitation(ctx context.Context, member Member, address, code string) error {
+func (s *Service) mailInvitation(ctx context.Context, actor *access.Principal, issued Invitation, address string) error {
+	member, err := database.Find[Member](s.db.Use(ctx), actor.OrgID, issued.MemberID)
+	if err != nil {
+		return err
+	}
 	employer, err := s.Get(ctx, member.OrgID)
 	if err != nil {
 		return err
@@ -99,7 +122,7 @@ func (s *Service) mailInvitation(ctx context.Context, member Member, address, co
 	if member.Language != nil {
 		language = *member.Language
 	}
-	placeholders := []string{"{name}", member.DisplayName, "{organization}", employer.Name, "{code}", code}
+	placeholders := []string{"{name}", member.DisplayName, "{organization}", employer.Name, "{code}", issued.Code}
 	return s.enqueueMail(ctx, mail.Message{
 		To:      address,
 		Subject: messages.Format(language, "invitationSubject", placeholders...),

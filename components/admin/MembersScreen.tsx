@@ -1,0 +1,82 @@
+import bustsInSilhouette from '@iconify-icons/fluent-emoji-flat/busts-in-silhouette';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Avatar,
+  IconButton,
+  List,
+  ListRow,
+  Notice,
+  Screen,
+  SearchField,
+  SegmentedControl,
+  useAreas,
+} from '@/components/common';
+import { useListColleaguesQuery, type Colleague } from '@/services/api';
+import { filterBySearch, joinParts } from '@/utils/text';
+
+import { PrintInvitationsSheet } from './invitationSlips';
+import { MemberStatusTag } from './MemberStatusTag';
+
+export function MembersScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useListColleaguesQuery();
+  const { getAreaName } = useAreas();
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState<'active' | 'deactivated'>('active');
+  const [isPrinting, setIsPrinting] = useState(false);
+
+  const describeMember = ({ roles, areaIds }: Colleague) =>
+    joinParts(roles.map((role) => t(`common.roles.${role}`)).join(', '), areaIds.map(getAreaName).join(', '));
+  const members = (query.currentData ?? []).filter((member) => member.active === (status === 'active'));
+  const unlinkedIds = members.filter((member) => member.active && !member.hasAccount).map((member) => member.id);
+  const addAction = {
+    label: t('admin.members.add'),
+    icon: 'plus',
+    onPress: () => navigation.navigate('MemberForm', {}),
+  } as const;
+
+  return (
+    <Screen title={t('admin.members.title')} actions={<IconButton {...addAction} />} isScrollable={false}>
+      <SearchField placeholder={t('admin.members.search')} onSearch={setSearch} />
+      <SegmentedControl
+        value={status}
+        onChange={setStatus}
+        options={[
+          { value: 'active', label: t('admin.members.active') },
+          { value: 'deactivated', label: t('admin.members.deactivated') },
+        ]}
+      />
+      <List
+        query={query}
+        items={filterBySearch(members, search, (member) => `${member.displayName} ${describeMember(member)}`)}
+        separator="line"
+        getKey={(member) => member.id}
+        header={
+          unlinkedIds.length > 0 && (
+            <Notice
+              tone="info"
+              icon="printer-outline"
+              message={t('admin.invitation.printAll', { count: unlinkedIds.length })}
+              onPress={() => setIsPrinting(true)}
+            />
+          )
+        }
+        empty={{ picture: bustsInSilhouette, title: t('common.noMatches'), action: addAction }}
+        renderItem={(member) => (
+          <ListRow
+            title={member.displayName}
+            subtitle={describeMember(member)}
+            leading={<Avatar name={member.displayName} />}
+            trailing={member.active && <MemberStatusTag {...member} />}
+            onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })}
+          />
+        )}
+      />
+      {isPrinting && <PrintInvitationsSheet memberIds={unlinkedIds} onClose={() => setIsPrinting(false)} />}
+    </Screen>
+  );
+}

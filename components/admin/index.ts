@@ -1,0 +1,1 @@
+export { PrintInvitationsSheet } from './invitationSlips';

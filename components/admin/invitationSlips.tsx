@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet, useFormat, useServices } from '@/components/common';
+import { useInviteMembersMutation, type Invitation } from '@/services/api';
+import { useProfile } from '@/store';
+import { html, renderDocument, renderQrCode } from '@/utils/html';
+
+const SLIP_STYLES = `
+  .slip { display: flex; align-items: center; gap: 6mm; padding: 5mm 0; border-bottom: 0.3mm dashed #5B616B; break-inside: avoid; }
+  .slip .qr { flex: none; width: 40mm; }
+  .slip h2, .slip p { margin: 0 0 1.5mm; }
+  .code { font: bold 18pt monospace; letter-spacing: 0.5mm; }`;
+
+export function usePrintInvitationSlips() {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  const { documents } = useServices().adapters;
+  const organization = useProfile().organization.name;
+  const renderSlip = ({ displayName, code, expiresAt }: Invitation) =>
+    html`<div class="slip">
+      ${renderQrCode(code)}
+      <div>
+        <h2>${displayName}</h2>
+        <p>${t('admin.invitation.slipInstruction', { organization })}</p>
+        <p class="code">${code}</p>
+        <p class="muted">${t('admin.invitation.validUntil', { time: formatDateTime(expiresAt) })}</p>
+      </div>
+    </div>`;
+  return (invitations: Invitation[]) =>
+    documents.print(renderDocument(t('admin.invitation.title'), html`${invitations.map(renderSlip)}`, SLIP_STYLES));
+}
+
+/** Issues an invitation for each member and prints the slips. */
+export function PrintInvitationsSheet({ memberIds, onClose }: { memberIds: string[]; onClose: () => void }) {
+  const { t } = useTranslation();
+  const [inviteMembers] = useInviteMembersMutation();
+  const printSlips = usePrintInvitationSlips();
+  return (
+    <ConfirmSheet
+      title={t('admin.invitation.printAll', { count: memberIds.length })}
+      message={t('admin.invitation.replacesCodes')}
+      confirmLabel={t('common.print')}
+      onConfirm={async () => printSlips(await inviteMembers({ bulkInvitationInput: { memberIds } }).unwrap())}
+      onClose={onClose}
+    />
+  );
+}
