@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CountBadge, Icon, TAB_BAR_HEIGHT, Text, type Tab } from '@/components/common';
 import { useProfile } from '@/store';
@@ -46,7 +47,8 @@ function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; on
   );
 }
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+function TabBar({ state, navigation }: BottomTabBarProps) {
+  const insets = useSafeAreaInsets();
   return (
     <View
       testID="tab-bar"

@@ -6,6 +6,7 @@ components:
         email:
           type: string
         id:
+          format: uuid
           type: string
         username:
           type: string
@@ -20,6 +21,7 @@ components:
           format: date-time
           type: string
         clientId:
+          format: uuid
           type: string
         kind:
           enum:
@@ -38,6 +40,7 @@ components:
           format: date-time
           type: string
         id:
+          format: uuid
           type: string
         name:
           type: string
@@ -49,11 +52,13 @@ components:
       additionalProperties: false
       properties:
         id:
+          format: uuid
           type: string
         issuedAt:
           format: date-time
           type: string
         memberId:
+          format: uuid
           type: string
         revokedAt:
           format: date-time
@@ -68,6 +73,7 @@ components:
       properties:
         memberIds:
           items:
+            format: uuid
             type: string
           maxItems: 5000
           minItems: 1
@@ -125,6 +131,7 @@ components:
           type: string
         voidEventIds:
           items:
+            format: uuid
             type: string
           maxItems: 50
           type: array
@@ -141,6 +148,7 @@ components:
           type: string
         enteredBy:
           description: The supervisor who recorded the event for the member.
+          format: uuid
           type: string
         flags:
           items:
@@ -153,6 +161,7 @@ components:
             type: string
           type: array
         id:
+          format: uuid
           type: string
         kind:
           enum:
@@ -163,6 +172,7 @@ components:
           description: Recorded without scanning a poster or badge.
           type: boolean
         memberId:
+          format: uuid
           type: string
         rawAt:
           description: The time that the phone sent, when it differs from at.
@@ -179,8 +189,10 @@ components:
           format: date-time
           type: string
         resolvedBy:
+          format: uuid
           type: string
         siteId:
+          format: uuid
           type: string
         voidReason:
           type: string
@@ -188,6 +200,7 @@ components:
           format: date-time
           type: string
         voidedBy:
+          format: uuid
           type: string
       required:
         - id
@@ -205,6 +218,7 @@ components:
           format: date-time
           type: string
         clientId:
+          format: uuid
           type: string
         code:
           description: The scanned site code. Without it the event is manual.
@@ -246,6 +260,7 @@ components:
           type: boolean
         areaIds:
           items:
+            format: uuid
             type: string
           type: array
         displayName:
@@ -253,6 +268,7 @@ components:
         hasAccount:
           type: boolean
         id:
+          format: uuid
           type: string
         roles:
           items:
@@ -300,6 +316,7 @@ components:
       additionalProperties: false
       properties:
         clientId:
+          format: uuid
           type: string
         name:
           maxLength: 80
@@ -312,6 +329,7 @@ components:
       additionalProperties: false
       properties:
         clientId:
+          format: uuid
           type: string
         date:
           format: date
@@ -328,6 +346,7 @@ components:
       additionalProperties: false
       properties:
         clientId:
+          format: uuid
           type: string
         iconName:
           maxLength: 40
@@ -361,10 +380,12 @@ components:
       properties:
         areaIds:
           items:
+            format: uuid
             type: string
           maxItems: 200
           type: array
         clientId:
+          format: uuid
           type: string
         contractMin:
           format: int64
@@ -419,8 +440,10 @@ components:
       additionalProperties: false
       properties:
         areaId:
+          format: uuid
           type: string
         clientId:
+          format: uuid
           type: string
         name:
           maxLength: 80
@@ -438,8 +461,10 @@ components:
           type: string
         badgeId:
           description: The scanned badge. Without it the event is manual.
+          format: uuid
           type: string
         clientId:
+          format: uuid
           type: string
         isTyped:
           description: A person typed the time, so it is not corrected for skew.
@@ -478,6 +503,7 @@ components:
           format: date
           type: string
         id:
+          format: uuid
           type: string
         name:
           type: string
@@ -503,6 +529,7 @@ components:
             - failed
           type: string
         memberId:
+          format: uuid
           type: string
       required:
         - memberId
@@ -544,6 +571,7 @@ components:
       properties:
         memberIds:
           items:
+            format: uuid
             type: string
           maxItems: 2000
           minItems: 1
@@ -573,10 +601,12 @@ components:
         isPending:
           type: boolean
         memberId:
+          format: uuid
           type: string
         memberName:
           type: string
         requestId:
+          format: uuid
           type: string
         to:
           format: date
@@ -593,6 +623,7 @@ components:
       additionalProperties: false
       properties:
         clientId:
+          format: uuid
           type: string
         kind:
           enum:
@@ -602,9 +633,11 @@ components:
             - payout
           type: string
         leaveTypeId:
+          format: uuid
           type: string
         memberIds:
           items:
+            format: uuid
             type: string
           maxItems: 5000
           minItems: 1
@@ -653,8 +686,10 @@ components:
           format: int64
           type: integer
         leaveTypeId:
+          format: uuid
           type: string
         memberId:
+          format: uuid
           type: string
         minutes:
           format: int64
@@ -675,8 +710,10 @@ components:
         leaveType:
           $ref: "#/components/schemas/LeaveType"
         leaveTypeId:
+          format: uuid
           type: string
         memberId:
+          format: uuid
           type: string
         minutes:
           format: int64
@@ -722,8 +759,10 @@ components:
             - payout
           type: string
         leaveTypeId:
+          format: uuid
           type: string
         memberId:
+          format: uuid
           type: string
         minutes:
           description: Negative for a deduction.
@@ -732,6 +771,7 @@ components:
         note:
           type: string
         requestId:
+          format: uuid
           type: string
       required:
         - id
@@ -789,25 +829,31 @@ components:
           format: date-time
           type: string
         cancelledBy:
+          format: uuid
           type: string
         createdAt:
           format: date-time
           type: string
         createdBy:
+          format: uuid
           type: string
         decidedAt:
           format: date-time
           type: string
         deciderId:
+          format: uuid
           type: string
         from:
           format: date
           type: string
         id:
+          format: uuid
           type: string
         leaveTypeId:
+          format: uuid
           type: string
         memberId:
+          format: uuid
           type: string
         minutes:
           description: The cost, fixed when the request was made.
@@ -883,6 +929,7 @@ components:
           format: date-time
           type: string
         cancelledBy:
+          format: uuid
           type: string
         cancellerName:
           type: string
@@ -890,6 +937,7 @@ components:
           format: date-time
           type: string
         createdBy:
+          format: uuid
           type: string
         days:
           items:
@@ -899,6 +947,7 @@ components:
           format: date-time
           type: string
         deciderId:
+          format: uuid
           type: string
         deciderName:
           type: string
@@ -906,10 +955,13 @@ components:
           format: date
           type: string
         id:
+          format: uuid
           type: string
         leaveTypeId:
+          format: uuid
           type: string
         memberId:
+          format: uuid
           type: string
         memberName:
           type: string
@@ -980,11 +1032,13 @@ components:
       additionalProperties: false
       properties:
         clientId:
+          format: uuid
           type: string
         from:
           format: date
           type: string
         leaveTypeId:
+          format: uuid
           type: string
         partDayMin:
           format: int64
@@ -1025,25 +1079,31 @@ components:
           format: date-time
           type: string
         cancelledBy:
+          format: uuid
           type: string
         createdAt:
           format: date-time
           type: string
         createdBy:
+          format: uuid
           type: string
         decidedAt:
           format: date-time
           type: string
         deciderId:
+          format: uuid
           type: string
         from:
           format: date
           type: string
         id:
+          format: uuid
           type: string
         leaveTypeId:
+          format: uuid
           type: string
         memberId:
+          format: uuid
           type: string
         memberName:
           type: string
@@ -1114,6 +1174,7 @@ components:
         iconName:
           type: string
         id:
+          format: uuid
           type: string
         isToil:
           type: boolean
@@ -1150,6 +1211,7 @@ components:
           type: boolean
         areaIds:
           items:
+            format: uuid
             type: string
           type: array
         contractMin:
@@ -1158,6 +1220,7 @@ components:
         displayName:
           type: string
         id:
+          format: uuid
           type: string
         language:
           enum:
@@ -1169,6 +1232,7 @@ components:
             - uk
           type: string
         orgId:
+          format: uuid
           type: string
         payrollNumber:
           type: string
@@ -1185,6 +1249,7 @@ components:
           format: date
           type: string
         userId:
+          format: uuid
           type: string
         workingMinutes:
           description: Monday first.
@@ -1255,6 +1320,7 @@ components:
       properties:
         areaIds:
           items:
+            format: uuid
             type: string
           maxItems: 200
           type: array
@@ -1310,8 +1376,10 @@ components:
       additionalProperties: false
       properties:
         memberId:
+          format: uuid
           type: string
         orgId:
+          format: uuid
           type: string
         organizationName:
           type: string
@@ -1387,6 +1455,7 @@ components:
             - uk
           type: string
         id:
+          format: uuid
           type: string
         isWeekStartLocked:
           type: boolean
@@ -1422,6 +1491,7 @@ components:
       additionalProperties: false
       properties:
         orgId:
+          format: uuid
           type: string
       required:
         - orgId
@@ -1484,6 +1554,7 @@ components:
           type: string
         key:
           description: The value to store in a record's photoKeys.
+          format: uuid
           type: string
       required:
         - key
@@ -1646,6 +1717,7 @@ components:
       additionalProperties: false
       properties:
         clientId:
+          format: uuid
           type: string
       required:
         - clientId
@@ -1707,8 +1779,10 @@ components:
           format: date-time
           type: string
         areaId:
+          format: uuid
           type: string
         id:
+          format: uuid
           type: string
         name:
           type: string
@@ -1802,6 +1876,7 @@ components:
       additionalProperties: false
       properties:
         areaId:
+          format: uuid
           type: string
         isArchived:
           type: boolean
@@ -1903,6 +1978,7 @@ paths:
           name: areaId
           required: true
           schema:
+            format: uuid
             type: string
       requestBody:
         content:
@@ -1965,6 +2041,7 @@ paths:
           name: badgeId
           required: true
           schema:
+            format: uuid
             type: string
       requestBody:
         content:
@@ -2048,6 +2125,7 @@ paths:
           name: eventId
           required: true
           schema:
+            format: uuid
             type: string
       responses:
         "200":
@@ -2143,6 +2221,7 @@ paths:
           name: holidayId
           required: true
           schema:
+            format: uuid
             type: string
       requestBody:
         content:
@@ -2328,6 +2407,7 @@ paths:
           name: memberId
           schema:
             description: A member whom the caller supervises. Defaults to the caller.
+            format: uuid
             type: string
       responses:
         "200":
@@ -2359,12 +2439,14 @@ paths:
           name: memberId
           schema:
             description: A member whom the caller supervises. Defaults to the caller.
+            format: uuid
             type: string
         - explode: false
           in: query
           name: leaveTypeId
           required: true
           schema:
+            format: uuid
             type: string
         - explode: false
           in: query
@@ -2416,6 +2498,7 @@ paths:
           name: memberId
           schema:
             description: A member whom the caller supervises. Defaults to the caller.
+            format: uuid
             type: string
         - description: The nextCursor of the previous page.
           explode: false
@@ -2489,6 +2572,7 @@ paths:
           name: requestId
           required: true
           schema:
+            format: uuid
             type: string
       responses:
         "200":
@@ -2516,6 +2600,7 @@ paths:
           name: requestId
           required: true
           schema:
+            format: uuid
             type: string
       responses:
         "200":
@@ -2546,6 +2631,7 @@ paths:
           name: requestId
           required: true
           schema:
+            format: uuid
             type: string
       requestBody:
         content:
@@ -2582,6 +2668,7 @@ paths:
           name: requestId
           required: true
           schema:
+            format: uuid
             type: string
       requestBody:
         content:
@@ -2668,6 +2755,7 @@ paths:
           name: leaveTypeId
           required: true
           schema:
+            format: uuid
             type: string
       requestBody:
         content:
@@ -2702,6 +2790,7 @@ paths:
           name: leaveTypeId
           required: true
           schema:
+            format: uuid
             type: string
       responses:
         "200":
@@ -2731,6 +2820,7 @@ paths:
           name: leaveTypeId
           required: true
           schema:
+            format: uuid
             type: string
         - description: A member whom the caller supervises. Defaults to the caller.
           explode: false
@@ -2738,6 +2828,7 @@ paths:
           name: memberId
           schema:
             description: A member whom the caller supervises. Defaults to the caller.
+            format: uuid
             type: string
         - description: The nextCursor of the previous page.
           explode: false
@@ -3098,6 +3189,7 @@ paths:
           name: memberId
           required: true
           schema:
+            format: uuid
             type: string
       responses:
         "200":
@@ -3124,6 +3216,7 @@ paths:
           name: memberId
           required: true
           schema:
+            format: uuid
             type: string
       requestBody:
         content:
@@ -3158,6 +3251,7 @@ paths:
           name: memberId
           required: true
           schema:
+            format: uuid
             type: string
       requestBody:
         content:
@@ -3194,6 +3288,7 @@ paths:
           name: memberId
           required: true
           schema:
+            format: uuid
             type: string
       requestBody:
         content:
@@ -3229,6 +3324,7 @@ paths:
           name: memberId
           required: true
           schema:
+            format: uuid
             type: string
       requestBody:
         content:
@@ -3262,6 +3358,7 @@ paths:
           name: memberId
           required: true
           schema:
+            format: uuid
             type: string
       requestBody:
         content:
@@ -3295,6 +3392,7 @@ paths:
           name: memberId
           required: true
           schema:
+            format: uuid
             type: string
       requestBody:
         content:
@@ -3331,6 +3429,7 @@ paths:
           name: memberId
           required: true
           schema:
+            format: uuid
             type: string
       requestBody:
         content:
@@ -3545,6 +3644,7 @@ paths:
           name: siteId
           required: true
           schema:
+            format: uuid
             type: string
       requestBody:
         content:
@@ -3578,6 +3678,7 @@ paths:
           name: siteId
           required: true
           schema:
+            format: uuid
             type: string
       responses:
         "200":
@@ -3605,6 +3706,7 @@ paths:
           name: siteId
           required: true
           schema:
+            format: uuid
             type: string
       requestBody:
         content:

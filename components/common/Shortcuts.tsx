@@ -15,9 +15,10 @@ import { Text } from './Text';
 /** Returns the features' shortcuts of one kind that the member may use. */
 export function useShortcuts(kind: 'todayTiles' | 'profileRows' | 'adminRows'): Shortcut[] {
   const { permissions } = useProfile();
+  // The list of features never changes, so the hooks run in the same order on every render.
   return useServices()
     .features.flatMap((feature) => feature[kind] ?? [])
-    .filter((shortcut) => permissions.includes(shortcut.permission));
+    .filter((shortcut) => (shortcut.useIsVisible?.() ?? true) && permissions.includes(shortcut.permission));
 }
 
 export function ShortcutRow({ shortcut }: { shortcut: Shortcut }) {

@@ -33,6 +33,8 @@ export interface Shortcut {
   picture: Picture;
   getLabel: (t: TFunction) => string;
   open: (navigation: Navigation) => void;
+  /** A further condition. It is called for every member, whatever their permissions. */
+  useIsVisible?: () => boolean;
   useBadgeCount?: () => number;
 }
 

@@ -14,14 +14,14 @@ function createCacheFile(fileName: string): File {
 }
 
 export const documents: Documents = {
-  async print(document) {
+  async print(document, pageSize = A4_POINTS) {
     // iOS rejects when the user closes the print dialog.
-    await printAsync({ html: document.markup, ...A4_POINTS }).catch((error: { code?: string }) => {
+    await printAsync({ html: document.markup, ...pageSize }).catch((error: { code?: string }) => {
       if (error.code !== 'ERR_PRINT_INCOMPLETE') throw new Error('Printing failed', { cause: error });
     });
   },
-  async sharePdf(document, fileName) {
-    const { uri } = await printToFileAsync({ html: document.markup, ...A4_POINTS });
+  async sharePdf(document, fileName, pageSize = A4_POINTS) {
+    const { uri } = await printToFileAsync({ html: document.markup, ...pageSize });
     const file = createCacheFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

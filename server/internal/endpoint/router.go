@@ -6,12 +6,14 @@ import (
 	"encoding/json"
 	"io"
 	"net/http"
+	"reflect"
 	"strings"
 
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/danielgtaylor/huma/v2/adapters/humafiber"
 	jsonv2 "github.com/go-json-experiment/json"
 	"github.com/gofiber/fiber/v3"
+	"github.com/google/uuid"
 
 	"growbench/server/internal/access"
 	"growbench/server/internal/apperror"
@@ -65,6 +67,13 @@ type principalKey struct{}
 
 type response[Result any] struct{ Body Result }
 
+// uuidSchema describes uuid.UUID, which Huma would take for any string.
+type uuidSchema string
+
+func (uuidSchema) Schema(huma.Registry) *huma.Schema {
+	return &huma.Schema{Type: huma.TypeString, Format: "uuid"}
+}
+
 func init() {
 	huma.DefaultArrayNullable = false
 	huma.NewError = newProblem
@@ -76,6 +85,7 @@ func NewRouter(app *fiber.App, clock calendar.Clock, authenticate Authenticator)
 	config := huma.DefaultConfig("Growbench API", "1")
 	config.CreateHooks, config.DocsPath, config.SchemasPath, config.OpenAPIPath = nil, "", "", ""
 	config.Components.SecuritySchemes = map[string]*huma.SecurityScheme{"bearer": {Type: "http", Scheme: "bearer", BearerFormat: "JWT"}}
+	config.Components.Schemas.RegisterTypeAlias(reflect.TypeFor[uuid.UUID](), reflect.TypeFor[uuidSchema]())
 	// JSON v2 writes a nil slice as [], which is what the schemas promise.
 	format := huma.Format{
 		Marshal:   func(writer io.Writer, value any) error { return jsonv2.MarshalWrite(writer, value) },

@@ -13,11 +13,15 @@ import (
 // DeactivationListener runs inside the transaction that deactivates a member.
 type DeactivationListener func(ctx context.Context, actor *access.Principal, memberID uuid.UUID) error
 
+// CalendarListener runs inside the transaction that changes an organization's time zone or first weekday.
+type CalendarListener func(ctx context.Context, updated Organization) error
+
 // Service implements the organization's use cases.
 type Service struct {
 	db                    *database.DB
 	enqueueMail           mail.Sender
 	deactivationListeners []DeactivationListener
+	calendarListeners     []CalendarListener
 }
 
 // NewService creates the service.
@@ -28,4 +32,9 @@ func NewService(db *database.DB, enqueueMail mail.Sender) *Service {
 // AddDeactivationListener registers a listener. Call it before serving.
 func (s *Service) AddDeactivationListener(listener DeactivationListener) {
 	s.deactivationListeners = append(s.deactivationListeners, listener)
+}
+
+// AddCalendarListener registers a listener. Call it before serving.
+func (s *Service) AddCalendarListener(listener CalendarListener) {
+	s.calendarListeners = append(s.calendarListeners, listener)
 }

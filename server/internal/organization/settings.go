@@ -71,11 +71,19 @@ func (s *Service) UpdateSettings(ctx context.Context, actor *access.Principal, i
 		if updated, err = lockOrganization(query, actor.OrgID); err != nil {
 			return err
 		}
+		isCalendarChanged := updated.TimeZone != input.TimeZone || updated.WeekStartsOn != input.WeekStartsOn
 		if err := updated.applySettings(input); err != nil {
 			return err
 		}
 		if err := query.Select("*").Updates(&updated).Error; err != nil {
 			return err
+		}
+		if isCalendarChanged {
+			for _, listener := range s.calendarListeners {
+				if err := listener(ctx, updated); err != nil {
+					return err
+				}
+			}
 		}
 		return realtime.Disconnect(query, realtime.FormatRoom(realtime.OrganizationRoom, actor.OrgID))
 	})
