@@ -1,7 +1,24 @@
-// Package announcement implements the announcement feature.
+// Package announcement sends targeted updates and collects their acknowledgements and replies.
 package announcement
 
-import "growbench/server/internal/database"
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"growbench/server/internal/database"
+	"growbench/server/internal/realtime"
+)
+
+// Room is the kind of the Socket.IO room in which an update's responses are announced.
+const Room = "update"
+
+// The app's cache tags.
+const (
+	receivedTag = "Updates"
+	sentTag     = "SentUpdates"
+)
 
 // Service implements the package's use cases.
 type Service struct {
@@ -10,3 +27,14 @@ type Service struct {
 
 // NewService creates the service.
 func NewService(db *database.DB) *Service { return &Service{db: db} }
+
+// updateKey is the cursor of a list of updates. IsOpen applies to a recipient's list only.
+type updateKey struct {
+	IsOpen    bool
+	CreatedAt time.Time
+	ID        uuid.UUID
+}
+
+func publishToRecipients(query *gorm.DB, memberIDs []uuid.UUID) error {
+	return realtime.PublishToMembers(query, memberIDs, "data:changed", map[string][]string{"tags": {receivedTag}})
+}

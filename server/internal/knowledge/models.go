@@ -10,7 +10,7 @@ import (
 )
 
 // KnowledgeItem is the current text of one instruction.
-type KnowledgeItem struct { //nolint:revive // The type name is the OpenAPI schema name.
+type KnowledgeItem struct {
 	ID            uuid.UUID                  `json:"id"`
 	OrgID         uuid.UUID                  `json:"-"`
 	Title         translation.Text           `json:"title"`
@@ -28,7 +28,7 @@ type KnowledgeItem struct { //nolint:revive // The type name is the OpenAPI sche
 }
 
 // KnowledgeRevision is an item's text as one edit saved it.
-type KnowledgeRevision struct { //nolint:revive // The type name is the OpenAPI schema name.
+type KnowledgeRevision struct {
 	OrgID      uuid.UUID                  `json:"-"`
 	ItemID     uuid.UUID                  `json:"-"`
 	Revision   int                        `json:"revision"`

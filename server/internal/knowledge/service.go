@@ -11,10 +11,9 @@ import (
 
 // The app's cache tags.
 const (
-	knowledgeTag           = "Knowledge"
-	acknowledgementsTag    = "Acknowledgements"
-	crewAcknowledgementTag = "CrewAcknowledgements"
-	onboardingTag          = "Onboarding"
+	knowledgeTag        = "Knowledge"
+	acknowledgementsTag = "Acknowledgements"
+	onboardingTag       = "Onboarding"
 )
 
 // Service implements the package's use cases.
