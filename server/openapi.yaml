@@ -14,6 +14,61 @@ components:
         - id
         - username
       type: object
+    Acknowledgement:
+      additionalProperties: false
+      properties:
+        at:
+          format: date-time
+          type: string
+        enteredBy:
+          description: The member, or the supervisor who gave the briefing.
+          format: uuid
+          type: string
+        enteredByName:
+          type: string
+        itemId:
+          format: uuid
+          type: string
+        memberId:
+          format: uuid
+          type: string
+        version:
+          format: int64
+          type: integer
+      required:
+        - itemId
+        - memberId
+        - version
+        - at
+        - enteredBy
+        - enteredByName
+      type: object
+    AcknowledgementInput:
+      additionalProperties: false
+      properties:
+        at:
+          description: By the device's clock. Defaults to now.
+          format: date-time
+          type: string
+        clientId:
+          format: uuid
+          type: string
+        deviceNow:
+          description: The device's clock at this attempt, to correct its skew.
+          format: date-time
+          type: string
+        itemId:
+          format: uuid
+          type: string
+        version:
+          format: int64
+          minimum: 1
+          type: integer
+      required:
+        - clientId
+        - itemId
+        - version
+      type: object
     AddedClockEvent:
       additionalProperties: false
       properties:
@@ -67,6 +122,40 @@ components:
         - id
         - memberId
         - issuedAt
+      type: object
+    BriefingInput:
+      additionalProperties: false
+      properties:
+        at:
+          description: By the device's clock. Defaults to now.
+          format: date-time
+          type: string
+        clientId:
+          format: uuid
+          type: string
+        deviceNow:
+          description: The device's clock at this attempt, to correct its skew.
+          format: date-time
+          type: string
+        itemId:
+          format: uuid
+          type: string
+        memberIds:
+          items:
+            format: uuid
+            type: string
+          maxItems: 2000
+          minItems: 1
+          type: array
+        version:
+          format: int64
+          minimum: 1
+          type: integer
+      required:
+        - memberIds
+        - clientId
+        - itemId
+        - version
       type: object
     BulkInvitationInput:
       additionalProperties: false
@@ -342,6 +431,60 @@ components:
         - date
         - name
       type: object
+    CreateKnowledgeItemInput:
+      additionalProperties: false
+      properties:
+        body:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        clientId:
+          format: uuid
+          type: string
+        iconName:
+          maxLength: 40
+          type: string
+        isSafety:
+          type: boolean
+        photoKeys:
+          items:
+            type: string
+          maxItems: 10
+          type: array
+        title:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - clientId
+        - title
+        - body
+        - isSafety
+      type: object
     CreateLeaveTypeInput:
       additionalProperties: false
       properties:
@@ -452,6 +595,25 @@ components:
         - clientId
         - areaId
         - name
+      type: object
+    CrewAcknowledgement:
+      additionalProperties: false
+      properties:
+        itemId:
+          format: uuid
+          type: string
+        memberIds:
+          items:
+            format: uuid
+            type: string
+          type: array
+        version:
+          format: int64
+          type: integer
+      required:
+        - itemId
+        - version
+        - memberIds
       type: object
     CrewClockEventInput:
       additionalProperties: false
@@ -578,6 +740,156 @@ components:
           type: array
       required:
         - memberIds
+      type: object
+    KnowledgeArchivalInput:
+      additionalProperties: false
+      properties:
+        reason:
+          maxLength: 500
+          type: string
+      required:
+        - reason
+      type: object
+    KnowledgeItem:
+      additionalProperties: false
+      properties:
+        archiveReason:
+          type: string
+        archivedAt:
+          format: date-time
+          type: string
+        body:
+          additionalProperties: false
+          description: A line may start with '# ' (heading), '- ' or '1. ' (list item), or '! ' (warning).
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        changeNote:
+          description: What the current version changed.
+          type: string
+        iconName:
+          type: string
+        id:
+          format: uuid
+          type: string
+        isSafety:
+          type: boolean
+        photoKeys:
+          items:
+            type: string
+          type: array
+        revision:
+          description: Increments with every edit, corrections included.
+          format: int64
+          type: integer
+        title:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        updatedAt:
+          format: date-time
+          type: string
+        version:
+          description: An acknowledgement counts for one version.
+          format: int64
+          type: integer
+      required:
+        - id
+        - title
+        - body
+        - photoKeys
+        - iconName
+        - isSafety
+        - version
+        - revision
+        - changeNote
+        - updatedAt
+      type: object
+    KnowledgeRevision:
+      additionalProperties: false
+      properties:
+        at:
+          format: date-time
+          type: string
+        authorId:
+          format: uuid
+          type: string
+        body:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        changeNote:
+          type: string
+        photoKeys:
+          items:
+            type: string
+          type: array
+        revision:
+          format: int64
+          type: integer
+        title:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        version:
+          format: int64
+          type: integer
+      required:
+        - revision
+        - version
+        - title
+        - body
+        - photoKeys
+        - changeNote
+        - authorId
+        - at
       type: object
     LanguageInput:
       additionalProperties: false
@@ -1423,12 +1735,15 @@ components:
         kind:
           enum:
             - clock.corrected
+            - knowledge.new_version
             - leave.approved
             - leave.cancelled
             - leave.recorded
             - leave.rejected
             - leave.requested
             - leave.withdrawn
+            - updates.reminder
+            - updates.reply
           type: string
         parameters:
           additionalProperties: {}
@@ -1441,6 +1756,51 @@ components:
         - kind
         - parameters
         - createdAt
+      type: object
+    OnboardingInput:
+      additionalProperties: false
+      properties:
+        knowledgeItemIds:
+          description: In checklist order.
+          items:
+            format: uuid
+            type: string
+          maxItems: 200
+          type: array
+          uniqueItems: true
+      required:
+        - knowledgeItemIds
+      type: object
+    OnboardingItem:
+      additionalProperties: false
+      properties:
+        doneAt:
+          description: For a safety item, when its current version was acknowledged.
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        knowledgeItemId:
+          format: uuid
+          type: string
+        order:
+          format: int64
+          type: integer
+      required:
+        - id
+        - order
+        - knowledgeItemId
+      type: object
+    OpenUpdateCount:
+      additionalProperties: false
+      properties:
+        count:
+          description: At most 100.
+          format: int64
+          type: integer
+      required:
+        - count
       type: object
     Organization:
       additionalProperties: false
@@ -1535,6 +1895,45 @@ components:
       required:
         - items
       type: object
+    PageReceivedUpdate:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/ReceivedUpdate"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
+    PageUpdate:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Update"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
+    PageUpdateReceipt:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/UpdateReceipt"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
     PendingLeaveCount:
       additionalProperties: false
       properties:
@@ -1600,6 +1999,7 @@ components:
             - common.too_low
             - common.too_short
             - common.unauthenticated
+            - knowledge.stale_edit
             - leave.already_decided
             - leave.deduction_over_balance
             - leave.duplicate_holiday
@@ -1617,6 +2017,10 @@ components:
             - media.storage_unavailable
             - media.too_many_pixels
             - media.unreadable
+            - updates.ack_not_requested
+            - updates.no_recipients
+            - updates.reply_not_allowed
+            - updates.withdrawn
           type: string
         field:
           description: The request property that the problem is about.
@@ -1704,6 +2108,80 @@ components:
       required:
         - id
       type: object
+    ReceivedUpdate:
+      additionalProperties: false
+      properties:
+        ackAt:
+          format: date-time
+          type: string
+        allowsReply:
+          type: boolean
+        body:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        isOpen:
+          description: Unread, or not yet acknowledged where that is required.
+          type: boolean
+        readAt:
+          format: date-time
+          type: string
+        repliedAt:
+          format: date-time
+          type: string
+        reply:
+          type: string
+        requiresAck:
+          type: boolean
+        senderName:
+          type: string
+        title:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        withdrawnAt:
+          format: date-time
+          type: string
+      required:
+        - id
+        - senderName
+        - title
+        - body
+        - requiresAck
+        - allowsReply
+        - createdAt
+        - isOpen
+      type: object
     RevokeBadgeInput:
       additionalProperties: false
       properties:
@@ -1721,6 +2199,75 @@ components:
           type: string
       required:
         - clientId
+      type: object
+    SendUpdateInput:
+      additionalProperties: false
+      properties:
+        allowsReply:
+          type: boolean
+        body:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        clientId:
+          format: uuid
+          type: string
+        requiresAck:
+          type: boolean
+        targetAreaIds:
+          description: Empty means every area; for a supervisor, each of their own.
+          items:
+            format: uuid
+            type: string
+          maxItems: 200
+          type: array
+        targetRoles:
+          description: Empty means every role.
+          items:
+            enum:
+              - worker
+              - supervisor
+              - sales
+              - admin
+            type: string
+          type: array
+          uniqueItems: true
+        title:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - clientId
+        - title
+        - body
+        - targetRoles
+        - targetAreaIds
+        - requiresAck
+        - allowsReply
       type: object
     SessionToken:
       additionalProperties: false
@@ -1805,6 +2352,26 @@ components:
         - site
         - code
       type: object
+    StarterProgress:
+      additionalProperties: false
+      properties:
+        displayName:
+          type: string
+        doneCount:
+          format: int64
+          type: integer
+        memberId:
+          format: uuid
+          type: string
+        startDate:
+          format: date
+          type: string
+      required:
+        - memberId
+        - displayName
+        - startDate
+        - doneCount
+      type: object
     UnreadNotifications:
       additionalProperties: false
       properties:
@@ -1814,6 +2381,103 @@ components:
           type: integer
       required:
         - count
+      type: object
+    Update:
+      additionalProperties: false
+      properties:
+        ackCount:
+          format: int64
+          type: integer
+        allowsReply:
+          type: boolean
+        body:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        readCount:
+          format: int64
+          type: integer
+        recipientCount:
+          format: int64
+          type: integer
+        remindedAt:
+          format: date-time
+          type: string
+        replyCount:
+          format: int64
+          type: integer
+        requiresAck:
+          type: boolean
+        senderId:
+          format: uuid
+          type: string
+        targetAreaIds:
+          items:
+            format: uuid
+            type: string
+          type: array
+        targetRoles:
+          items:
+            enum:
+              - worker
+              - supervisor
+              - sales
+              - admin
+            type: string
+          type: array
+        title:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        withdrawalReason:
+          type: string
+        withdrawnAt:
+          format: date-time
+          type: string
+      required:
+        - id
+        - senderId
+        - title
+        - body
+        - targetRoles
+        - targetAreaIds
+        - requiresAck
+        - allowsReply
+        - createdAt
+        - recipientCount
+        - readCount
+        - ackCount
+        - replyCount
       type: object
     UpdateAreaInput:
       additionalProperties: false
@@ -1842,6 +2506,68 @@ components:
         - date
         - name
         - isArchived
+      type: object
+    UpdateKnowledgeItemInput:
+      additionalProperties: false
+      properties:
+        baseRevision:
+          description: The revision that the editor showed.
+          format: int64
+          type: integer
+        body:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        changeNote:
+          maxLength: 500
+          type: string
+        iconName:
+          maxLength: 40
+          type: string
+        isNewVersion:
+          description: True ends every acknowledgement; false is a correction or a translation.
+          type: boolean
+        isSafety:
+          type: boolean
+        photoKeys:
+          items:
+            type: string
+          maxItems: 10
+          type: array
+        title:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - baseRevision
+        - isNewVersion
+        - title
+        - body
+        - isSafety
       type: object
     UpdateLeaveTypeInput:
       additionalProperties: false
@@ -1872,6 +2598,42 @@ components:
         - iconName
         - isArchived
       type: object
+    UpdateReceipt:
+      additionalProperties: false
+      properties:
+        ackAt:
+          format: date-time
+          type: string
+        displayName:
+          type: string
+        memberId:
+          format: uuid
+          type: string
+        readAt:
+          format: date-time
+          type: string
+        repliedAt:
+          format: date-time
+          type: string
+        reply:
+          type: string
+        updateId:
+          format: uuid
+          type: string
+      required:
+        - updateId
+        - memberId
+        - displayName
+      type: object
+    UpdateReplyInput:
+      additionalProperties: false
+      properties:
+        reply:
+          maxLength: 2000
+          type: string
+      required:
+        - reply
+      type: object
     UpdateSiteInput:
       additionalProperties: false
       properties:
@@ -1887,6 +2649,15 @@ components:
         - areaId
         - name
         - isArchived
+      type: object
+    UpdateWithdrawalInput:
+      additionalProperties: false
+      properties:
+        reason:
+          maxLength: 500
+          type: string
+      required:
+        - reason
       type: object
   securitySchemes:
     bearer:
@@ -1921,6 +2692,57 @@ paths:
                 $ref: "#/components/schemas/Problem"
           description: Error
       x-permission: public
+  /acknowledgements:
+    get:
+      operationId: listAcknowledgements
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/Acknowledgement"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Acknowledgements
+      x-permission: knowledge.read
+    post:
+      operationId: acknowledgeItem
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AcknowledgementInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Acknowledgement"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Acknowledgements
+        - Onboarding
+        - Plans
+      x-permission: knowledge.read
   /areas:
     get:
       operationId: listAreas
@@ -2067,6 +2889,37 @@ paths:
       tags:
         - Badges
       x-permission: staff.manage
+  /briefings:
+    post:
+      operationId: recordBriefing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BriefingInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/Acknowledgement"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Acknowledgements
+        - Onboarding
+        - Plans
+      x-permission: staff.manage
   /clock:
     get:
       operationId: getClockState
@@ -2148,6 +3001,30 @@ paths:
         - Timesheets
         - Approvals
       x-permission: time.manage
+  /crew-acknowledgements:
+    get:
+      operationId: listCrewAcknowledgements
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/CrewAcknowledgement"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Acknowledgements
+        - Members
+      x-permission: staff.manage
   /holidays:
     get:
       operationId: listHolidays
@@ -2300,6 +3177,214 @@ paths:
                 $ref: "#/components/schemas/Problem"
           description: Error
       x-permission: public
+  /knowledge-items:
+    get:
+      operationId: listKnowledgeItems
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/KnowledgeItem"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Knowledge
+      x-permission: knowledge.read
+    post:
+      operationId: createKnowledgeItem
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateKnowledgeItemInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KnowledgeItem"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Knowledge
+      x-permission: knowledge.administer
+  /knowledge-items/{itemId}:
+    put:
+      operationId: updateKnowledgeItem
+      parameters:
+        - in: path
+          name: itemId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateKnowledgeItemInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KnowledgeItem"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Knowledge
+        - Onboarding
+      x-permission: knowledge.administer
+  /knowledge-items/{itemId}/acknowledgements:
+    get:
+      operationId: listItemAcknowledgements
+      parameters:
+        - in: path
+          name: itemId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/Acknowledgement"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Acknowledgements
+      x-permission: knowledge.administer
+  /knowledge-items/{itemId}/archival:
+    post:
+      operationId: archiveKnowledgeItem
+      parameters:
+        - in: path
+          name: itemId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/KnowledgeArchivalInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KnowledgeItem"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Knowledge
+        - Onboarding
+      x-permission: knowledge.administer
+  /knowledge-items/{itemId}/restoration:
+    post:
+      operationId: restoreKnowledgeItem
+      parameters:
+        - in: path
+          name: itemId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KnowledgeItem"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Knowledge
+        - Onboarding
+      x-permission: knowledge.administer
+  /knowledge-items/{itemId}/revisions:
+    get:
+      operationId: listKnowledgeRevisions
+      parameters:
+        - in: path
+          name: itemId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/KnowledgeRevision"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Knowledge
+      x-permission: knowledge.administer
   /leave-adjustments:
     post:
       operationId: adjustLeaveBalances
@@ -3560,6 +4645,132 @@ paths:
         "400":
           description: JSON with an OAuth error code.
       x-permission: public
+  /onboarding/items:
+    get:
+      operationId: listOnboardingItems
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/OnboardingItem"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Onboarding
+      x-permission: knowledge.read
+    put:
+      operationId: replaceOnboardingItems
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OnboardingInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/OnboardingItem"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Onboarding
+      x-permission: knowledge.administer
+  /onboarding/items/{itemId}/completion:
+    post:
+      operationId: completeOnboardingItem
+      parameters:
+        - in: path
+          name: itemId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/OnboardingItem"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Onboarding
+      x-permission: knowledge.read
+  /onboarding/starters:
+    get:
+      operationId: listStarterProgress
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/StarterProgress"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Onboarding
+        - Members
+      x-permission: knowledge.administer
+  /open-update-count:
+    get:
+      operationId: countOpenUpdates
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OpenUpdateCount"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Updates
+      x-permission: inbox.use
   /organization:
     put:
       operationId: updateOrganization
@@ -3587,6 +4798,219 @@ paths:
       tags:
         - Profile
       x-permission: organization.administer
+  /sent-updates:
+    get:
+      operationId: listSentUpdates
+      parameters:
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageUpdate"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - SentUpdates
+      x-permission: updates.send
+    post:
+      operationId: sendUpdate
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SendUpdateInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Update"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - SentUpdates
+      x-permission: updates.send
+  /sent-updates/{updateId}:
+    get:
+      operationId: getSentUpdate
+      parameters:
+        - in: path
+          name: updateId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Update"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - SentUpdates
+      x-permission: updates.send
+  /sent-updates/{updateId}/receipts:
+    get:
+      operationId: listUpdateReceipts
+      parameters:
+        - in: path
+          name: updateId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - description: Done means acknowledged where that is required, and read otherwise.
+          explode: false
+          in: query
+          name: status
+          required: true
+          schema:
+            description: Done means acknowledged where that is required, and read otherwise.
+            enum:
+              - missing
+              - done
+              - replied
+            type: string
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageUpdateReceipt"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - SentUpdates
+      x-permission: updates.send
+  /sent-updates/{updateId}/reminder:
+    post:
+      operationId: sendUpdateReminder
+      parameters:
+        - in: path
+          name: updateId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Update"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - SentUpdates
+      x-permission: updates.send
+  /sent-updates/{updateId}/withdrawal:
+    post:
+      operationId: withdrawUpdate
+      parameters:
+        - in: path
+          name: updateId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateWithdrawalInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Update"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - SentUpdates
+        - Updates
+      x-permission: updates.send
   /sites:
     get:
       operationId: listSites
@@ -3732,3 +5156,160 @@ paths:
       tags:
         - Sites
       x-permission: time.administer
+  /updates:
+    get:
+      operationId: listReceivedUpdates
+      parameters:
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageReceivedUpdate"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Updates
+      x-permission: inbox.use
+  /updates/{updateId}:
+    get:
+      operationId: getReceivedUpdate
+      parameters:
+        - in: path
+          name: updateId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReceivedUpdate"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Updates
+      x-permission: inbox.use
+  /updates/{updateId}/acknowledgement:
+    post:
+      operationId: acknowledgeUpdate
+      parameters:
+        - in: path
+          name: updateId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReceivedUpdate"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Updates
+      x-permission: inbox.use
+  /updates/{updateId}/reading:
+    post:
+      operationId: markUpdateRead
+      parameters:
+        - in: path
+          name: updateId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReceivedUpdate"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Updates
+      x-permission: inbox.use
+  /updates/{updateId}/reply:
+    put:
+      operationId: replyToUpdate
+      parameters:
+        - in: path
+          name: updateId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateReplyInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReceivedUpdate"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Updates
+      x-permission: inbox.use

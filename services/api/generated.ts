@@ -1,17 +1,22 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "Acknowledgements",
+  "Onboarding",
+  "Plans",
   "Areas",
   "Badges",
   "Clock",
   "Board",
   "Timesheets",
   "Approvals",
-  "Leave",
   "Members",
-  "Plans",
+  "Leave",
+  "Knowledge",
   "LeaveTypes",
   "Profile",
   "Inbox",
+  "Updates",
+  "SentUpdates",
   "Sites",
 ] as const;
 const injectedRtkApi = api
@@ -30,6 +35,24 @@ const injectedRtkApi = api
           body: queryArg.createAccountInput,
         }),
         invalidatesTags: [],
+      }),
+      listAcknowledgements: build.query<
+        ListAcknowledgementsApiResponse,
+        ListAcknowledgementsApiArg
+      >({
+        query: () => ({ url: `/acknowledgements` }),
+        providesTags: ["Acknowledgements"],
+      }),
+      acknowledgeItem: build.mutation<
+        AcknowledgeItemApiResponse,
+        AcknowledgeItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/acknowledgements`,
+          method: "POST",
+          body: queryArg.acknowledgementInput,
+        }),
+        invalidatesTags: ["Acknowledgements", "Onboarding", "Plans"],
       }),
       listAreas: build.query<ListAreasApiResponse, ListAreasApiArg>({
         query: () => ({ url: `/areas` }),
@@ -67,6 +90,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Badges"],
       }),
+      recordBriefing: build.mutation<
+        RecordBriefingApiResponse,
+        RecordBriefingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/briefings`,
+          method: "POST",
+          body: queryArg.briefingInput,
+        }),
+        invalidatesTags: ["Acknowledgements", "Onboarding", "Plans"],
+      }),
       getClockState: build.query<GetClockStateApiResponse, GetClockStateApiArg>(
         {
           query: () => ({ url: `/clock` }),
@@ -93,6 +127,13 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["Clock", "Board", "Timesheets", "Approvals"],
+      }),
+      listCrewAcknowledgements: build.query<
+        ListCrewAcknowledgementsApiResponse,
+        ListCrewAcknowledgementsApiArg
+      >({
+        query: () => ({ url: `/crew-acknowledgements` }),
+        providesTags: ["Acknowledgements", "Members"],
       }),
       listHolidays: build.query<ListHolidaysApiResponse, ListHolidaysApiArg>({
         query: (queryArg) => ({
@@ -147,6 +188,74 @@ const injectedRtkApi = api
           body: queryArg.invitationCode,
         }),
         invalidatesTags: [],
+      }),
+      listKnowledgeItems: build.query<
+        ListKnowledgeItemsApiResponse,
+        ListKnowledgeItemsApiArg
+      >({
+        query: () => ({ url: `/knowledge-items` }),
+        providesTags: ["Knowledge"],
+      }),
+      createKnowledgeItem: build.mutation<
+        CreateKnowledgeItemApiResponse,
+        CreateKnowledgeItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/knowledge-items`,
+          method: "POST",
+          body: queryArg.createKnowledgeItemInput,
+        }),
+        invalidatesTags: ["Knowledge"],
+      }),
+      updateKnowledgeItem: build.mutation<
+        UpdateKnowledgeItemApiResponse,
+        UpdateKnowledgeItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/knowledge-items/${queryArg.itemId}`,
+          method: "PUT",
+          body: queryArg.updateKnowledgeItemInput,
+        }),
+        invalidatesTags: ["Knowledge", "Onboarding"],
+      }),
+      listItemAcknowledgements: build.query<
+        ListItemAcknowledgementsApiResponse,
+        ListItemAcknowledgementsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/knowledge-items/${queryArg.itemId}/acknowledgements`,
+        }),
+        providesTags: ["Acknowledgements"],
+      }),
+      archiveKnowledgeItem: build.mutation<
+        ArchiveKnowledgeItemApiResponse,
+        ArchiveKnowledgeItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/knowledge-items/${queryArg.itemId}/archival`,
+          method: "POST",
+          body: queryArg.knowledgeArchivalInput,
+        }),
+        invalidatesTags: ["Knowledge", "Onboarding"],
+      }),
+      restoreKnowledgeItem: build.mutation<
+        RestoreKnowledgeItemApiResponse,
+        RestoreKnowledgeItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/knowledge-items/${queryArg.itemId}/restoration`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Knowledge", "Onboarding"],
+      }),
+      listKnowledgeRevisions: build.query<
+        ListKnowledgeRevisionsApiResponse,
+        ListKnowledgeRevisionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/knowledge-items/${queryArg.itemId}/revisions`,
+        }),
+        providesTags: ["Knowledge"],
       }),
       adjustLeaveBalances: build.mutation<
         AdjustLeaveBalancesApiResponse,
@@ -543,6 +652,48 @@ const injectedRtkApi = api
         query: () => ({ url: `/oauth/token`, method: "POST" }),
         invalidatesTags: [],
       }),
+      listOnboardingItems: build.query<
+        ListOnboardingItemsApiResponse,
+        ListOnboardingItemsApiArg
+      >({
+        query: () => ({ url: `/onboarding/items` }),
+        providesTags: ["Onboarding"],
+      }),
+      replaceOnboardingItems: build.mutation<
+        ReplaceOnboardingItemsApiResponse,
+        ReplaceOnboardingItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/onboarding/items`,
+          method: "PUT",
+          body: queryArg.onboardingInput,
+        }),
+        invalidatesTags: ["Onboarding"],
+      }),
+      completeOnboardingItem: build.mutation<
+        CompleteOnboardingItemApiResponse,
+        CompleteOnboardingItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/onboarding/items/${queryArg.itemId}/completion`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Onboarding"],
+      }),
+      listStarterProgress: build.query<
+        ListStarterProgressApiResponse,
+        ListStarterProgressApiArg
+      >({
+        query: () => ({ url: `/onboarding/starters` }),
+        providesTags: ["Onboarding", "Members"],
+      }),
+      countOpenUpdates: build.query<
+        CountOpenUpdatesApiResponse,
+        CountOpenUpdatesApiArg
+      >({
+        query: () => ({ url: `/open-update-count` }),
+        providesTags: ["Updates"],
+      }),
       updateOrganization: build.mutation<
         UpdateOrganizationApiResponse,
         UpdateOrganizationApiArg
@@ -553,6 +704,68 @@ const injectedRtkApi = api
           body: queryArg.settingsInput,
         }),
         invalidatesTags: ["Profile"],
+      }),
+      listSentUpdates: build.query<
+        ListSentUpdatesApiResponse,
+        ListSentUpdatesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sent-updates`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["SentUpdates"],
+      }),
+      sendUpdate: build.mutation<SendUpdateApiResponse, SendUpdateApiArg>({
+        query: (queryArg) => ({
+          url: `/sent-updates`,
+          method: "POST",
+          body: queryArg.sendUpdateInput,
+        }),
+        invalidatesTags: ["SentUpdates"],
+      }),
+      getSentUpdate: build.query<GetSentUpdateApiResponse, GetSentUpdateApiArg>(
+        {
+          query: (queryArg) => ({ url: `/sent-updates/${queryArg.updateId}` }),
+          providesTags: ["SentUpdates"],
+        },
+      ),
+      listUpdateReceipts: build.query<
+        ListUpdateReceiptsApiResponse,
+        ListUpdateReceiptsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sent-updates/${queryArg.updateId}/receipts`,
+          params: {
+            status: queryArg.status,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["SentUpdates"],
+      }),
+      sendUpdateReminder: build.mutation<
+        SendUpdateReminderApiResponse,
+        SendUpdateReminderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sent-updates/${queryArg.updateId}/reminder`,
+          method: "POST",
+        }),
+        invalidatesTags: ["SentUpdates"],
+      }),
+      withdrawUpdate: build.mutation<
+        WithdrawUpdateApiResponse,
+        WithdrawUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sent-updates/${queryArg.updateId}/withdrawal`,
+          method: "POST",
+          body: queryArg.updateWithdrawalInput,
+        }),
+        invalidatesTags: ["SentUpdates", "Updates"],
       }),
       listSites: build.query<ListSitesApiResponse, ListSitesApiArg>({
         query: () => ({ url: `/sites` }),
@@ -591,6 +804,57 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Sites"],
       }),
+      listReceivedUpdates: build.query<
+        ListReceivedUpdatesApiResponse,
+        ListReceivedUpdatesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/updates`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Updates"],
+      }),
+      getReceivedUpdate: build.query<
+        GetReceivedUpdateApiResponse,
+        GetReceivedUpdateApiArg
+      >({
+        query: (queryArg) => ({ url: `/updates/${queryArg.updateId}` }),
+        providesTags: ["Updates"],
+      }),
+      acknowledgeUpdate: build.mutation<
+        AcknowledgeUpdateApiResponse,
+        AcknowledgeUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/updates/${queryArg.updateId}/acknowledgement`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Updates"],
+      }),
+      markUpdateRead: build.mutation<
+        MarkUpdateReadApiResponse,
+        MarkUpdateReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/updates/${queryArg.updateId}/reading`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Updates"],
+      }),
+      replyToUpdate: build.mutation<
+        ReplyToUpdateApiResponse,
+        ReplyToUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/updates/${queryArg.updateId}/reply`,
+          method: "PUT",
+          body: queryArg.updateReplyInput,
+        }),
+        invalidatesTags: ["Updates"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -598,6 +862,13 @@ export { injectedRtkApi as api };
 export type CreateAccountApiResponse = /** status 200 OK */ SessionToken;
 export type CreateAccountApiArg = {
   createAccountInput: CreateAccountInput;
+};
+export type ListAcknowledgementsApiResponse =
+  /** status 200 OK */ Acknowledgement[];
+export type ListAcknowledgementsApiArg = void;
+export type AcknowledgeItemApiResponse = /** status 200 OK */ Acknowledgement;
+export type AcknowledgeItemApiArg = {
+  acknowledgementInput: AcknowledgementInput;
 };
 export type ListAreasApiResponse = /** status 200 OK */ Area[];
 export type ListAreasApiArg = void;
@@ -619,6 +890,10 @@ export type RevokeBadgeApiArg = {
   badgeId: string;
   revokeBadgeInput: RevokeBadgeInput;
 };
+export type RecordBriefingApiResponse = /** status 200 OK */ Acknowledgement[];
+export type RecordBriefingApiArg = {
+  briefingInput: BriefingInput;
+};
 export type GetClockStateApiResponse = /** status 200 OK */ ClockState;
 export type GetClockStateApiArg = void;
 export type RecordClockEventApiResponse = /** status 200 OK */ ClockEvent;
@@ -629,6 +904,9 @@ export type ResolveClockFlagsApiResponse = /** status 200 OK */ ClockEvent;
 export type ResolveClockFlagsApiArg = {
   eventId: string;
 };
+export type ListCrewAcknowledgementsApiResponse =
+  /** status 200 OK */ CrewAcknowledgement[];
+export type ListCrewAcknowledgementsApiArg = void;
 export type ListHolidaysApiResponse = /** status 200 OK */ Holiday[];
 export type ListHolidaysApiArg = {
   from: string;
@@ -651,6 +929,39 @@ export type PreviewInvitationApiResponse =
   /** status 200 OK */ InvitationPreview;
 export type PreviewInvitationApiArg = {
   invitationCode: InvitationCode;
+};
+export type ListKnowledgeItemsApiResponse =
+  /** status 200 OK */ KnowledgeItem[];
+export type ListKnowledgeItemsApiArg = void;
+export type CreateKnowledgeItemApiResponse = /** status 200 OK */ KnowledgeItem;
+export type CreateKnowledgeItemApiArg = {
+  createKnowledgeItemInput: CreateKnowledgeItemInput;
+};
+export type UpdateKnowledgeItemApiResponse = /** status 200 OK */ KnowledgeItem;
+export type UpdateKnowledgeItemApiArg = {
+  itemId: string;
+  updateKnowledgeItemInput: UpdateKnowledgeItemInput;
+};
+export type ListItemAcknowledgementsApiResponse =
+  /** status 200 OK */ Acknowledgement[];
+export type ListItemAcknowledgementsApiArg = {
+  itemId: string;
+};
+export type ArchiveKnowledgeItemApiResponse =
+  /** status 200 OK */ KnowledgeItem;
+export type ArchiveKnowledgeItemApiArg = {
+  itemId: string;
+  knowledgeArchivalInput: KnowledgeArchivalInput;
+};
+export type RestoreKnowledgeItemApiResponse =
+  /** status 200 OK */ KnowledgeItem;
+export type RestoreKnowledgeItemApiArg = {
+  itemId: string;
+};
+export type ListKnowledgeRevisionsApiResponse =
+  /** status 200 OK */ KnowledgeRevision[];
+export type ListKnowledgeRevisionsApiArg = {
+  itemId: string;
 };
 export type AdjustLeaveBalancesApiResponse =
   /** status 200 OK */ LeaveAdjustmentResult;
@@ -844,9 +1155,60 @@ export type ShowSignInPageApiResponse = unknown;
 export type ShowSignInPageApiArg = void;
 export type ExchangeAuthorizationCodeApiResponse = unknown;
 export type ExchangeAuthorizationCodeApiArg = void;
+export type ListOnboardingItemsApiResponse =
+  /** status 200 OK */ OnboardingItem[];
+export type ListOnboardingItemsApiArg = void;
+export type ReplaceOnboardingItemsApiResponse =
+  /** status 200 OK */ OnboardingItem[];
+export type ReplaceOnboardingItemsApiArg = {
+  onboardingInput: OnboardingInput;
+};
+export type CompleteOnboardingItemApiResponse =
+  /** status 200 OK */ OnboardingItem[];
+export type CompleteOnboardingItemApiArg = {
+  itemId: string;
+};
+export type ListStarterProgressApiResponse =
+  /** status 200 OK */ StarterProgress[];
+export type ListStarterProgressApiArg = void;
+export type CountOpenUpdatesApiResponse = /** status 200 OK */ OpenUpdateCount;
+export type CountOpenUpdatesApiArg = void;
 export type UpdateOrganizationApiResponse = /** status 200 OK */ Organization;
 export type UpdateOrganizationApiArg = {
   settingsInput: SettingsInput;
+};
+export type ListSentUpdatesApiResponse = /** status 200 OK */ PageUpdate;
+export type ListSentUpdatesApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type SendUpdateApiResponse = /** status 200 OK */ Update;
+export type SendUpdateApiArg = {
+  sendUpdateInput: SendUpdateInput;
+};
+export type GetSentUpdateApiResponse = /** status 200 OK */ Update;
+export type GetSentUpdateApiArg = {
+  updateId: string;
+};
+export type ListUpdateReceiptsApiResponse =
+  /** status 200 OK */ PageUpdateReceipt;
+export type ListUpdateReceiptsApiArg = {
+  updateId: string;
+  /** Done means acknowledged where that is required, and read otherwise. */
+  status: "missing" | "done" | "replied";
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type SendUpdateReminderApiResponse = /** status 200 OK */ Update;
+export type SendUpdateReminderApiArg = {
+  updateId: string;
+};
+export type WithdrawUpdateApiResponse = /** status 200 OK */ Update;
+export type WithdrawUpdateApiArg = {
+  updateId: string;
+  updateWithdrawalInput: UpdateWithdrawalInput;
 };
 export type ListSitesApiResponse = /** status 200 OK */ Site[];
 export type ListSitesApiArg = void;
@@ -867,6 +1229,30 @@ export type RotateSiteCodeApiResponse = /** status 200 OK */ SitePoster;
 export type RotateSiteCodeApiArg = {
   siteId: string;
   rotateSiteCodeInput: RotateSiteCodeInput;
+};
+export type ListReceivedUpdatesApiResponse =
+  /** status 200 OK */ PageReceivedUpdate;
+export type ListReceivedUpdatesApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type GetReceivedUpdateApiResponse = /** status 200 OK */ ReceivedUpdate;
+export type GetReceivedUpdateApiArg = {
+  updateId: string;
+};
+export type AcknowledgeUpdateApiResponse = /** status 200 OK */ ReceivedUpdate;
+export type AcknowledgeUpdateApiArg = {
+  updateId: string;
+};
+export type MarkUpdateReadApiResponse = /** status 200 OK */ ReceivedUpdate;
+export type MarkUpdateReadApiArg = {
+  updateId: string;
+};
+export type ReplyToUpdateApiResponse = /** status 200 OK */ ReceivedUpdate;
+export type ReplyToUpdateApiArg = {
+  updateId: string;
+  updateReplyInput: UpdateReplyInput;
 };
 export type SessionToken = {
   token: string;
@@ -907,6 +1293,7 @@ export type Problem = {
     | "common.too_low"
     | "common.too_short"
     | "common.unauthenticated"
+    | "knowledge.stale_edit"
     | "leave.already_decided"
     | "leave.deduction_over_balance"
     | "leave.duplicate_holiday"
@@ -923,7 +1310,11 @@ export type Problem = {
     | "leave.type_has_no_balance"
     | "media.storage_unavailable"
     | "media.too_many_pixels"
-    | "media.unreadable";
+    | "media.unreadable"
+    | "updates.ack_not_requested"
+    | "updates.no_recipients"
+    | "updates.reply_not_allowed"
+    | "updates.withdrawn";
   /** The request property that the problem is about. */
   field?: string;
   parameters?: {
@@ -938,6 +1329,24 @@ export type CreateAccountInput = {
   email?: string;
   password: string;
   username: string;
+};
+export type Acknowledgement = {
+  at: string;
+  /** The member, or the supervisor who gave the briefing. */
+  enteredBy: string;
+  enteredByName: string;
+  itemId: string;
+  memberId: string;
+  version: number;
+};
+export type AcknowledgementInput = {
+  /** By the device's clock. Defaults to now. */
+  at?: string;
+  clientId: string;
+  /** The device's clock at this attempt, to correct its skew. */
+  deviceNow?: string;
+  itemId: string;
+  version: number;
 };
 export type Area = {
   archivedAt?: string;
@@ -963,6 +1372,16 @@ export type IssueBadgesInput = {
 };
 export type RevokeBadgeInput = {
   reason: string;
+};
+export type BriefingInput = {
+  /** By the device's clock. Defaults to now. */
+  at?: string;
+  clientId: string;
+  /** The device's clock at this attempt, to correct its skew. */
+  deviceNow?: string;
+  itemId: string;
+  memberIds: string[];
+  version: number;
 };
 export type ClockEvent = {
   at: string;
@@ -1002,6 +1421,11 @@ export type ClockEventInput = {
   /** The device's time at this attempt to send. */
   sentAt: string;
 };
+export type CrewAcknowledgement = {
+  itemId: string;
+  memberIds: string[];
+  version: number;
+};
 export type Holiday = {
   date: string;
   id: string;
@@ -1033,6 +1457,113 @@ export type InvitationPreview = {
 };
 export type InvitationCode = {
   code: string;
+};
+export type KnowledgeItem = {
+  archiveReason?: string;
+  archivedAt?: string;
+  /** A line may start with '# ' (heading), '- ' or '1. ' (list item), or '! ' (warning). */
+  body: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  /** What the current version changed. */
+  changeNote: string;
+  iconName: string;
+  id: string;
+  isSafety: boolean;
+  photoKeys: string[];
+  /** Increments with every edit, corrections included. */
+  revision: number;
+  title: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  updatedAt: string;
+  /** An acknowledgement counts for one version. */
+  version: number;
+};
+export type CreateKnowledgeItemInput = {
+  body: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  clientId: string;
+  iconName?: string;
+  isSafety: boolean;
+  photoKeys?: string[];
+  title: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type UpdateKnowledgeItemInput = {
+  /** The revision that the editor showed. */
+  baseRevision: number;
+  body: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  changeNote?: string;
+  iconName?: string;
+  /** True ends every acknowledgement; false is a correction or a translation. */
+  isNewVersion: boolean;
+  isSafety: boolean;
+  photoKeys?: string[];
+  title: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type KnowledgeArchivalInput = {
+  reason: string;
+};
+export type KnowledgeRevision = {
+  at: string;
+  authorId: string;
+  body: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  changeNote: string;
+  photoKeys: string[];
+  revision: number;
+  title: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  version: number;
 };
 export type LeaveAdjustmentResult = {
   memberCount: number;
@@ -1454,12 +1985,15 @@ export type Notification = {
   id: number;
   kind:
     | "clock.corrected"
+    | "knowledge.new_version"
     | "leave.approved"
     | "leave.cancelled"
     | "leave.recorded"
     | "leave.rejected"
     | "leave.requested"
-    | "leave.withdrawn";
+    | "leave.withdrawn"
+    | "updates.reminder"
+    | "updates.reply";
   parameters: {
     [key: string]: unknown;
   };
@@ -1479,12 +2013,112 @@ export type UnreadNotifications = {
   /** At most 100. */
   count: number;
 };
+export type OnboardingItem = {
+  /** For a safety item, when its current version was acknowledged. */
+  doneAt?: string;
+  id: string;
+  knowledgeItemId: string;
+  order: number;
+};
+export type OnboardingInput = {
+  /** In checklist order. */
+  knowledgeItemIds: string[];
+};
+export type StarterProgress = {
+  displayName: string;
+  doneCount: number;
+  memberId: string;
+  startDate: string;
+};
+export type OpenUpdateCount = {
+  /** At most 100. */
+  count: number;
+};
 export type SettingsInput = {
   defaultLanguage: "en" | "es" | "nl" | "pl" | "ro" | "uk";
   modules: ("time" | "leave" | "planning" | "crop" | "sales" | "knowledge")[];
   name: string;
   timeZone: string;
   weekStartsOn: number;
+};
+export type Update = {
+  ackCount: number;
+  allowsReply: boolean;
+  body: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  createdAt: string;
+  id: string;
+  readCount: number;
+  recipientCount: number;
+  remindedAt?: string;
+  replyCount: number;
+  requiresAck: boolean;
+  senderId: string;
+  targetAreaIds: string[];
+  targetRoles: ("worker" | "supervisor" | "sales" | "admin")[];
+  title: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  withdrawalReason?: string;
+  withdrawnAt?: string;
+};
+export type PageUpdate = {
+  items: Update[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type SendUpdateInput = {
+  allowsReply: boolean;
+  body: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  clientId: string;
+  requiresAck: boolean;
+  /** Empty means every area; for a supervisor, each of their own. */
+  targetAreaIds: string[];
+  /** Empty means every role. */
+  targetRoles: ("worker" | "supervisor" | "sales" | "admin")[];
+  title: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type UpdateReceipt = {
+  ackAt?: string;
+  displayName: string;
+  memberId: string;
+  readAt?: string;
+  repliedAt?: string;
+  reply?: string;
+  updateId: string;
+};
+export type PageUpdateReceipt = {
+  items: UpdateReceipt[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type UpdateWithdrawalInput = {
+  reason: string;
 };
 export type Site = {
   archivedAt?: string;
@@ -1510,24 +2144,78 @@ export type SitePoster = {
 export type RotateSiteCodeInput = {
   clientId: string;
 };
+export type ReceivedUpdate = {
+  ackAt?: string;
+  allowsReply: boolean;
+  body: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  createdAt: string;
+  id: string;
+  /** Unread, or not yet acknowledged where that is required. */
+  isOpen: boolean;
+  readAt?: string;
+  repliedAt?: string;
+  reply?: string;
+  requiresAck: boolean;
+  senderName: string;
+  title: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  withdrawnAt?: string;
+};
+export type PageReceivedUpdate = {
+  items: ReceivedUpdate[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type UpdateReplyInput = {
+  reply: string;
+};
 export const {
   useCreateAccountMutation,
+  useListAcknowledgementsQuery,
+  useLazyListAcknowledgementsQuery,
+  useAcknowledgeItemMutation,
   useListAreasQuery,
   useLazyListAreasQuery,
   useCreateAreaMutation,
   useUpdateAreaMutation,
   useIssueBadgesMutation,
   useRevokeBadgeMutation,
+  useRecordBriefingMutation,
   useGetClockStateQuery,
   useLazyGetClockStateQuery,
   useRecordClockEventMutation,
   useResolveClockFlagsMutation,
+  useListCrewAcknowledgementsQuery,
+  useLazyListCrewAcknowledgementsQuery,
   useListHolidaysQuery,
   useLazyListHolidaysQuery,
   useCreateHolidayMutation,
   useUpdateHolidayMutation,
   useInviteMembersMutation,
   usePreviewInvitationMutation,
+  useListKnowledgeItemsQuery,
+  useLazyListKnowledgeItemsQuery,
+  useCreateKnowledgeItemMutation,
+  useUpdateKnowledgeItemMutation,
+  useListItemAcknowledgementsQuery,
+  useLazyListItemAcknowledgementsQuery,
+  useArchiveKnowledgeItemMutation,
+  useRestoreKnowledgeItemMutation,
+  useListKnowledgeRevisionsQuery,
+  useLazyListKnowledgeRevisionsQuery,
   useAdjustLeaveBalancesMutation,
   useListLeaveApprovalsQuery,
   useLazyListLeaveApprovalsQuery,
@@ -1586,7 +2274,24 @@ export const {
   useShowSignInPageQuery,
   useLazyShowSignInPageQuery,
   useExchangeAuthorizationCodeMutation,
+  useListOnboardingItemsQuery,
+  useLazyListOnboardingItemsQuery,
+  useReplaceOnboardingItemsMutation,
+  useCompleteOnboardingItemMutation,
+  useListStarterProgressQuery,
+  useLazyListStarterProgressQuery,
+  useCountOpenUpdatesQuery,
+  useLazyCountOpenUpdatesQuery,
   useUpdateOrganizationMutation,
+  useListSentUpdatesQuery,
+  useLazyListSentUpdatesQuery,
+  useSendUpdateMutation,
+  useGetSentUpdateQuery,
+  useLazyGetSentUpdateQuery,
+  useListUpdateReceiptsQuery,
+  useLazyListUpdateReceiptsQuery,
+  useSendUpdateReminderMutation,
+  useWithdrawUpdateMutation,
   useListSitesQuery,
   useLazyListSitesQuery,
   useCreateSiteMutation,
@@ -1594,4 +2299,11 @@ export const {
   useGetSitePosterQuery,
   useLazyGetSitePosterQuery,
   useRotateSiteCodeMutation,
+  useListReceivedUpdatesQuery,
+  useLazyListReceivedUpdatesQuery,
+  useGetReceivedUpdateQuery,
+  useLazyGetReceivedUpdateQuery,
+  useAcknowledgeUpdateMutation,
+  useMarkUpdateReadMutation,
+  useReplyToUpdateMutation,
 } = injectedRtkApi;

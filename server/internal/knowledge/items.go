@@ -159,7 +159,7 @@ func (i *KnowledgeItem) applyContent(query *gorm.DB, actor *access.Principal, co
 		return err
 	}
 	i.PhotoKeys, i.IconName, i.IsSafety, i.UpdatedAt = content.PhotoKeys, content.IconName, content.IsSafety, actor.Now
-	return media.RequireKeys(query, actor, content.PhotoKeys)
+	return media.RequireKeys(query, actor.OrgID, content.PhotoKeys)
 }
 
 func recordRevision(query *gorm.DB, actor *access.Principal, item KnowledgeItem) error {

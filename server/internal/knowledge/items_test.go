@@ -102,3 +102,14 @@ func TestRestoredItemIsListedAgain(t *testing.T) {
 
 	assert.Len(t, listItems(worker), 1)
 }
+
+func TestItemAcceptsOnlyTheOrganizationsPhotos(t *testing.T) {
+	t.Parallel()
+	nursery, _ := createNursery(t)
+	item := nursery.CreateKnowledgeItem(apitest.Body{"photoKeys": []string{nursery.Admin.UploadPhoto("knowledge")}})
+	foreignKey := nursery.Server.CreateOrganization().Admin.UploadPhoto("knowledge")
+
+	response := nursery.Admin.Put(formatItemPath(item), apitest.BuildKnowledgeEdit(item, apitest.Body{"photoKeys": []string{foreignKey}}))
+
+	assert.Equal(t, "common.not_found", response.ProblemCode())
+}
