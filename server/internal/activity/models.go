@@ -9,7 +9,7 @@ import (
 )
 
 // ActivityEntry is work that one member did. Work logged for a crew is one entry per member, with the same ClientID.
-type ActivityEntry struct { //nolint:revive // The name is also the OpenAPI schema's and the table's.
+type ActivityEntry struct {
 	ID               uuid.UUID     `json:"id"`
 	OrgID            uuid.UUID     `json:"-"`
 	ClientID         uuid.UUID     `json:"clientId"`

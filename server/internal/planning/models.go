@@ -8,6 +8,7 @@ import (
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/google/uuid"
 
+	"growbench/server/internal/access"
 	"growbench/server/internal/calendar"
 	"growbench/server/internal/database"
 	"growbench/server/internal/translation"
@@ -21,6 +22,20 @@ const (
 
 const timeOfDayLayout = "15:04"
 
+// Archival records who archived a record, and when.
+type Archival struct {
+	ArchivedAt *time.Time `json:"archivedAt,omitempty"`
+	ArchivedBy *uuid.UUID `json:"-"`
+}
+
+func (a *Archival) setArchived(actor *access.Principal, isArchived bool) {
+	if !isArchived {
+		*a = Archival{}
+	} else if a.ArchivedAt == nil {
+		*a = Archival{ArchivedAt: &actor.Now, ArchivedBy: &actor.MemberID}
+	}
+}
+
 // ActivityType is a kind of work. Unit is empty when the work is not counted.
 type ActivityType struct {
 	ID            uuid.UUID          `json:"id"`
@@ -29,8 +44,7 @@ type ActivityType struct {
 	Unit          translation.Text   `json:"unit"`
 	IconName      string             `json:"iconName"`
 	SafetyItemIDs database.UUIDArray `json:"safetyItemIds" gorm:"column:safety_item_ids"`
-	ArchivedAt    *time.Time         `json:"archivedAt,omitempty"`
-	ArchivedBy    *uuid.UUID         `json:"-"`
+	Archival
 }
 
 // Crew is a named group of members who are planned together.
@@ -39,8 +53,7 @@ type Crew struct {
 	OrgID      uuid.UUID          `json:"-"`
 	Name       string             `json:"name"`
 	MemberIDs  database.UUIDArray `json:"memberIds" gorm:"column:member_ids"`
-	ArchivedAt *time.Time         `json:"archivedAt,omitempty"`
-	ArchivedBy *uuid.UUID         `json:"-"`
+	Archival
 }
 
 // Plan is the work of one area on one date.
@@ -74,6 +87,12 @@ type Assignment struct {
 	UpdatedBy      uuid.UUID          `json:"-"`
 	CancelledAt    *time.Time         `json:"-"`
 	CancelReason   string             `json:"-"`
+}
+
+// getPeriod returns the planned start and end on the plan's date.
+func (a Assignment) getPeriod(date calendar.Date, zone *time.Location) (start, end time.Time) {
+	start = a.Start.On(date, zone)
+	return start, start.Add(time.Duration(a.DurationMin) * time.Minute)
 }
 
 // PlanChange tells one member how an edit of a published plan affected their work.
