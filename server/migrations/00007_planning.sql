@@ -68,6 +68,8 @@ CREATE TABLE assignments (
     FOREIGN KEY (org_id, plan_id) REFERENCES plans (org_id, id),
     FOREIGN KEY (org_id, activity_type_id) REFERENCES activity_types (org_id, id),
     FOREIGN KEY (org_id, crew_id) REFERENCES crews (org_id, id),
+    FOREIGN KEY (org_id, batch_id) REFERENCES batches (org_id, id),
+    FOREIGN KEY (org_id, location_id) REFERENCES locations (org_id, id),
     FOREIGN KEY (org_id, updated_by) REFERENCES members (org_id, id)
 );
 CREATE INDEX assignments_plan_index ON assignments (plan_id);

@@ -29,10 +29,12 @@ CREATE TABLE activity_entries (
     FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id),
     FOREIGN KEY (org_id, assignment_id) REFERENCES assignments (org_id, id),
     FOREIGN KEY (org_id, activity_type_id) REFERENCES activity_types (org_id, id),
+    FOREIGN KEY (org_id, batch_id) REFERENCES batches (org_id, id),
+    FOREIGN KEY (org_id, location_id) REFERENCES locations (org_id, id),
     FOREIGN KEY (org_id, entered_by) REFERENCES members (org_id, id),
     FOREIGN KEY (org_id, voided_by) REFERENCES members (org_id, id)
 );
-CREATE INDEX activity_entries_member_index ON activity_entries (member_id, start_at, id);
+CREATE INDEX activity_entries_member_index ON activity_entries (member_id, date, start_at, id);
 CREATE INDEX activity_entries_date_index ON activity_entries (org_id, date, start_at, id);
 CREATE INDEX activity_entries_assignment_index ON activity_entries (assignment_id) WHERE assignment_id IS NOT NULL;
 CREATE INDEX activity_entries_batch_index ON activity_entries (batch_id) WHERE batch_id IS NOT NULL;

@@ -49,10 +49,10 @@ type ActivityType struct {
 
 // Crew is a named group of members who are planned together.
 type Crew struct {
-	ID         uuid.UUID          `json:"id"`
-	OrgID      uuid.UUID          `json:"-"`
-	Name       string             `json:"name"`
-	MemberIDs  database.UUIDArray `json:"memberIds" gorm:"column:member_ids"`
+	ID        uuid.UUID          `json:"id"`
+	OrgID     uuid.UUID          `json:"-"`
+	Name      string             `json:"name"`
+	MemberIDs database.UUIDArray `json:"memberIds" gorm:"column:member_ids"`
 	Archival
 }
 
