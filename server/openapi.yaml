@@ -69,6 +69,140 @@ components:
         - itemId
         - version
       type: object
+    ActivityEntryDetail:
+      additionalProperties: false
+      properties:
+        activityTypeId:
+          format: uuid
+          type: string
+        assignmentId:
+          format: uuid
+          type: string
+        batchCode:
+          type: string
+        batchId:
+          format: uuid
+          type: string
+        clientId:
+          format: uuid
+          type: string
+        crewSize:
+          description: The number of members who share the quantity.
+          format: int64
+          type: integer
+        date:
+          description: The local date of start.
+          format: date
+          type: string
+        end:
+          format: date-time
+          type: string
+        enteredBy:
+          format: uuid
+          type: string
+        id:
+          format: uuid
+          type: string
+        isSafetyOutdated:
+          description: The work was done under a safety instruction that has since been replaced.
+          type: boolean
+        locationId:
+          format: uuid
+          type: string
+        locationName:
+          description: Of locationId, or else of the batch's location.
+          type: string
+        memberId:
+          format: uuid
+          type: string
+        note:
+          type: string
+        productName:
+          description: With the product's size.
+          type: string
+        qty:
+          description: This member's share of the quantity entered.
+          format: double
+          type: number
+        start:
+          format: date-time
+          type: string
+        voidReason:
+          type: string
+        voidedAt:
+          format: date-time
+          type: string
+        voidedBy:
+          format: uuid
+          type: string
+      required:
+        - id
+        - clientId
+        - memberId
+        - activityTypeId
+        - start
+        - end
+        - date
+        - crewSize
+        - note
+        - isSafetyOutdated
+        - enteredBy
+      type: object
+    ActivityType:
+      additionalProperties: false
+      properties:
+        archivedAt:
+          format: date-time
+          type: string
+        iconName:
+          type: string
+        id:
+          format: uuid
+          type: string
+        name:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        safetyItemIds:
+          items:
+            format: uuid
+            type: string
+          type: array
+        unit:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - id
+        - name
+        - unit
+        - iconName
+        - safetyItemIds
+      type: object
     AddedClockEvent:
       additionalProperties: false
       properties:
@@ -102,6 +236,131 @@ components:
       required:
         - id
         - name
+      type: object
+    Assignment:
+      additionalProperties: false
+      properties:
+        activityTypeId:
+          format: uuid
+          type: string
+        batchId:
+          format: uuid
+          type: string
+        crewId:
+          format: uuid
+          type: string
+        durationMin:
+          format: int64
+          type: integer
+        id:
+          format: uuid
+          type: string
+        locationId:
+          format: uuid
+          type: string
+        memberIds:
+          items:
+            format: uuid
+            type: string
+          type: array
+        note:
+          type: string
+        planId:
+          format: uuid
+          type: string
+        revision:
+          format: int64
+          type: integer
+        start:
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          type: string
+        targetQty:
+          description: For all the members together.
+          format: double
+          type: number
+      required:
+        - id
+        - planId
+        - activityTypeId
+        - memberIds
+        - start
+        - durationMin
+        - note
+        - revision
+      type: object
+    AssignmentDetail:
+      additionalProperties: false
+      properties:
+        activityTypeId:
+          format: uuid
+          type: string
+        batchCode:
+          type: string
+        batchId:
+          format: uuid
+          type: string
+        crewId:
+          format: uuid
+          type: string
+        crewName:
+          type: string
+        date:
+          format: date
+          type: string
+        doneQty:
+          description: The quantity that all its members have logged.
+          format: double
+          type: number
+        durationMin:
+          format: int64
+          type: integer
+        id:
+          format: uuid
+          type: string
+        locationId:
+          format: uuid
+          type: string
+        locationName:
+          description: Of locationId, or else of the batch's location.
+          type: string
+        memberIds:
+          items:
+            format: uuid
+            type: string
+          type: array
+        note:
+          type: string
+        planId:
+          format: uuid
+          type: string
+        productName:
+          description: With the product's size.
+          type: string
+        revision:
+          format: int64
+          type: integer
+        start:
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          type: string
+        targetQty:
+          description: For all the members together.
+          format: double
+          type: number
+        workLocationId:
+          description: The location that locationName names.
+          format: uuid
+          type: string
+      required:
+        - date
+        - doneQty
+        - id
+        - planId
+        - activityTypeId
+        - memberIds
+        - start
+        - durationMin
+        - note
+        - revision
       type: object
     Badge:
       additionalProperties: false
@@ -169,6 +428,19 @@ components:
           type: array
       required:
         - memberIds
+      type: object
+    CancelAssignmentInput:
+      additionalProperties: false
+      properties:
+        baseRevision:
+          format: int64
+          type: integer
+        reason:
+          description: Required once the plan is published.
+          maxLength: 500
+          type: string
+      required:
+        - baseRevision
       type: object
     ChangeEmailInput:
       additionalProperties: false
@@ -380,6 +652,23 @@ components:
         - active
         - hasAccount
       type: object
+    CopyPlanInput:
+      additionalProperties: false
+      properties:
+        baseRevision:
+          format: int64
+          type: integer
+        clientId:
+          format: uuid
+          type: string
+        fromDate:
+          format: date
+          type: string
+      required:
+        - clientId
+        - fromDate
+        - baseRevision
+      type: object
     CreateAccountInput:
       additionalProperties: false
       properties:
@@ -401,6 +690,113 @@ components:
         - username
         - password
       type: object
+    CreateActivityEntryInput:
+      additionalProperties: false
+      properties:
+        activityTypeId:
+          format: uuid
+          type: string
+        assignmentId:
+          format: uuid
+          type: string
+        batchId:
+          format: uuid
+          type: string
+        clientId:
+          format: uuid
+          type: string
+        end:
+          format: date-time
+          type: string
+        locationId:
+          format: uuid
+          type: string
+        memberIds:
+          description: Defaults to the caller. Others must be supervised by the caller.
+          items:
+            format: uuid
+            type: string
+          maxItems: 200
+          type: array
+        note:
+          maxLength: 2000
+          type: string
+        qty:
+          description: For all the members together.
+          format: double
+          maximum: 100000000
+          minimum: 0
+          type: number
+        safetyVersions:
+          additionalProperties:
+            format: int64
+            type: integer
+          description: By item id, the versions of the safety items that the phone held.
+          maxProperties: 20
+          type: object
+        start:
+          format: date-time
+          type: string
+      required:
+        - clientId
+        - activityTypeId
+        - start
+        - end
+      type: object
+    CreateActivityTypeInput:
+      additionalProperties: false
+      properties:
+        clientId:
+          format: uuid
+          type: string
+        iconName:
+          maxLength: 40
+          minLength: 1
+          type: string
+        name:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        safetyItemIds:
+          items:
+            format: uuid
+            type: string
+          maxItems: 20
+          type: array
+        unit:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - clientId
+        - name
+        - iconName
+        - safetyItemIds
+      type: object
     CreateAreaInput:
       additionalProperties: false
       properties:
@@ -413,6 +809,74 @@ components:
       required:
         - clientId
         - name
+      type: object
+    CreateAssignmentInput:
+      additionalProperties: false
+      properties:
+        activityTypeId:
+          format: uuid
+          type: string
+        batchId:
+          format: uuid
+          type: string
+        clientId:
+          format: uuid
+          type: string
+        crewId:
+          format: uuid
+          type: string
+        durationMin:
+          format: int64
+          maximum: 1440
+          minimum: 1
+          type: integer
+        locationId:
+          format: uuid
+          type: string
+        memberIds:
+          description: When empty, the members of crewId.
+          items:
+            format: uuid
+            type: string
+          maxItems: 200
+          type: array
+        note:
+          maxLength: 2000
+          type: string
+        start:
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          type: string
+        targetQty:
+          format: double
+          maximum: 100000000
+          minimum: 0.01
+          type: number
+      required:
+        - clientId
+        - activityTypeId
+        - memberIds
+        - start
+        - durationMin
+      type: object
+    CreateCrewInput:
+      additionalProperties: false
+      properties:
+        clientId:
+          format: uuid
+          type: string
+        memberIds:
+          items:
+            format: uuid
+            type: string
+          maxItems: 200
+          type: array
+        name:
+          maxLength: 80
+          type: string
+      required:
+        - clientId
+        - name
+        - memberIds
       type: object
     CreateHolidayInput:
       additionalProperties: false
@@ -596,6 +1060,27 @@ components:
         - areaId
         - name
       type: object
+    Crew:
+      additionalProperties: false
+      properties:
+        archivedAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        memberIds:
+          items:
+            format: uuid
+            type: string
+          type: array
+        name:
+          type: string
+      required:
+        - id
+        - name
+        - memberIds
+      type: object
     CrewAcknowledgement:
       additionalProperties: false
       properties:
@@ -645,6 +1130,40 @@ components:
         - kind
         - at
         - sentAt
+      type: object
+    DayPlan:
+      additionalProperties: false
+      properties:
+        assignments:
+          items:
+            $ref: "#/components/schemas/PlannedAssignment"
+          type: array
+        members:
+          description: The area's workers.
+          items:
+            $ref: "#/components/schemas/PlanMember"
+          type: array
+        previousDate:
+          description: The latest earlier date that has a plan.
+          format: date
+          type: string
+        revision:
+          format: int64
+          type: integer
+        status:
+          enum:
+            - draft
+            - published
+          type: string
+        version:
+          format: int64
+          type: integer
+      required:
+        - status
+        - version
+        - revision
+        - assignments
+        - members
       type: object
     DeactivationInput:
       additionalProperties: false
@@ -1684,6 +2203,21 @@ components:
         - areaIds
         - startDate
       type: object
+    MemberSchedule:
+      additionalProperties: false
+      properties:
+        assignments:
+          items:
+            $ref: "#/components/schemas/AssignmentDetail"
+          type: array
+        changes:
+          items:
+            $ref: "#/components/schemas/PlanChange"
+          type: array
+      required:
+        - assignments
+        - changes
+      type: object
     Membership:
       additionalProperties: false
       properties:
@@ -1742,6 +2276,8 @@ components:
             - leave.rejected
             - leave.requested
             - leave.withdrawn
+            - planner.changed
+            - planner.published
             - updates.reminder
             - updates.reply
           type: string
@@ -1856,6 +2392,19 @@ components:
       required:
         - orgId
       type: object
+    PageActivityEntryDetail:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/ActivityEntryDetail"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
     PageLeaveLedgerEntry:
       additionalProperties: false
       properties:
@@ -1960,11 +2509,220 @@ components:
         - contentType
         - byteCount
       type: object
+    Plan:
+      additionalProperties: false
+      properties:
+        areaId:
+          format: uuid
+          type: string
+        date:
+          format: date
+          type: string
+        id:
+          format: uuid
+          type: string
+        publishedAt:
+          format: date-time
+          type: string
+        revision:
+          description: Counts every edit, a draft's too.
+          format: int64
+          type: integer
+        status:
+          enum:
+            - draft
+            - published
+          type: string
+        version:
+          description: 0 for a draft, 1 at publication, then one more per edit.
+          format: int64
+          type: integer
+      required:
+        - id
+        - areaId
+        - date
+        - status
+        - version
+        - revision
+      type: object
+    PlanChange:
+      additionalProperties: false
+      properties:
+        activityTypeId:
+          format: uuid
+          type: string
+        assignmentId:
+          format: uuid
+          type: string
+        date:
+          format: date
+          type: string
+        id:
+          format: int64
+          type: integer
+        kind:
+          enum:
+            - added
+            - removed
+            - rescheduled
+            - edited
+          type: string
+        start:
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          type: string
+        version:
+          format: int64
+          type: integer
+      required:
+        - id
+        - assignmentId
+        - date
+        - version
+        - kind
+        - activityTypeId
+        - start
+      type: object
+    PlanMember:
+      additionalProperties: false
+      properties:
+        availability:
+          enum:
+            - unassigned
+            - assigned
+            - leave
+            - day_off
+          type: string
+        memberId:
+          format: uuid
+          type: string
+      required:
+        - memberId
+        - availability
+      type: object
+    PlanRevisionInput:
+      additionalProperties: false
+      properties:
+        baseRevision:
+          format: int64
+          type: integer
+      required:
+        - baseRevision
+      type: object
+    PlanWarning:
+      additionalProperties: false
+      properties:
+        kind:
+          enum:
+            - restricted_entry
+            - inactive
+            - leave
+            - double_booking
+            - part_day_leave
+            - pending_leave
+            - safety
+          type: string
+        memberIds:
+          items:
+            format: uuid
+            type: string
+          type: array
+        until:
+          description: The end of the restricted entry.
+          format: date-time
+          type: string
+      required:
+        - kind
+        - memberIds
+      type: object
+    PlannedAssignment:
+      additionalProperties: false
+      properties:
+        activityTypeId:
+          format: uuid
+          type: string
+        batchCode:
+          type: string
+        batchId:
+          format: uuid
+          type: string
+        crewId:
+          format: uuid
+          type: string
+        crewName:
+          type: string
+        date:
+          format: date
+          type: string
+        doneQty:
+          description: The quantity that all its members have logged.
+          format: double
+          type: number
+        durationMin:
+          format: int64
+          type: integer
+        id:
+          format: uuid
+          type: string
+        locationId:
+          format: uuid
+          type: string
+        locationName:
+          description: Of locationId, or else of the batch's location.
+          type: string
+        memberIds:
+          items:
+            format: uuid
+            type: string
+          type: array
+        note:
+          type: string
+        planId:
+          format: uuid
+          type: string
+        productName:
+          description: With the product's size.
+          type: string
+        revision:
+          format: int64
+          type: integer
+        start:
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          type: string
+        targetQty:
+          description: For all the members together.
+          format: double
+          type: number
+        warnings:
+          items:
+            $ref: "#/components/schemas/PlanWarning"
+          type: array
+        workLocationId:
+          description: The location that locationName names.
+          format: uuid
+          type: string
+      required:
+        - warnings
+        - date
+        - doneQty
+        - id
+        - planId
+        - activityTypeId
+        - memberIds
+        - start
+        - durationMin
+        - note
+        - revision
+      type: object
     Problem:
       additionalProperties: false
       properties:
         code:
           enum:
+            - activity.end_before_start
+            - activity.future_end
+            - activity.overlap
+            - activity.safety_required
+            - activity.too_long
             - admin.inactive_member
             - admin.invalid_time_zone
             - admin.last_admin
@@ -2017,6 +2775,13 @@ components:
             - media.storage_unavailable
             - media.too_many_pixels
             - media.unreadable
+            - planner.already_published
+            - planner.assignment_removed
+            - planner.empty_plan
+            - planner.nothing_to_copy
+            - planner.source_not_earlier
+            - planner.stale_assignment
+            - planner.stale_plan
             - updates.ack_not_requested
             - updates.no_recipients
             - updates.reply_not_allowed
@@ -2199,6 +2964,16 @@ components:
           type: string
       required:
         - clientId
+      type: object
+    SeenPlanChangesInput:
+      additionalProperties: false
+      properties:
+        lastChangeId:
+          description: Later changes stay unseen.
+          format: int64
+          type: integer
+      required:
+        - lastChangeId
       type: object
     SendUpdateInput:
       additionalProperties: false
@@ -2479,6 +3254,59 @@ components:
         - ackCount
         - replyCount
       type: object
+    UpdateActivityTypeInput:
+      additionalProperties: false
+      properties:
+        iconName:
+          maxLength: 40
+          minLength: 1
+          type: string
+        isArchived:
+          type: boolean
+        name:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        safetyItemIds:
+          items:
+            format: uuid
+            type: string
+          maxItems: 20
+          type: array
+        unit:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - isArchived
+        - name
+        - iconName
+        - safetyItemIds
+      type: object
     UpdateAreaInput:
       additionalProperties: false
       properties:
@@ -2490,6 +3318,73 @@ components:
       required:
         - name
         - isArchived
+      type: object
+    UpdateAssignmentInput:
+      additionalProperties: false
+      properties:
+        activityTypeId:
+          format: uuid
+          type: string
+        baseRevision:
+          format: int64
+          type: integer
+        batchId:
+          format: uuid
+          type: string
+        crewId:
+          format: uuid
+          type: string
+        durationMin:
+          format: int64
+          maximum: 1440
+          minimum: 1
+          type: integer
+        locationId:
+          format: uuid
+          type: string
+        memberIds:
+          description: When empty, the members of crewId.
+          items:
+            format: uuid
+            type: string
+          maxItems: 200
+          type: array
+        note:
+          maxLength: 2000
+          type: string
+        start:
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          type: string
+        targetQty:
+          format: double
+          maximum: 100000000
+          minimum: 0.01
+          type: number
+      required:
+        - baseRevision
+        - activityTypeId
+        - memberIds
+        - start
+        - durationMin
+      type: object
+    UpdateCrewInput:
+      additionalProperties: false
+      properties:
+        isArchived:
+          type: boolean
+        memberIds:
+          items:
+            format: uuid
+            type: string
+          maxItems: 200
+          type: array
+        name:
+          maxLength: 80
+          type: string
+      required:
+        - isArchived
+        - name
+        - memberIds
       type: object
     UpdateHolidayInput:
       additionalProperties: false
@@ -2659,6 +3554,18 @@ components:
       required:
         - reason
       type: object
+    VoidActivityEntryInput:
+      additionalProperties: false
+      properties:
+        includesCrew:
+          description: Also voids the entries that were logged together with this one.
+          type: boolean
+        reason:
+          maxLength: 500
+          type: string
+      required:
+        - reason
+      type: object
   securitySchemes:
     bearer:
       bearerFormat: JWT
@@ -2743,6 +3650,205 @@ paths:
         - Onboarding
         - Plans
       x-permission: knowledge.read
+  /activity-entries:
+    get:
+      operationId: listActivityEntries
+      parameters:
+        - description: team is every member whom the caller supervises.
+          explode: false
+          in: query
+          name: scope
+          schema:
+            default: own
+            description: team is every member whom the caller supervises.
+            enum:
+              - own
+              - team
+            type: string
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageActivityEntryDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Activities
+      x-permission: planning.record
+    post:
+      operationId: createActivityEntry
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateActivityEntryInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/ActivityEntryDetail"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Activities
+        - Assignments
+        - Reports
+      x-permission: planning.record
+  /activity-entries/{entryId}/void:
+    post:
+      operationId: voidActivityEntry
+      parameters:
+        - in: path
+          name: entryId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/VoidActivityEntryInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Empty"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Activities
+        - Assignments
+        - Reports
+      x-permission: planning.record
+  /activity-types:
+    get:
+      operationId: listActivityTypes
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/ActivityType"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - ActivityTypes
+      x-permission: planning.record
+    post:
+      operationId: createActivityType
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateActivityTypeInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ActivityType"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - ActivityTypes
+      x-permission: planning.administer
+  /activity-types/{activityTypeId}:
+    put:
+      operationId: updateActivityType
+      parameters:
+        - in: path
+          name: activityTypeId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateActivityTypeInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ActivityType"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - ActivityTypes
+      x-permission: planning.administer
   /areas:
     get:
       operationId: listAreas
@@ -2826,6 +3932,356 @@ paths:
       tags:
         - Areas
       x-permission: organization.administer
+  /areas/{areaId}/plans:
+    get:
+      operationId: listPlans
+      parameters:
+        - in: path
+          name: areaId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: from
+          required: true
+          schema:
+            format: date
+            type: string
+        - explode: false
+          in: query
+          name: to
+          required: true
+          schema:
+            format: date
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/Plan"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Plans
+      x-permission: planning.manage
+  /areas/{areaId}/plans/{date}:
+    get:
+      operationId: getDayPlan
+      parameters:
+        - in: path
+          name: areaId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: date
+          required: true
+          schema:
+            format: date
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DayPlan"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Plans
+        - ActivityTypes
+        - Activities
+        - Members
+        - Leave
+        - Knowledge
+        - Locations
+      x-permission: planning.manage
+  /areas/{areaId}/plans/{date}/assignments:
+    post:
+      operationId: createAssignment
+      parameters:
+        - in: path
+          name: areaId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: date
+          required: true
+          schema:
+            format: date
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateAssignmentInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Assignment"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Plans
+        - Assignments
+        - Board
+        - Timesheets
+      x-permission: planning.manage
+  /areas/{areaId}/plans/{date}/copy:
+    post:
+      operationId: copyPlan
+      parameters:
+        - in: path
+          name: areaId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: date
+          required: true
+          schema:
+            format: date
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CopyPlanInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Plan"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Plans
+        - Assignments
+        - Board
+        - Timesheets
+      x-permission: planning.manage
+  /areas/{areaId}/plans/{date}/discard:
+    post:
+      operationId: discardDraftPlan
+      parameters:
+        - in: path
+          name: areaId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: date
+          required: true
+          schema:
+            format: date
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PlanRevisionInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Plan"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Plans
+      x-permission: planning.manage
+  /areas/{areaId}/plans/{date}/publication:
+    post:
+      operationId: publishPlan
+      parameters:
+        - in: path
+          name: areaId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: date
+          required: true
+          schema:
+            format: date
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PlanRevisionInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Plan"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Plans
+        - Assignments
+        - Board
+        - Timesheets
+      x-permission: planning.manage
+  /assignments:
+    get:
+      operationId: listTeamAssignments
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/AssignmentDetail"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Plans
+      x-permission: planning.manage
+  /assignments/{assignmentId}:
+    put:
+      operationId: updateAssignment
+      parameters:
+        - in: path
+          name: assignmentId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateAssignmentInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Assignment"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Plans
+        - Assignments
+        - Board
+        - Timesheets
+      x-permission: planning.manage
+  /assignments/{assignmentId}/cancellation:
+    post:
+      operationId: cancelAssignment
+      parameters:
+        - in: path
+          name: assignmentId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CancelAssignmentInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Plan"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Plans
+        - Assignments
+        - Board
+        - Timesheets
+      x-permission: planning.manage
   /badges:
     post:
       operationId: issueBadges
@@ -3025,6 +4481,90 @@ paths:
         - Acknowledgements
         - Members
       x-permission: staff.manage
+  /crews:
+    get:
+      operationId: listCrews
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/Crew"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Crews
+        - Members
+      x-permission: planning.manage
+    post:
+      operationId: createCrew
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateCrewInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Crew"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Crews
+      x-permission: planning.manage
+  /crews/{crewId}:
+    put:
+      operationId: updateCrew
+      parameters:
+        - in: path
+          name: crewId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateCrewInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Crew"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Crews
+      x-permission: planning.manage
   /holidays:
     get:
       operationId: listHolidays
@@ -3971,6 +5511,29 @@ paths:
       tags:
         - Profile
       x-permission: profile.use
+  /me/activity-entries:
+    get:
+      operationId: listRecentActivityEntries
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/ActivityEntryDetail"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Activities
+      x-permission: planning.record
   /me/email:
     put:
       operationId: changeEmail
@@ -4120,6 +5683,54 @@ paths:
       security:
         - bearer: []
       x-permission: signed-in
+  /me/schedule:
+    get:
+      operationId: getSchedule
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberSchedule"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Assignments
+      x-permission: planning.record
+  /me/schedule/seen:
+    post:
+      operationId: markPlanChangesSeen
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SeenPlanChangesInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Empty"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Assignments
+      x-permission: planning.record
   /me/session:
     delete:
       operationId: signOut

@@ -3,15 +3,21 @@ export const addTagTypes = [
   "Acknowledgements",
   "Onboarding",
   "Plans",
+  "Activities",
+  "Assignments",
+  "Reports",
+  "ActivityTypes",
   "Areas",
-  "Badges",
-  "Clock",
-  "Board",
-  "Timesheets",
-  "Approvals",
   "Members",
   "Leave",
   "Knowledge",
+  "Locations",
+  "Board",
+  "Timesheets",
+  "Badges",
+  "Clock",
+  "Approvals",
+  "Crews",
   "LeaveTypes",
   "Profile",
   "Inbox",
@@ -54,6 +60,71 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Acknowledgements", "Onboarding", "Plans"],
       }),
+      listActivityEntries: build.query<
+        ListActivityEntriesApiResponse,
+        ListActivityEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/activity-entries`,
+          params: {
+            scope: queryArg.scope,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Activities"],
+      }),
+      createActivityEntry: build.mutation<
+        CreateActivityEntryApiResponse,
+        CreateActivityEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/activity-entries`,
+          method: "POST",
+          body: queryArg.createActivityEntryInput,
+        }),
+        invalidatesTags: ["Activities", "Assignments", "Reports"],
+      }),
+      voidActivityEntry: build.mutation<
+        VoidActivityEntryApiResponse,
+        VoidActivityEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/activity-entries/${queryArg.entryId}/void`,
+          method: "POST",
+          body: queryArg.voidActivityEntryInput,
+        }),
+        invalidatesTags: ["Activities", "Assignments", "Reports"],
+      }),
+      listActivityTypes: build.query<
+        ListActivityTypesApiResponse,
+        ListActivityTypesApiArg
+      >({
+        query: () => ({ url: `/activity-types` }),
+        providesTags: ["ActivityTypes"],
+      }),
+      createActivityType: build.mutation<
+        CreateActivityTypeApiResponse,
+        CreateActivityTypeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/activity-types`,
+          method: "POST",
+          body: queryArg.createActivityTypeInput,
+        }),
+        invalidatesTags: ["ActivityTypes"],
+      }),
+      updateActivityType: build.mutation<
+        UpdateActivityTypeApiResponse,
+        UpdateActivityTypeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/activity-types/${queryArg.activityTypeId}`,
+          method: "PUT",
+          body: queryArg.updateActivityTypeInput,
+        }),
+        invalidatesTags: ["ActivityTypes"],
+      }),
       listAreas: build.query<ListAreasApiResponse, ListAreasApiArg>({
         query: () => ({ url: `/areas` }),
         providesTags: ["Areas"],
@@ -73,6 +144,97 @@ const injectedRtkApi = api
           body: queryArg.updateAreaInput,
         }),
         invalidatesTags: ["Areas"],
+      }),
+      listPlans: build.query<ListPlansApiResponse, ListPlansApiArg>({
+        query: (queryArg) => ({
+          url: `/areas/${queryArg.areaId}/plans`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["Plans"],
+      }),
+      getDayPlan: build.query<GetDayPlanApiResponse, GetDayPlanApiArg>({
+        query: (queryArg) => ({
+          url: `/areas/${queryArg.areaId}/plans/${queryArg.date}`,
+        }),
+        providesTags: [
+          "Plans",
+          "ActivityTypes",
+          "Activities",
+          "Members",
+          "Leave",
+          "Knowledge",
+          "Locations",
+        ],
+      }),
+      createAssignment: build.mutation<
+        CreateAssignmentApiResponse,
+        CreateAssignmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/areas/${queryArg.areaId}/plans/${queryArg.date}/assignments`,
+          method: "POST",
+          body: queryArg.createAssignmentInput,
+        }),
+        invalidatesTags: ["Plans", "Assignments", "Board", "Timesheets"],
+      }),
+      copyPlan: build.mutation<CopyPlanApiResponse, CopyPlanApiArg>({
+        query: (queryArg) => ({
+          url: `/areas/${queryArg.areaId}/plans/${queryArg.date}/copy`,
+          method: "POST",
+          body: queryArg.copyPlanInput,
+        }),
+        invalidatesTags: ["Plans", "Assignments", "Board", "Timesheets"],
+      }),
+      discardDraftPlan: build.mutation<
+        DiscardDraftPlanApiResponse,
+        DiscardDraftPlanApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/areas/${queryArg.areaId}/plans/${queryArg.date}/discard`,
+          method: "POST",
+          body: queryArg.planRevisionInput,
+        }),
+        invalidatesTags: ["Plans"],
+      }),
+      publishPlan: build.mutation<PublishPlanApiResponse, PublishPlanApiArg>({
+        query: (queryArg) => ({
+          url: `/areas/${queryArg.areaId}/plans/${queryArg.date}/publication`,
+          method: "POST",
+          body: queryArg.planRevisionInput,
+        }),
+        invalidatesTags: ["Plans", "Assignments", "Board", "Timesheets"],
+      }),
+      listTeamAssignments: build.query<
+        ListTeamAssignmentsApiResponse,
+        ListTeamAssignmentsApiArg
+      >({
+        query: () => ({ url: `/assignments` }),
+        providesTags: ["Plans"],
+      }),
+      updateAssignment: build.mutation<
+        UpdateAssignmentApiResponse,
+        UpdateAssignmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/assignments/${queryArg.assignmentId}`,
+          method: "PUT",
+          body: queryArg.updateAssignmentInput,
+        }),
+        invalidatesTags: ["Plans", "Assignments", "Board", "Timesheets"],
+      }),
+      cancelAssignment: build.mutation<
+        CancelAssignmentApiResponse,
+        CancelAssignmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/assignments/${queryArg.assignmentId}/cancellation`,
+          method: "POST",
+          body: queryArg.cancelAssignmentInput,
+        }),
+        invalidatesTags: ["Plans", "Assignments", "Board", "Timesheets"],
       }),
       issueBadges: build.mutation<IssueBadgesApiResponse, IssueBadgesApiArg>({
         query: (queryArg) => ({
@@ -134,6 +296,26 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/crew-acknowledgements` }),
         providesTags: ["Acknowledgements", "Members"],
+      }),
+      listCrews: build.query<ListCrewsApiResponse, ListCrewsApiArg>({
+        query: () => ({ url: `/crews` }),
+        providesTags: ["Crews", "Members"],
+      }),
+      createCrew: build.mutation<CreateCrewApiResponse, CreateCrewApiArg>({
+        query: (queryArg) => ({
+          url: `/crews`,
+          method: "POST",
+          body: queryArg.createCrewInput,
+        }),
+        invalidatesTags: ["Crews"],
+      }),
+      updateCrew: build.mutation<UpdateCrewApiResponse, UpdateCrewApiArg>({
+        query: (queryArg) => ({
+          url: `/crews/${queryArg.crewId}`,
+          method: "PUT",
+          body: queryArg.updateCrewInput,
+        }),
+        invalidatesTags: ["Crews"],
       }),
       listHolidays: build.query<ListHolidaysApiResponse, ListHolidaysApiArg>({
         query: (queryArg) => ({
@@ -435,6 +617,13 @@ const injectedRtkApi = api
         query: () => ({ url: `/me` }),
         providesTags: ["Profile"],
       }),
+      listRecentActivityEntries: build.query<
+        ListRecentActivityEntriesApiResponse,
+        ListRecentActivityEntriesApiArg
+      >({
+        query: () => ({ url: `/me/activity-entries` }),
+        providesTags: ["Activities"],
+      }),
       changeEmail: build.mutation<ChangeEmailApiResponse, ChangeEmailApiArg>({
         query: (queryArg) => ({
           url: `/me/email`,
@@ -490,6 +679,21 @@ const injectedRtkApi = api
           body: queryArg.changePasswordInput,
         }),
         invalidatesTags: [],
+      }),
+      getSchedule: build.query<GetScheduleApiResponse, GetScheduleApiArg>({
+        query: () => ({ url: `/me/schedule` }),
+        providesTags: ["Assignments"],
+      }),
+      markPlanChangesSeen: build.mutation<
+        MarkPlanChangesSeenApiResponse,
+        MarkPlanChangesSeenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/schedule/seen`,
+          method: "POST",
+          body: queryArg.seenPlanChangesInput,
+        }),
+        invalidatesTags: ["Assignments"],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({ url: `/me/session`, method: "DELETE" }),
@@ -870,6 +1074,36 @@ export type AcknowledgeItemApiResponse = /** status 200 OK */ Acknowledgement;
 export type AcknowledgeItemApiArg = {
   acknowledgementInput: AcknowledgementInput;
 };
+export type ListActivityEntriesApiResponse =
+  /** status 200 OK */ PageActivityEntryDetail;
+export type ListActivityEntriesApiArg = {
+  /** team is every member whom the caller supervises. */
+  scope?: "own" | "team";
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type CreateActivityEntryApiResponse =
+  /** status 200 OK */ ActivityEntryDetail[];
+export type CreateActivityEntryApiArg = {
+  createActivityEntryInput: CreateActivityEntryInput;
+};
+export type VoidActivityEntryApiResponse = /** status 200 OK */ Empty;
+export type VoidActivityEntryApiArg = {
+  entryId: string;
+  voidActivityEntryInput: VoidActivityEntryInput;
+};
+export type ListActivityTypesApiResponse = /** status 200 OK */ ActivityType[];
+export type ListActivityTypesApiArg = void;
+export type CreateActivityTypeApiResponse = /** status 200 OK */ ActivityType;
+export type CreateActivityTypeApiArg = {
+  createActivityTypeInput: CreateActivityTypeInput;
+};
+export type UpdateActivityTypeApiResponse = /** status 200 OK */ ActivityType;
+export type UpdateActivityTypeApiArg = {
+  activityTypeId: string;
+  updateActivityTypeInput: UpdateActivityTypeInput;
+};
 export type ListAreasApiResponse = /** status 200 OK */ Area[];
 export type ListAreasApiArg = void;
 export type CreateAreaApiResponse = /** status 200 OK */ Area;
@@ -880,6 +1114,54 @@ export type UpdateAreaApiResponse = /** status 200 OK */ Area;
 export type UpdateAreaApiArg = {
   areaId: string;
   updateAreaInput: UpdateAreaInput;
+};
+export type ListPlansApiResponse = /** status 200 OK */ Plan[];
+export type ListPlansApiArg = {
+  areaId: string;
+  from: string;
+  to: string;
+};
+export type GetDayPlanApiResponse = /** status 200 OK */ DayPlan;
+export type GetDayPlanApiArg = {
+  areaId: string;
+  date: string;
+};
+export type CreateAssignmentApiResponse = /** status 200 OK */ Assignment;
+export type CreateAssignmentApiArg = {
+  areaId: string;
+  date: string;
+  createAssignmentInput: CreateAssignmentInput;
+};
+export type CopyPlanApiResponse = /** status 200 OK */ Plan;
+export type CopyPlanApiArg = {
+  areaId: string;
+  date: string;
+  copyPlanInput: CopyPlanInput;
+};
+export type DiscardDraftPlanApiResponse = /** status 200 OK */ Plan;
+export type DiscardDraftPlanApiArg = {
+  areaId: string;
+  date: string;
+  planRevisionInput: PlanRevisionInput;
+};
+export type PublishPlanApiResponse = /** status 200 OK */ Plan;
+export type PublishPlanApiArg = {
+  areaId: string;
+  date: string;
+  planRevisionInput: PlanRevisionInput;
+};
+export type ListTeamAssignmentsApiResponse =
+  /** status 200 OK */ AssignmentDetail[];
+export type ListTeamAssignmentsApiArg = void;
+export type UpdateAssignmentApiResponse = /** status 200 OK */ Assignment;
+export type UpdateAssignmentApiArg = {
+  assignmentId: string;
+  updateAssignmentInput: UpdateAssignmentInput;
+};
+export type CancelAssignmentApiResponse = /** status 200 OK */ Plan;
+export type CancelAssignmentApiArg = {
+  assignmentId: string;
+  cancelAssignmentInput: CancelAssignmentInput;
 };
 export type IssueBadgesApiResponse = /** status 200 OK */ Badge[];
 export type IssueBadgesApiArg = {
@@ -907,6 +1189,17 @@ export type ResolveClockFlagsApiArg = {
 export type ListCrewAcknowledgementsApiResponse =
   /** status 200 OK */ CrewAcknowledgement[];
 export type ListCrewAcknowledgementsApiArg = void;
+export type ListCrewsApiResponse = /** status 200 OK */ Crew[];
+export type ListCrewsApiArg = void;
+export type CreateCrewApiResponse = /** status 200 OK */ Crew;
+export type CreateCrewApiArg = {
+  createCrewInput: CreateCrewInput;
+};
+export type UpdateCrewApiResponse = /** status 200 OK */ Crew;
+export type UpdateCrewApiArg = {
+  crewId: string;
+  updateCrewInput: UpdateCrewInput;
+};
 export type ListHolidaysApiResponse = /** status 200 OK */ Holiday[];
 export type ListHolidaysApiArg = {
   from: string;
@@ -1054,6 +1347,9 @@ export type ListLeaveLedgerApiArg = {
 };
 export type GetProfileApiResponse = /** status 200 OK */ Profile;
 export type GetProfileApiArg = void;
+export type ListRecentActivityEntriesApiResponse =
+  /** status 200 OK */ ActivityEntryDetail[];
+export type ListRecentActivityEntriesApiArg = void;
 export type ChangeEmailApiResponse = /** status 200 OK */ Empty;
 export type ChangeEmailApiArg = {
   changeEmailInput: ChangeEmailInput;
@@ -1075,6 +1371,12 @@ export type SelectOrganizationApiArg = {
 export type ChangePasswordApiResponse = /** status 200 OK */ Empty;
 export type ChangePasswordApiArg = {
   changePasswordInput: ChangePasswordInput;
+};
+export type GetScheduleApiResponse = /** status 200 OK */ MemberSchedule;
+export type GetScheduleApiArg = void;
+export type MarkPlanChangesSeenApiResponse = /** status 200 OK */ Empty;
+export type MarkPlanChangesSeenApiArg = {
+  seenPlanChangesInput: SeenPlanChangesInput;
 };
 export type SignOutApiResponse = /** status 200 OK */ Empty;
 export type SignOutApiArg = void;
@@ -1259,6 +1561,11 @@ export type SessionToken = {
 };
 export type Problem = {
   code:
+    | "activity.end_before_start"
+    | "activity.future_end"
+    | "activity.overlap"
+    | "activity.safety_required"
+    | "activity.too_long"
     | "admin.inactive_member"
     | "admin.invalid_time_zone"
     | "admin.last_admin"
@@ -1311,6 +1618,13 @@ export type Problem = {
     | "media.storage_unavailable"
     | "media.too_many_pixels"
     | "media.unreadable"
+    | "planner.already_published"
+    | "planner.assignment_removed"
+    | "planner.empty_plan"
+    | "planner.nothing_to_copy"
+    | "planner.source_not_earlier"
+    | "planner.stale_assignment"
+    | "planner.stale_plan"
     | "updates.ack_not_requested"
     | "updates.no_recipients"
     | "updates.reply_not_allowed"
@@ -1348,6 +1662,128 @@ export type AcknowledgementInput = {
   itemId: string;
   version: number;
 };
+export type ActivityEntryDetail = {
+  activityTypeId: string;
+  assignmentId?: string;
+  batchCode?: string;
+  batchId?: string;
+  clientId: string;
+  /** The number of members who share the quantity. */
+  crewSize: number;
+  /** The local date of start. */
+  date: string;
+  end: string;
+  enteredBy: string;
+  id: string;
+  /** The work was done under a safety instruction that has since been replaced. */
+  isSafetyOutdated: boolean;
+  locationId?: string;
+  /** Of locationId, or else of the batch's location. */
+  locationName?: string;
+  memberId: string;
+  note: string;
+  /** With the product's size. */
+  productName?: string;
+  /** This member's share of the quantity entered. */
+  qty?: number;
+  start: string;
+  voidReason?: string;
+  voidedAt?: string;
+  voidedBy?: string;
+};
+export type PageActivityEntryDetail = {
+  items: ActivityEntryDetail[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type CreateActivityEntryInput = {
+  activityTypeId: string;
+  assignmentId?: string;
+  batchId?: string;
+  clientId: string;
+  end: string;
+  locationId?: string;
+  /** Defaults to the caller. Others must be supervised by the caller. */
+  memberIds?: string[];
+  note?: string;
+  /** For all the members together. */
+  qty?: number;
+  /** By item id, the versions of the safety items that the phone held. */
+  safetyVersions?: {
+    [key: string]: number;
+  };
+  start: string;
+};
+export type Empty = object;
+export type VoidActivityEntryInput = {
+  /** Also voids the entries that were logged together with this one. */
+  includesCrew?: boolean;
+  reason: string;
+};
+export type ActivityType = {
+  archivedAt?: string;
+  iconName: string;
+  id: string;
+  name: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  safetyItemIds: string[];
+  unit: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type CreateActivityTypeInput = {
+  clientId: string;
+  iconName: string;
+  name: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  safetyItemIds: string[];
+  unit?: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type UpdateActivityTypeInput = {
+  iconName: string;
+  isArchived: boolean;
+  name: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  safetyItemIds: string[];
+  unit?: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
 export type Area = {
   archivedAt?: string;
   id: string;
@@ -1360,6 +1796,151 @@ export type CreateAreaInput = {
 export type UpdateAreaInput = {
   isArchived: boolean;
   name: string;
+};
+export type Plan = {
+  areaId: string;
+  date: string;
+  id: string;
+  publishedAt?: string;
+  /** Counts every edit, a draft's too. */
+  revision: number;
+  status: "draft" | "published";
+  /** 0 for a draft, 1 at publication, then one more per edit. */
+  version: number;
+};
+export type PlanWarning = {
+  kind:
+    | "restricted_entry"
+    | "inactive"
+    | "leave"
+    | "double_booking"
+    | "part_day_leave"
+    | "pending_leave"
+    | "safety";
+  memberIds: string[];
+  /** The end of the restricted entry. */
+  until?: string;
+};
+export type PlannedAssignment = {
+  activityTypeId: string;
+  batchCode?: string;
+  batchId?: string;
+  crewId?: string;
+  crewName?: string;
+  date: string;
+  /** The quantity that all its members have logged. */
+  doneQty: number;
+  durationMin: number;
+  id: string;
+  locationId?: string;
+  /** Of locationId, or else of the batch's location. */
+  locationName?: string;
+  memberIds: string[];
+  note: string;
+  planId: string;
+  /** With the product's size. */
+  productName?: string;
+  revision: number;
+  start: string;
+  /** For all the members together. */
+  targetQty?: number;
+  warnings: PlanWarning[];
+  /** The location that locationName names. */
+  workLocationId?: string;
+};
+export type PlanMember = {
+  availability: "unassigned" | "assigned" | "leave" | "day_off";
+  memberId: string;
+};
+export type DayPlan = {
+  assignments: PlannedAssignment[];
+  /** The area's workers. */
+  members: PlanMember[];
+  /** The latest earlier date that has a plan. */
+  previousDate?: string;
+  revision: number;
+  status: "draft" | "published";
+  version: number;
+};
+export type Assignment = {
+  activityTypeId: string;
+  batchId?: string;
+  crewId?: string;
+  durationMin: number;
+  id: string;
+  locationId?: string;
+  memberIds: string[];
+  note: string;
+  planId: string;
+  revision: number;
+  start: string;
+  /** For all the members together. */
+  targetQty?: number;
+};
+export type CreateAssignmentInput = {
+  activityTypeId: string;
+  batchId?: string;
+  clientId: string;
+  crewId?: string;
+  durationMin: number;
+  locationId?: string;
+  /** When empty, the members of crewId. */
+  memberIds: string[];
+  note?: string;
+  start: string;
+  targetQty?: number;
+};
+export type CopyPlanInput = {
+  baseRevision: number;
+  clientId: string;
+  fromDate: string;
+};
+export type PlanRevisionInput = {
+  baseRevision: number;
+};
+export type AssignmentDetail = {
+  activityTypeId: string;
+  batchCode?: string;
+  batchId?: string;
+  crewId?: string;
+  crewName?: string;
+  date: string;
+  /** The quantity that all its members have logged. */
+  doneQty: number;
+  durationMin: number;
+  id: string;
+  locationId?: string;
+  /** Of locationId, or else of the batch's location. */
+  locationName?: string;
+  memberIds: string[];
+  note: string;
+  planId: string;
+  /** With the product's size. */
+  productName?: string;
+  revision: number;
+  start: string;
+  /** For all the members together. */
+  targetQty?: number;
+  /** The location that locationName names. */
+  workLocationId?: string;
+};
+export type UpdateAssignmentInput = {
+  activityTypeId: string;
+  baseRevision: number;
+  batchId?: string;
+  crewId?: string;
+  durationMin: number;
+  locationId?: string;
+  /** When empty, the members of crewId. */
+  memberIds: string[];
+  note?: string;
+  start: string;
+  targetQty?: number;
+};
+export type CancelAssignmentInput = {
+  baseRevision: number;
+  /** Required once the plan is published. */
+  reason?: string;
 };
 export type Badge = {
   id: string;
@@ -1425,6 +2006,22 @@ export type CrewAcknowledgement = {
   itemId: string;
   memberIds: string[];
   version: number;
+};
+export type Crew = {
+  archivedAt?: string;
+  id: string;
+  memberIds: string[];
+  name: string;
+};
+export type CreateCrewInput = {
+  clientId: string;
+  memberIds: string[];
+  name: string;
+};
+export type UpdateCrewInput = {
+  isArchived: boolean;
+  memberIds: string[];
+  name: string;
 };
 export type Holiday = {
   date: string;
@@ -1869,7 +2466,6 @@ export type Profile = {
     | "updates.send"
   )[];
 };
-export type Empty = object;
 export type ChangeEmailInput = {
   currentPassword: string;
   email?: string;
@@ -1893,6 +2489,23 @@ export type OrganizationSelection = {
 export type ChangePasswordInput = {
   currentPassword: string;
   newPassword: string;
+};
+export type PlanChange = {
+  activityTypeId: string;
+  assignmentId: string;
+  date: string;
+  id: number;
+  kind: "added" | "removed" | "rescheduled" | "edited";
+  start: string;
+  version: number;
+};
+export type MemberSchedule = {
+  assignments: AssignmentDetail[];
+  changes: PlanChange[];
+};
+export type SeenPlanChangesInput = {
+  /** Later changes stay unseen. */
+  lastChangeId: number;
 };
 export type Photo = {
   byteCount: number;
@@ -1992,6 +2605,8 @@ export type Notification = {
     | "leave.rejected"
     | "leave.requested"
     | "leave.withdrawn"
+    | "planner.changed"
+    | "planner.published"
     | "updates.reminder"
     | "updates.reply";
   parameters: {
@@ -2187,10 +2802,30 @@ export const {
   useListAcknowledgementsQuery,
   useLazyListAcknowledgementsQuery,
   useAcknowledgeItemMutation,
+  useListActivityEntriesQuery,
+  useLazyListActivityEntriesQuery,
+  useCreateActivityEntryMutation,
+  useVoidActivityEntryMutation,
+  useListActivityTypesQuery,
+  useLazyListActivityTypesQuery,
+  useCreateActivityTypeMutation,
+  useUpdateActivityTypeMutation,
   useListAreasQuery,
   useLazyListAreasQuery,
   useCreateAreaMutation,
   useUpdateAreaMutation,
+  useListPlansQuery,
+  useLazyListPlansQuery,
+  useGetDayPlanQuery,
+  useLazyGetDayPlanQuery,
+  useCreateAssignmentMutation,
+  useCopyPlanMutation,
+  useDiscardDraftPlanMutation,
+  usePublishPlanMutation,
+  useListTeamAssignmentsQuery,
+  useLazyListTeamAssignmentsQuery,
+  useUpdateAssignmentMutation,
+  useCancelAssignmentMutation,
   useIssueBadgesMutation,
   useRevokeBadgeMutation,
   useRecordBriefingMutation,
@@ -2200,6 +2835,10 @@ export const {
   useResolveClockFlagsMutation,
   useListCrewAcknowledgementsQuery,
   useLazyListCrewAcknowledgementsQuery,
+  useListCrewsQuery,
+  useLazyListCrewsQuery,
+  useCreateCrewMutation,
+  useUpdateCrewMutation,
   useListHolidaysQuery,
   useLazyListHolidaysQuery,
   useCreateHolidayMutation,
@@ -2243,6 +2882,8 @@ export const {
   useLazyListLeaveLedgerQuery,
   useGetProfileQuery,
   useLazyGetProfileQuery,
+  useListRecentActivityEntriesQuery,
+  useLazyListRecentActivityEntriesQuery,
   useChangeEmailMutation,
   useSetLanguageMutation,
   useListMembershipsQuery,
@@ -2250,6 +2891,9 @@ export const {
   useAcceptInvitationMutation,
   useSelectOrganizationMutation,
   useChangePasswordMutation,
+  useGetScheduleQuery,
+  useLazyGetScheduleQuery,
+  useMarkPlanChangesSeenMutation,
   useSignOutMutation,
   useUploadPhotoMutation,
   useDownloadPhotoQuery,

@@ -89,6 +89,9 @@ func (s *Service) DiscardDraftPlan(ctx context.Context, actor *access.Principal,
 // CopyPlan adds the assignments of an earlier date, without archived activity types and without members who have left the actor's areas.
 func (s *Service) CopyPlan(ctx context.Context, actor *access.Principal, key PlanKey, input CopyPlanInput) (Plan, error) {
 	return s.changePlan(ctx, actor, key, func(query *gorm.DB, plan *Plan) error {
+		if input.ClientID == uuid.Nil {
+			return apperror.ErrInvalid.WithField("clientId")
+		}
 		if input.FromDate >= key.Date {
 			return errSourceNotEarlier.WithField("fromDate")
 		}
