@@ -382,6 +382,357 @@ components:
         - memberId
         - issuedAt
       type: object
+    Batch:
+      additionalProperties: false
+      properties:
+        allocatedQty:
+          description: Plants assigned to commitments.
+          format: int64
+          type: integer
+        ancestorIds:
+          description: The batches that this one was split from, root first.
+          items:
+            format: uuid
+            type: string
+          type: array
+        code:
+          type: string
+        id:
+          format: uuid
+          type: string
+        lastEventId:
+          description: The latest event other than a note.
+          format: uuid
+          type: string
+        locationId:
+          format: uuid
+          type: string
+        photoKey:
+          description: The latest photo.
+          type: string
+        pottedOn:
+          format: date
+          type: string
+        productId:
+          format: uuid
+          type: string
+        quantity:
+          format: int64
+          type: integer
+        readyWeek:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+        revision:
+          description: Rises with every change to the row, so a client can keep the newer of two copies.
+          format: int64
+          type: integer
+        searchText:
+          type: string
+        sownOn:
+          format: date
+          type: string
+        stage:
+          description: The id of a growth stage.
+          format: uuid
+          type: string
+        updatedAt:
+          description: Opaque to clients, which send it back as baseUpdatedAt.
+          format: date-time
+          type: string
+      required:
+        - id
+        - productId
+        - code
+        - quantity
+        - locationId
+        - stage
+        - searchText
+        - updatedAt
+        - revision
+      type: object
+    BatchChanges:
+      additionalProperties: false
+      properties:
+        batch:
+          $ref: "#/components/schemas/Batch"
+        events:
+          items:
+            $ref: "#/components/schemas/BatchEvent"
+          type: array
+      required:
+        - batch
+        - events
+      type: object
+    BatchDetail:
+      additionalProperties: false
+      properties:
+        batch:
+          $ref: "#/components/schemas/Batch"
+        quantityPoints:
+          items:
+            $ref: "#/components/schemas/QuantityPoint"
+          type: array
+        relatedBatches:
+          description: The other batches that descend from the same root.
+          items:
+            $ref: "#/components/schemas/Batch"
+          type: array
+      required:
+        - batch
+        - relatedBatches
+        - quantityPoints
+      type: object
+    BatchEvent:
+      additionalProperties: false
+      properties:
+        at:
+          format: date-time
+          type: string
+        batchId:
+          format: uuid
+          type: string
+        batchUpdatedAt:
+          description: The batch's updatedAt after this event.
+          format: date-time
+          type: string
+        delta:
+          format: int64
+          type: integer
+        fromLocationId:
+          format: uuid
+          type: string
+        id:
+          description: The request's clientId.
+          format: uuid
+          type: string
+        isPottingOn:
+          type: boolean
+        isReversed:
+          type: boolean
+        kind:
+          enum:
+            - create
+            - loss
+            - adjust
+            - move
+            - split
+            - growth
+            - note
+            - dispatch
+            - reversal
+          type: string
+        memberId:
+          format: uuid
+          type: string
+        memberName:
+          type: string
+        note:
+          type: string
+        photoKeys:
+          items:
+            type: string
+          type: array
+        previousReadyWeek:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+        previousStage:
+          format: uuid
+          type: string
+        quantityAfter:
+          format: int64
+          type: integer
+        readyWeek:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+        reason:
+          description: Free text, when no reasonId applies.
+          type: string
+        reasonId:
+          format: uuid
+          type: string
+        relatedBatchId:
+          description: The other batch of a split.
+          format: uuid
+          type: string
+        reversedEventId:
+          format: uuid
+          type: string
+        stage:
+          format: uuid
+          type: string
+        toLocationId:
+          format: uuid
+          type: string
+      required:
+        - id
+        - batchId
+        - kind
+        - quantityAfter
+        - photoKeys
+        - batchUpdatedAt
+        - memberId
+        - memberName
+        - at
+      type: object
+    BatchEventInput:
+      additionalProperties: false
+      properties:
+        at:
+          description: When it was entered on the phone. Defaults to now.
+          format: date-time
+          type: string
+        baseUpdatedAt:
+          description: The batch's updatedAt as the member saw it. A note needs none.
+          maxLength: 60
+          type: string
+        childBatchId:
+          description: The id of a split's child, generated by the phone.
+          format: uuid
+          type: string
+        clientId:
+          format: uuid
+          type: string
+        isReadyWeekCleared:
+          type: boolean
+        kind:
+          description: move takes the whole batch; split takes qty plants into a child batch.
+          enum:
+            - loss
+            - adjust
+            - move
+            - split
+            - growth
+            - note
+          type: string
+        note:
+          maxLength: 20000
+          type: string
+        photoKeys:
+          items:
+            type: string
+          maxItems: 10
+          type: array
+        pottingOn:
+          $ref: "#/components/schemas/PottingOnInput"
+        qty:
+          description: Plants lost, the counted total, or plants split off.
+          format: int64
+          maximum: 100000000
+          minimum: 0
+          type: integer
+        readyWeek:
+          description: Absent keeps the ready week.
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+        reason:
+          maxLength: 200
+          type: string
+        reasonId:
+          format: uuid
+          type: string
+        stage:
+          description: Absent keeps the stage.
+          format: uuid
+          type: string
+        toLocationId:
+          format: uuid
+          type: string
+      required:
+        - clientId
+        - kind
+      type: object
+    BatchEventResult:
+      additionalProperties: false
+      properties:
+        batch:
+          $ref: "#/components/schemas/Batch"
+        event:
+          $ref: "#/components/schemas/BatchEvent"
+        relatedBatch:
+          $ref: "#/components/schemas/Batch"
+          description: The other batch of a split.
+      required:
+        - event
+        - batch
+      type: object
+    BatchForecast:
+      additionalProperties: false
+      properties:
+        qty:
+          format: int64
+          type: integer
+      required:
+        - qty
+      type: object
+    BatchReason:
+      additionalProperties: false
+      properties:
+        archivedAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        kind:
+          enum:
+            - loss
+            - adjust
+          type: string
+        name:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - kind
+        - id
+        - name
+      type: object
+    BatchReversalInput:
+      additionalProperties: false
+      properties:
+        clientId:
+          format: uuid
+          type: string
+        reason:
+          maxLength: 2000
+          type: string
+      required:
+        - clientId
+        - reason
+      type: object
+    BatchSyncPage:
+      additionalProperties: false
+      properties:
+        cursor:
+          description: Send it with the next request, now when hasMore and later otherwise.
+          type: string
+        hasMore:
+          type: boolean
+        isReset:
+          description: True on the first page of a full sync, whose pages replace the client's copy.
+          type: boolean
+        items:
+          items:
+            $ref: "#/components/schemas/Batch"
+          type: array
+      required:
+        - items
+        - cursor
+        - hasMore
+        - isReset
+      type: object
     BriefingInput:
       additionalProperties: false
       properties:
@@ -858,6 +1209,50 @@ components:
         - start
         - durationMin
       type: object
+    CreateBatchInput:
+      additionalProperties: false
+      properties:
+        clientId:
+          format: uuid
+          type: string
+        code:
+          description: Generated when blank.
+          maxLength: 60
+          type: string
+        isInForecast:
+          description: True reduces the forecast of readyWeek.
+          type: boolean
+        locationId:
+          format: uuid
+          type: string
+        pottedOn:
+          format: date
+          type: string
+        productId:
+          format: uuid
+          type: string
+        quantity:
+          format: int64
+          maximum: 100000000
+          minimum: 1
+          type: integer
+        readyWeek:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+        sownOn:
+          format: date
+          type: string
+        stage:
+          format: uuid
+          type: string
+      required:
+        - clientId
+        - productId
+        - locationId
+        - stage
+        - quantity
+        - isInForecast
+      type: object
     CreateCrewInput:
       additionalProperties: false
       properties:
@@ -982,6 +1377,27 @@ components:
         - iconName
         - isUnpaid
       type: object
+    CreateLocationInput:
+      additionalProperties: false
+      properties:
+        areaId:
+          format: uuid
+          type: string
+        clientId:
+          format: uuid
+          type: string
+        code:
+          maxLength: 60
+          type: string
+        name:
+          maxLength: 120
+          type: string
+      required:
+        - clientId
+        - areaId
+        - code
+        - name
+      type: object
     CreateMemberInput:
       additionalProperties: false
       properties:
@@ -1043,6 +1459,36 @@ components:
         - areaIds
         - startDate
       type: object
+    CreateProductInput:
+      additionalProperties: false
+      properties:
+        botanicalName:
+          maxLength: 120
+          type: string
+        clientId:
+          format: uuid
+          type: string
+        iconName:
+          maxLength: 40
+          type: string
+        name:
+          maxLength: 120
+          type: string
+        size:
+          maxLength: 40
+          type: string
+        sku:
+          maxLength: 60
+          type: string
+        unitsPerTray:
+          format: int64
+          maximum: 10000
+          minimum: 1
+          type: integer
+      required:
+        - clientId
+        - name
+      type: object
     CreateSiteInput:
       additionalProperties: false
       properties:
@@ -1058,6 +1504,39 @@ components:
       required:
         - clientId
         - areaId
+        - name
+      type: object
+    CreateTermInput:
+      additionalProperties: false
+      properties:
+        clientId:
+          format: uuid
+          type: string
+        kind:
+          enum:
+            - stage
+            - loss
+            - adjust
+          type: string
+        name:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - clientId
+        - kind
         - name
       type: object
     Crew:
@@ -1131,6 +1610,21 @@ components:
         - at
         - sentAt
       type: object
+    CropTerms:
+      additionalProperties: false
+      properties:
+        reasons:
+          items:
+            $ref: "#/components/schemas/BatchReason"
+          type: array
+        stages:
+          items:
+            $ref: "#/components/schemas/GrowthStage"
+          type: array
+      required:
+        - stages
+        - reasons
+      type: object
     DayPlan:
       additionalProperties: false
       properties:
@@ -1176,6 +1670,55 @@ components:
       type: object
     Empty:
       additionalProperties: false
+      type: object
+    EntryRestrictionInput:
+      additionalProperties: false
+      properties:
+        at:
+          description: When it was entered on the phone. Defaults to now.
+          format: date-time
+          type: string
+        clientId:
+          format: uuid
+          type: string
+        note:
+          maxLength: 200
+          type: string
+        restrictedEntryUntil:
+          description: Absent to lift the restriction.
+          format: date-time
+          type: string
+      required:
+        - clientId
+      type: object
+    GrowthStage:
+      additionalProperties: false
+      properties:
+        archivedAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        name:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - id
+        - name
       type: object
     Holiday:
       additionalProperties: false
@@ -2035,6 +2578,33 @@ components:
         - isToil
         - isUnpaid
       type: object
+    Location:
+      additionalProperties: false
+      properties:
+        archivedAt:
+          format: date-time
+          type: string
+        areaId:
+          format: uuid
+          type: string
+        code:
+          type: string
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        restrictedEntryNote:
+          type: string
+        restrictedEntryUntil:
+          format: date-time
+          type: string
+      required:
+        - id
+        - areaId
+        - code
+        - name
+      type: object
     Member:
       additionalProperties: false
       properties:
@@ -2405,6 +2975,32 @@ components:
       required:
         - items
       type: object
+    PageBatch:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Batch"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
+    PageBatchEvent:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/BatchEvent"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
     PageLeaveLedgerEntry:
       additionalProperties: false
       properties:
@@ -2713,6 +3309,24 @@ components:
         - note
         - revision
       type: object
+    PottingOnInput:
+      additionalProperties: false
+      properties:
+        isInForecast:
+          type: boolean
+        potCount:
+          format: int64
+          maximum: 100000000
+          minimum: 1
+          type: integer
+        productId:
+          format: uuid
+          type: string
+      required:
+        - productId
+        - potCount
+        - isInForecast
+      type: object
     Problem:
       additionalProperties: false
       properties:
@@ -2757,6 +3371,18 @@ components:
             - common.too_low
             - common.too_short
             - common.unauthenticated
+            - crop.already_reversed
+            - crop.archived
+            - crop.exceeds_quantity
+            - crop.has_batches
+            - crop.last_term
+            - crop.not_reversible
+            - crop.potted_too_early
+            - crop.reason_required
+            - crop.same_location
+            - crop.same_product
+            - crop.stale_batch
+            - crop.superseded
             - knowledge.stale_edit
             - leave.already_decided
             - leave.deduction_over_balance
@@ -2803,6 +3429,36 @@ components:
         - status
         - code
         - title
+      type: object
+    Product:
+      additionalProperties: false
+      properties:
+        archivedAt:
+          format: date-time
+          type: string
+        botanicalName:
+          type: string
+        iconName:
+          type: string
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        size:
+          type: string
+        sku:
+          type: string
+        unitsPerTray:
+          format: int64
+          type: integer
+      required:
+        - id
+        - name
+        - sku
+        - size
+        - botanicalName
+        - iconName
       type: object
     Profile:
       additionalProperties: false
@@ -2851,6 +3507,19 @@ components:
         - organization
         - permissions
         - isNewStarter
+      type: object
+    QuantityPoint:
+      additionalProperties: false
+      properties:
+        at:
+          format: date-time
+          type: string
+        quantity:
+          format: int64
+          type: integer
+      required:
+        - at
+        - quantity
       type: object
     ReactivationInput:
       additionalProperties: false
@@ -3367,6 +4036,25 @@ components:
         - start
         - durationMin
       type: object
+    UpdateBatchInput:
+      additionalProperties: false
+      properties:
+        baseUpdatedAt:
+          maxLength: 60
+          type: string
+        code:
+          maxLength: 60
+          type: string
+        pottedOn:
+          format: date
+          type: string
+        sownOn:
+          format: date
+          type: string
+      required:
+        - baseUpdatedAt
+        - code
+      type: object
     UpdateCrewInput:
       additionalProperties: false
       properties:
@@ -3493,6 +4181,53 @@ components:
         - iconName
         - isArchived
       type: object
+    UpdateLocationInput:
+      additionalProperties: false
+      properties:
+        areaId:
+          format: uuid
+          type: string
+        code:
+          maxLength: 60
+          type: string
+        isArchived:
+          type: boolean
+        name:
+          maxLength: 120
+          type: string
+      required:
+        - areaId
+        - code
+        - name
+      type: object
+    UpdateProductInput:
+      additionalProperties: false
+      properties:
+        botanicalName:
+          maxLength: 120
+          type: string
+        iconName:
+          maxLength: 40
+          type: string
+        isArchived:
+          type: boolean
+        name:
+          maxLength: 120
+          type: string
+        size:
+          maxLength: 40
+          type: string
+        sku:
+          maxLength: 60
+          type: string
+        unitsPerTray:
+          format: int64
+          maximum: 10000
+          minimum: 1
+          type: integer
+      required:
+        - name
+      type: object
     UpdateReceipt:
       additionalProperties: false
       properties:
@@ -3544,6 +4279,35 @@ components:
         - areaId
         - name
         - isArchived
+      type: object
+    UpdateTermInput:
+      additionalProperties: false
+      properties:
+        index:
+          description: The new index in its list, which counts archived terms too.
+          format: int64
+          minimum: 0
+          type: integer
+        isArchived:
+          type: boolean
+        name:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - name
       type: object
     UpdateWithdrawalInput:
       additionalProperties: false
@@ -4345,6 +5109,383 @@ paths:
       tags:
         - Badges
       x-permission: staff.manage
+  /batch-events/{eventId}/reversal:
+    post:
+      operationId: reverseBatchEvent
+      parameters:
+        - in: path
+          name: eventId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BatchReversalInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BatchEventResult"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Batches
+        - Availability
+        - Commitments
+        - Reports
+      x-permission: crop.manage
+  /batch-sync:
+    get:
+      operationId: syncBatches
+      parameters:
+        - description: The cursor of the previous response. Absent for a full sync.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The cursor of the previous response. Absent for a full sync.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 2000
+            format: int64
+            maximum: 2000
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BatchSyncPage"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      x-permission: crop.read
+  /batches:
+    get:
+      operationId: searchBatches
+      parameters:
+        - description: Words that must all occur in searchText.
+          explode: false
+          in: query
+          name: q
+          schema:
+            description: Words that must all occur in searchText.
+            maxLength: 200
+            type: string
+        - description: An exact code, such as a scanned barcode.
+          explode: false
+          in: query
+          name: code
+          schema:
+            description: An exact code, such as a scanned barcode.
+            maxLength: 200
+            type: string
+        - explode: false
+          in: query
+          name: productId
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: locationId
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: stage
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: sownFrom
+          schema:
+            format: date
+            type: string
+        - explode: false
+          in: query
+          name: sownTo
+          schema:
+            format: date
+            type: string
+        - explode: false
+          in: query
+          name: status
+          schema:
+            default: active
+            enum:
+              - active
+              - empty
+              - all
+            type: string
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageBatch"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Batches
+      x-permission: crop.read
+    post:
+      operationId: createBatch
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateBatchInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Batch"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Batches
+        - Availability
+        - Commitments
+        - Reports
+      x-permission: crop.manage
+  /batches/{batchId}:
+    get:
+      operationId: getBatch
+      parameters:
+        - in: path
+          name: batchId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BatchDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Batches
+      x-permission: crop.read
+    put:
+      operationId: updateBatch
+      parameters:
+        - in: path
+          name: batchId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateBatchInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Batch"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Batches
+        - Availability
+        - Commitments
+        - Reports
+      x-permission: crop.manage
+  /batches/{batchId}/changes:
+    get:
+      operationId: getBatchChanges
+      parameters:
+        - in: path
+          name: batchId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: baseUpdatedAt
+          schema:
+            maxLength: 60
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BatchChanges"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Batches
+      x-permission: crop.record
+  /batches/{batchId}/events:
+    get:
+      operationId: listBatchEvents
+      parameters:
+        - in: path
+          name: batchId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageBatchEvent"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Batches
+      x-permission: crop.read
+    post:
+      operationId: recordBatchEvent
+      parameters:
+        - in: path
+          name: batchId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BatchEventInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BatchEventResult"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Batches
+        - Availability
+        - Commitments
+        - Reports
+      x-permission: crop.record
   /briefings:
     post:
       operationId: recordBriefing
@@ -4565,6 +5706,87 @@ paths:
       tags:
         - Crews
       x-permission: planning.manage
+  /crop-terms:
+    get:
+      operationId: listCropTerms
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CropTerms"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - CropTerms
+      x-permission: crop.read
+    post:
+      operationId: createCropTerm
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateTermInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CropTerms"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - CropTerms
+      x-permission: crop.administer
+  /crop-terms/{termId}:
+    put:
+      operationId: updateCropTerm
+      parameters:
+        - in: path
+          name: termId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateTermInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CropTerms"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - CropTerms
+      x-permission: crop.administer
   /holidays:
     get:
       operationId: listHolidays
@@ -5490,6 +6712,124 @@ paths:
       tags:
         - Leave
       x-permission: leave.request
+  /locations:
+    get:
+      operationId: listLocations
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/Location"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Locations
+      x-permission: crop.read
+    post:
+      operationId: createLocation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateLocationInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Location"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Locations
+      x-permission: crop.manage
+  /locations/{locationId}:
+    put:
+      operationId: updateLocation
+      parameters:
+        - in: path
+          name: locationId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateLocationInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Location"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Locations
+        - Batches
+      x-permission: crop.manage
+  /locations/{locationId}/entry-restrictions:
+    post:
+      operationId: restrictEntry
+      parameters:
+        - in: path
+          name: locationId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EntryRestrictionInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Location"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Locations
+      x-permission: crop.record
   /me:
     get:
       operationId: getProfile
@@ -6409,6 +7749,125 @@ paths:
       tags:
         - Profile
       x-permission: organization.administer
+  /products:
+    get:
+      operationId: listProducts
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/Product"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Products
+      x-permission: crop.read
+    post:
+      operationId: createProduct
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateProductInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Product"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Products
+      x-permission: products.manage
+  /products/{productId}:
+    put:
+      operationId: updateProduct
+      parameters:
+        - in: path
+          name: productId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateProductInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Product"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Products
+        - Batches
+      x-permission: products.manage
+  /products/{productId}/batch-forecast:
+    get:
+      operationId: getBatchForecast
+      parameters:
+        - in: path
+          name: productId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: week
+          required: true
+          schema:
+            pattern: ^2\d{3}-W\d{2}$
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BatchForecast"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Availability
+      x-permission: crop.record
   /sent-updates:
     get:
       operationId: listSentUpdates

@@ -15,13 +15,18 @@ export const addTagTypes = [
   "Board",
   "Timesheets",
   "Badges",
+  "Batches",
+  "Availability",
+  "Commitments",
   "Clock",
   "Approvals",
   "Crews",
+  "CropTerms",
   "LeaveTypes",
   "Profile",
   "Inbox",
   "Updates",
+  "Products",
   "SentUpdates",
   "Sites",
 ] as const;
@@ -252,6 +257,103 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Badges"],
       }),
+      reverseBatchEvent: build.mutation<
+        ReverseBatchEventApiResponse,
+        ReverseBatchEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/batch-events/${queryArg.eventId}/reversal`,
+          method: "POST",
+          body: queryArg.batchReversalInput,
+        }),
+        invalidatesTags: ["Batches", "Availability", "Commitments", "Reports"],
+      }),
+      syncBatches: build.query<SyncBatchesApiResponse, SyncBatchesApiArg>({
+        query: (queryArg) => ({
+          url: `/batch-sync`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: [],
+      }),
+      searchBatches: build.query<SearchBatchesApiResponse, SearchBatchesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/batches`,
+            params: {
+              q: queryArg.q,
+              code: queryArg.code,
+              productId: queryArg.productId,
+              locationId: queryArg.locationId,
+              stage: queryArg.stage,
+              sownFrom: queryArg.sownFrom,
+              sownTo: queryArg.sownTo,
+              status: queryArg.status,
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["Batches"],
+        },
+      ),
+      createBatch: build.mutation<CreateBatchApiResponse, CreateBatchApiArg>({
+        query: (queryArg) => ({
+          url: `/batches`,
+          method: "POST",
+          body: queryArg.createBatchInput,
+        }),
+        invalidatesTags: ["Batches", "Availability", "Commitments", "Reports"],
+      }),
+      getBatch: build.query<GetBatchApiResponse, GetBatchApiArg>({
+        query: (queryArg) => ({ url: `/batches/${queryArg.batchId}` }),
+        providesTags: ["Batches"],
+      }),
+      updateBatch: build.mutation<UpdateBatchApiResponse, UpdateBatchApiArg>({
+        query: (queryArg) => ({
+          url: `/batches/${queryArg.batchId}`,
+          method: "PUT",
+          body: queryArg.updateBatchInput,
+        }),
+        invalidatesTags: ["Batches", "Availability", "Commitments", "Reports"],
+      }),
+      getBatchChanges: build.query<
+        GetBatchChangesApiResponse,
+        GetBatchChangesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/batches/${queryArg.batchId}/changes`,
+          params: {
+            baseUpdatedAt: queryArg.baseUpdatedAt,
+          },
+        }),
+        providesTags: ["Batches"],
+      }),
+      listBatchEvents: build.query<
+        ListBatchEventsApiResponse,
+        ListBatchEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/batches/${queryArg.batchId}/events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Batches"],
+      }),
+      recordBatchEvent: build.mutation<
+        RecordBatchEventApiResponse,
+        RecordBatchEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/batches/${queryArg.batchId}/events`,
+          method: "POST",
+          body: queryArg.batchEventInput,
+        }),
+        invalidatesTags: ["Batches", "Availability", "Commitments", "Reports"],
+      }),
       recordBriefing: build.mutation<
         RecordBriefingApiResponse,
         RecordBriefingApiArg
@@ -316,6 +418,34 @@ const injectedRtkApi = api
           body: queryArg.updateCrewInput,
         }),
         invalidatesTags: ["Crews"],
+      }),
+      listCropTerms: build.query<ListCropTermsApiResponse, ListCropTermsApiArg>(
+        {
+          query: () => ({ url: `/crop-terms` }),
+          providesTags: ["CropTerms"],
+        },
+      ),
+      createCropTerm: build.mutation<
+        CreateCropTermApiResponse,
+        CreateCropTermApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/crop-terms`,
+          method: "POST",
+          body: queryArg.createTermInput,
+        }),
+        invalidatesTags: ["CropTerms"],
+      }),
+      updateCropTerm: build.mutation<
+        UpdateCropTermApiResponse,
+        UpdateCropTermApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/crop-terms/${queryArg.termId}`,
+          method: "PUT",
+          body: queryArg.updateTermInput,
+        }),
+        invalidatesTags: ["CropTerms"],
       }),
       listHolidays: build.query<ListHolidaysApiResponse, ListHolidaysApiArg>({
         query: (queryArg) => ({
@@ -613,6 +743,45 @@ const injectedRtkApi = api
         }),
         providesTags: ["Leave"],
       }),
+      listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>(
+        {
+          query: () => ({ url: `/locations` }),
+          providesTags: ["Locations"],
+        },
+      ),
+      createLocation: build.mutation<
+        CreateLocationApiResponse,
+        CreateLocationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locations`,
+          method: "POST",
+          body: queryArg.createLocationInput,
+        }),
+        invalidatesTags: ["Locations"],
+      }),
+      updateLocation: build.mutation<
+        UpdateLocationApiResponse,
+        UpdateLocationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locations/${queryArg.locationId}`,
+          method: "PUT",
+          body: queryArg.updateLocationInput,
+        }),
+        invalidatesTags: ["Locations", "Batches"],
+      }),
+      restrictEntry: build.mutation<
+        RestrictEntryApiResponse,
+        RestrictEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locations/${queryArg.locationId}/entry-restrictions`,
+          method: "POST",
+          body: queryArg.entryRestrictionInput,
+        }),
+        invalidatesTags: ["Locations"],
+      }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["Profile"],
@@ -909,6 +1078,44 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Profile"],
       }),
+      listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
+        query: () => ({ url: `/products` }),
+        providesTags: ["Products"],
+      }),
+      createProduct: build.mutation<
+        CreateProductApiResponse,
+        CreateProductApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/products`,
+          method: "POST",
+          body: queryArg.createProductInput,
+        }),
+        invalidatesTags: ["Products"],
+      }),
+      updateProduct: build.mutation<
+        UpdateProductApiResponse,
+        UpdateProductApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/products/${queryArg.productId}`,
+          method: "PUT",
+          body: queryArg.updateProductInput,
+        }),
+        invalidatesTags: ["Products", "Batches"],
+      }),
+      getBatchForecast: build.query<
+        GetBatchForecastApiResponse,
+        GetBatchForecastApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/products/${queryArg.productId}/batch-forecast`,
+          params: {
+            week: queryArg.week,
+          },
+        }),
+        providesTags: ["Availability"],
+      }),
       listSentUpdates: build.query<
         ListSentUpdatesApiResponse,
         ListSentUpdatesApiArg
@@ -1172,6 +1379,64 @@ export type RevokeBadgeApiArg = {
   badgeId: string;
   revokeBadgeInput: RevokeBadgeInput;
 };
+export type ReverseBatchEventApiResponse =
+  /** status 200 OK */ BatchEventResult;
+export type ReverseBatchEventApiArg = {
+  eventId: string;
+  batchReversalInput: BatchReversalInput;
+};
+export type SyncBatchesApiResponse = /** status 200 OK */ BatchSyncPage;
+export type SyncBatchesApiArg = {
+  /** The cursor of the previous response. Absent for a full sync. */
+  cursor?: string;
+  limit?: number;
+};
+export type SearchBatchesApiResponse = /** status 200 OK */ PageBatch;
+export type SearchBatchesApiArg = {
+  /** Words that must all occur in searchText. */
+  q?: string;
+  /** An exact code, such as a scanned barcode. */
+  code?: string;
+  productId?: string;
+  locationId?: string;
+  stage?: string;
+  sownFrom?: string;
+  sownTo?: string;
+  status?: "active" | "empty" | "all";
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type CreateBatchApiResponse = /** status 200 OK */ Batch;
+export type CreateBatchApiArg = {
+  createBatchInput: CreateBatchInput;
+};
+export type GetBatchApiResponse = /** status 200 OK */ BatchDetail;
+export type GetBatchApiArg = {
+  batchId: string;
+};
+export type UpdateBatchApiResponse = /** status 200 OK */ Batch;
+export type UpdateBatchApiArg = {
+  batchId: string;
+  updateBatchInput: UpdateBatchInput;
+};
+export type GetBatchChangesApiResponse = /** status 200 OK */ BatchChanges;
+export type GetBatchChangesApiArg = {
+  batchId: string;
+  baseUpdatedAt?: string;
+};
+export type ListBatchEventsApiResponse = /** status 200 OK */ PageBatchEvent;
+export type ListBatchEventsApiArg = {
+  batchId: string;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type RecordBatchEventApiResponse = /** status 200 OK */ BatchEventResult;
+export type RecordBatchEventApiArg = {
+  batchId: string;
+  batchEventInput: BatchEventInput;
+};
 export type RecordBriefingApiResponse = /** status 200 OK */ Acknowledgement[];
 export type RecordBriefingApiArg = {
   briefingInput: BriefingInput;
@@ -1199,6 +1464,17 @@ export type UpdateCrewApiResponse = /** status 200 OK */ Crew;
 export type UpdateCrewApiArg = {
   crewId: string;
   updateCrewInput: UpdateCrewInput;
+};
+export type ListCropTermsApiResponse = /** status 200 OK */ CropTerms;
+export type ListCropTermsApiArg = void;
+export type CreateCropTermApiResponse = /** status 200 OK */ CropTerms;
+export type CreateCropTermApiArg = {
+  createTermInput: CreateTermInput;
+};
+export type UpdateCropTermApiResponse = /** status 200 OK */ CropTerms;
+export type UpdateCropTermApiArg = {
+  termId: string;
+  updateTermInput: UpdateTermInput;
 };
 export type ListHolidaysApiResponse = /** status 200 OK */ Holiday[];
 export type ListHolidaysApiArg = {
@@ -1345,6 +1621,22 @@ export type ListLeaveLedgerApiArg = {
   cursor?: string;
   limit?: number;
 };
+export type ListLocationsApiResponse = /** status 200 OK */ Location[];
+export type ListLocationsApiArg = void;
+export type CreateLocationApiResponse = /** status 200 OK */ Location;
+export type CreateLocationApiArg = {
+  createLocationInput: CreateLocationInput;
+};
+export type UpdateLocationApiResponse = /** status 200 OK */ Location;
+export type UpdateLocationApiArg = {
+  locationId: string;
+  updateLocationInput: UpdateLocationInput;
+};
+export type RestrictEntryApiResponse = /** status 200 OK */ Location;
+export type RestrictEntryApiArg = {
+  locationId: string;
+  entryRestrictionInput: EntryRestrictionInput;
+};
 export type GetProfileApiResponse = /** status 200 OK */ Profile;
 export type GetProfileApiArg = void;
 export type ListRecentActivityEntriesApiResponse =
@@ -1479,6 +1771,22 @@ export type UpdateOrganizationApiResponse = /** status 200 OK */ Organization;
 export type UpdateOrganizationApiArg = {
   settingsInput: SettingsInput;
 };
+export type ListProductsApiResponse = /** status 200 OK */ Product[];
+export type ListProductsApiArg = void;
+export type CreateProductApiResponse = /** status 200 OK */ Product;
+export type CreateProductApiArg = {
+  createProductInput: CreateProductInput;
+};
+export type UpdateProductApiResponse = /** status 200 OK */ Product;
+export type UpdateProductApiArg = {
+  productId: string;
+  updateProductInput: UpdateProductInput;
+};
+export type GetBatchForecastApiResponse = /** status 200 OK */ BatchForecast;
+export type GetBatchForecastApiArg = {
+  productId: string;
+  week: string;
+};
 export type ListSentUpdatesApiResponse = /** status 200 OK */ PageUpdate;
 export type ListSentUpdatesApiArg = {
   /** The nextCursor of the previous page. */
@@ -1600,6 +1908,18 @@ export type Problem = {
     | "common.too_low"
     | "common.too_short"
     | "common.unauthenticated"
+    | "crop.already_reversed"
+    | "crop.archived"
+    | "crop.exceeds_quantity"
+    | "crop.has_batches"
+    | "crop.last_term"
+    | "crop.not_reversible"
+    | "crop.potted_too_early"
+    | "crop.reason_required"
+    | "crop.same_location"
+    | "crop.same_product"
+    | "crop.stale_batch"
+    | "crop.superseded"
     | "knowledge.stale_edit"
     | "leave.already_decided"
     | "leave.deduction_over_balance"
@@ -1954,6 +2274,160 @@ export type IssueBadgesInput = {
 export type RevokeBadgeInput = {
   reason: string;
 };
+export type Batch = {
+  /** Plants assigned to commitments. */
+  allocatedQty?: number;
+  /** The batches that this one was split from, root first. */
+  ancestorIds?: string[];
+  code: string;
+  id: string;
+  /** The latest event other than a note. */
+  lastEventId?: string;
+  locationId: string;
+  /** The latest photo. */
+  photoKey?: string;
+  pottedOn?: string;
+  productId: string;
+  quantity: number;
+  readyWeek?: string;
+  /** Rises with every change to the row, so a client can keep the newer of two copies. */
+  revision: number;
+  searchText: string;
+  sownOn?: string;
+  /** The id of a growth stage. */
+  stage: string;
+  /** Opaque to clients, which send it back as baseUpdatedAt. */
+  updatedAt: string;
+};
+export type BatchEvent = {
+  at: string;
+  batchId: string;
+  /** The batch's updatedAt after this event. */
+  batchUpdatedAt: string;
+  delta?: number;
+  fromLocationId?: string;
+  /** The request's clientId. */
+  id: string;
+  isPottingOn?: boolean;
+  isReversed?: boolean;
+  kind:
+    | "create"
+    | "loss"
+    | "adjust"
+    | "move"
+    | "split"
+    | "growth"
+    | "note"
+    | "dispatch"
+    | "reversal";
+  memberId: string;
+  memberName: string;
+  note?: string;
+  photoKeys: string[];
+  previousReadyWeek?: string;
+  previousStage?: string;
+  quantityAfter: number;
+  readyWeek?: string;
+  /** Free text, when no reasonId applies. */
+  reason?: string;
+  reasonId?: string;
+  /** The other batch of a split. */
+  relatedBatchId?: string;
+  reversedEventId?: string;
+  stage?: string;
+  toLocationId?: string;
+};
+export type BatchEventResult = {
+  batch: Batch;
+  event: BatchEvent;
+  /** The other batch of a split. */
+  relatedBatch?: Batch;
+};
+export type BatchReversalInput = {
+  clientId: string;
+  reason: string;
+};
+export type BatchSyncPage = {
+  /** Send it with the next request, now when hasMore and later otherwise. */
+  cursor: string;
+  hasMore: boolean;
+  /** True on the first page of a full sync, whose pages replace the client's copy. */
+  isReset: boolean;
+  items: Batch[];
+};
+export type PageBatch = {
+  items: Batch[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type CreateBatchInput = {
+  clientId: string;
+  /** Generated when blank. */
+  code?: string;
+  /** True reduces the forecast of readyWeek. */
+  isInForecast: boolean;
+  locationId: string;
+  pottedOn?: string;
+  productId: string;
+  quantity: number;
+  readyWeek?: string;
+  sownOn?: string;
+  stage: string;
+};
+export type QuantityPoint = {
+  at: string;
+  quantity: number;
+};
+export type BatchDetail = {
+  batch: Batch;
+  quantityPoints: QuantityPoint[];
+  /** The other batches that descend from the same root. */
+  relatedBatches: Batch[];
+};
+export type UpdateBatchInput = {
+  baseUpdatedAt: string;
+  code: string;
+  pottedOn?: string;
+  sownOn?: string;
+};
+export type BatchChanges = {
+  batch: Batch;
+  events: BatchEvent[];
+};
+export type PageBatchEvent = {
+  items: BatchEvent[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type PottingOnInput = {
+  isInForecast: boolean;
+  potCount: number;
+  productId: string;
+};
+export type BatchEventInput = {
+  /** When it was entered on the phone. Defaults to now. */
+  at?: string;
+  /** The batch's updatedAt as the member saw it. A note needs none. */
+  baseUpdatedAt?: string;
+  /** The id of a split's child, generated by the phone. */
+  childBatchId?: string;
+  clientId: string;
+  isReadyWeekCleared?: boolean;
+  /** move takes the whole batch; split takes qty plants into a child batch. */
+  kind: "loss" | "adjust" | "move" | "split" | "growth" | "note";
+  note?: string;
+  photoKeys?: string[];
+  pottingOn?: PottingOnInput;
+  /** Plants lost, the counted total, or plants split off. */
+  qty?: number;
+  /** Absent keeps the ready week. */
+  readyWeek?: string;
+  reason?: string;
+  reasonId?: string;
+  /** Absent keeps the stage. */
+  stage?: string;
+  toLocationId?: string;
+};
 export type BriefingInput = {
   /** By the device's clock. Defaults to now. */
   at?: string;
@@ -2022,6 +2496,60 @@ export type UpdateCrewInput = {
   isArchived: boolean;
   memberIds: string[];
   name: string;
+};
+export type BatchReason = {
+  archivedAt?: string;
+  id: string;
+  kind: "loss" | "adjust";
+  name: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type GrowthStage = {
+  archivedAt?: string;
+  id: string;
+  name: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type CropTerms = {
+  reasons: BatchReason[];
+  stages: GrowthStage[];
+};
+export type CreateTermInput = {
+  clientId: string;
+  kind: "stage" | "loss" | "adjust";
+  name: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type UpdateTermInput = {
+  /** The new index in its list, which counts archived terms too. */
+  index?: number;
+  isArchived?: boolean;
+  name: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
 };
 export type Holiday = {
   date: string;
@@ -2403,6 +2931,35 @@ export type PageLeaveLedgerEntry = {
   /** Absent on the last page. */
   nextCursor?: string;
 };
+export type Location = {
+  archivedAt?: string;
+  areaId: string;
+  code: string;
+  id: string;
+  name: string;
+  restrictedEntryNote?: string;
+  restrictedEntryUntil?: string;
+};
+export type CreateLocationInput = {
+  areaId: string;
+  clientId: string;
+  code: string;
+  name: string;
+};
+export type UpdateLocationInput = {
+  areaId: string;
+  code: string;
+  isArchived?: boolean;
+  name: string;
+};
+export type EntryRestrictionInput = {
+  /** When it was entered on the phone. Defaults to now. */
+  at?: string;
+  clientId: string;
+  note?: string;
+  /** Absent to lift the restriction. */
+  restrictedEntryUntil?: string;
+};
 export type Account = {
   email?: string;
   id: string;
@@ -2656,6 +3213,37 @@ export type SettingsInput = {
   timeZone: string;
   weekStartsOn: number;
 };
+export type Product = {
+  archivedAt?: string;
+  botanicalName: string;
+  iconName: string;
+  id: string;
+  name: string;
+  size: string;
+  sku: string;
+  unitsPerTray?: number;
+};
+export type CreateProductInput = {
+  botanicalName?: string;
+  clientId: string;
+  iconName?: string;
+  name: string;
+  size?: string;
+  sku?: string;
+  unitsPerTray?: number;
+};
+export type UpdateProductInput = {
+  botanicalName?: string;
+  iconName?: string;
+  isArchived?: boolean;
+  name: string;
+  size?: string;
+  sku?: string;
+  unitsPerTray?: number;
+};
+export type BatchForecast = {
+  qty: number;
+};
 export type Update = {
   ackCount: number;
   allowsReply: boolean;
@@ -2828,6 +3416,20 @@ export const {
   useCancelAssignmentMutation,
   useIssueBadgesMutation,
   useRevokeBadgeMutation,
+  useReverseBatchEventMutation,
+  useSyncBatchesQuery,
+  useLazySyncBatchesQuery,
+  useSearchBatchesQuery,
+  useLazySearchBatchesQuery,
+  useCreateBatchMutation,
+  useGetBatchQuery,
+  useLazyGetBatchQuery,
+  useUpdateBatchMutation,
+  useGetBatchChangesQuery,
+  useLazyGetBatchChangesQuery,
+  useListBatchEventsQuery,
+  useLazyListBatchEventsQuery,
+  useRecordBatchEventMutation,
   useRecordBriefingMutation,
   useGetClockStateQuery,
   useLazyGetClockStateQuery,
@@ -2839,6 +3441,10 @@ export const {
   useLazyListCrewsQuery,
   useCreateCrewMutation,
   useUpdateCrewMutation,
+  useListCropTermsQuery,
+  useLazyListCropTermsQuery,
+  useCreateCropTermMutation,
+  useUpdateCropTermMutation,
   useListHolidaysQuery,
   useLazyListHolidaysQuery,
   useCreateHolidayMutation,
@@ -2880,6 +3486,11 @@ export const {
   useLazyListMemberLeaveBalancesQuery,
   useListLeaveLedgerQuery,
   useLazyListLeaveLedgerQuery,
+  useListLocationsQuery,
+  useLazyListLocationsQuery,
+  useCreateLocationMutation,
+  useUpdateLocationMutation,
+  useRestrictEntryMutation,
   useGetProfileQuery,
   useLazyGetProfileQuery,
   useListRecentActivityEntriesQuery,
@@ -2927,6 +3538,12 @@ export const {
   useCountOpenUpdatesQuery,
   useLazyCountOpenUpdatesQuery,
   useUpdateOrganizationMutation,
+  useListProductsQuery,
+  useLazyListProductsQuery,
+  useCreateProductMutation,
+  useUpdateProductMutation,
+  useGetBatchForecastQuery,
+  useLazyGetBatchForecastQuery,
   useListSentUpdatesQuery,
   useLazyListSentUpdatesQuery,
   useSendUpdateMutation,
