@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  ChipField,
+  DateField,
+  FormScreen,
+  HoursField,
+  Notice,
+  Screen,
+  SelectField,
+  StatTile,
+  SwitchField,
+  TextField,
+  toMemberOption,
+  useColleagues,
+  useFormat,
+  useQueryFallback,
+  type RouteProps,
+} from '@/components/common';
+import { useListLeaveTypesQuery, type LeaveQuote, type LeaveType } from '@/services/api';
+import { useProfile } from '@/store';
+
+import { useLeaveForm } from './useLeaveForm';
+
+interface LeaveFormParams {
+  /** A supervisor records approved leave for another member, instead of asking for their own. */
+  isForColleague: boolean;
+  memberId?: string;
+}
+
+function QuoteTiles({ quote }: { quote: LeaveQuote }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormat();
+  const remainingMin = quote.availableMin === undefined ? undefined : quote.availableMin - quote.minutes;
+  return (
+    <View aria-live="polite" className="flex-row gap-2.5">
+      <StatTile
+        tone="info"
+        value={formatDuration(quote.minutes)}
+        label={t('leave.workingDayCount', { count: quote.days.length })}
+      />
+      {remainingMin !== undefined && (
+        <StatTile
+          tone={remainingMin < 0 ? 'danger' : 'success'}
+          value={formatDuration(remainingMin)}
+          label={t('leave.leftAfterwards')}
+        />
+      )}
+    </View>
+  );
+}
+
+function LeaveForm({ title, leaveTypes, ...params }: LeaveFormParams & { title: string; leaveTypes: LeaveType[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { pickText } = useFormat();
+  const { member } = useProfile();
+  const { supervisedColleagues } = useColleagues();
+  const form = useLeaveForm({ ...params, defaultTypeId: leaveTypes[0]?.id ?? '', onSaved: () => navigation.goBack() });
+  const { values, quote } = form;
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      submitLabel={params.isForColleague ? t('leave.record') : t('leave.sendRequest')}
+      offlineMessage={t('leave.needsConnection')}
+      summary={quote && quote.minutes > 0 && <QuoteTiles quote={quote} />}
+    >
+      {params.isForColleague && (
+        <SelectField
+          label={t('leave.person')}
+          icon="account-outline"
+          hint={t('leave.recordHint')}
+          options={supervisedColleagues.filter(({ id }) => id !== member.id).map(toMemberOption)}
+          {...form.getField('memberId')}
+        />
+      )}
+      <ChipField
+        label={t('leave.type')}
+        options={leaveTypes.map(({ id, name }) => ({ value: id, label: pickText(name) }))}
+        {...form.getField('leaveTypeId')}
+      />
+      <DateField label={t('leave.firstDay')} {...form.getField('from')} onChange={form.setFrom} />
+      <DateField
+        label={t('leave.lastDay')}
+        minimumDate={values.from || undefined}
+        {...form.getField('to')}
+        onChange={form.setTo}
+      />
+      {quote && quote.holidays.length > 0 && (
+        <Notice
+          tone="info"
+          icon="party-popper"
+          message={t('leave.holidaysNotCounted', { names: quote.holidays.map(({ name }) => name).join(', ') })}
+        />
+      )}
+      {values.from === values.to && <SwitchField label={t('leave.partDay')} {...form.getField('isPartDay')} />}
+      {values.isPartDay && <HoursField label={t('leave.hoursOff')} {...form.getField('partDayMin')} />}
+      <TextField label={t('leave.optionalReason')} {...form.getField('reason')} />
+    </FormScreen>
+  );
+}
+
+export function LeaveFormScreen({ route }: RouteProps<LeaveFormParams>) {
+  const { t } = useTranslation();
+  const query = useListLeaveTypesQuery();
+  const fallback = useQueryFallback(query, { skeleton: 'detail' });
+  const title = route.params.isForColleague ? t('leave.record') : t('leave.request');
+  if (fallback) return <Screen title={title}>{fallback}</Screen>;
+  const leaveTypes = (query.currentData ?? []).filter((leaveType) => !leaveType.archivedAt);
+  return <LeaveForm {...route.params} title={title} leaveTypes={leaveTypes} />;
+}

@@ -1,0 +1,2 @@
+export { LeaveApprovals } from './LeaveApprovals';
+export { usePendingLeaveCount } from './queries';

@@ -1,0 +1,105 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useTranslation } from 'react-i18next';
+
+import { showError, showSuccess, useForm, yup } from '@/components/common';
+import { translateProblem } from '@/i18n';
+import {
+  useGetLeaveQuoteQuery,
+  useRecordLeaveMutation,
+  useRequestLeaveMutation,
+  type GetLeaveQuoteApiArg,
+} from '@/services/api';
+
+import { useLeaveFormat } from './useLeaveFormat';
+
+const DEFAULT_PART_DAY_MIN = 240;
+const MINUTES_PER_DAY = 1440;
+
+interface LeaveValues {
+  memberId: string;
+  leaveTypeId: string;
+  from: string;
+  to: string;
+  isPartDay: boolean;
+  partDayMin: number | undefined;
+  reason: string;
+}
+
+interface LeaveFormOptions {
+  isForColleague: boolean;
+  memberId?: string;
+  defaultTypeId: string;
+  onSaved: () => void;
+}
+
+function isValidPartDay(minutes: number | undefined): boolean {
+  return minutes !== undefined && minutes > 0 && minutes <= MINUTES_PER_DAY;
+}
+
+function toPeriod({ leaveTypeId, from, to, isPartDay, partDayMin }: LeaveValues): GetLeaveQuoteApiArg {
+  return { leaveTypeId, from, to, partDayMin: isPartDay ? partDayMin : undefined };
+}
+
+/** The form's state, with the server's quote for what has been entered so far. */
+export function useLeaveForm({ isForColleague, memberId = '', defaultTypeId, onSaved }: LeaveFormOptions) {
+  const { t } = useTranslation();
+  const { formatProblem, rethrowFormatted } = useLeaveFormat();
+  const [requestLeave] = useRequestLeaveMutation();
+  const [recordLeave] = useRecordLeaveMutation();
+  const form = useForm<LeaveValues>({
+    initialValues: {
+      memberId,
+      leaveTypeId: defaultTypeId,
+      from: '',
+      to: '',
+      isPartDay: false,
+      partDayMin: DEFAULT_PART_DAY_MIN,
+      reason: '',
+    },
+    schema: yup.object({
+      memberId: isForColleague ? yup.string().required() : yup.string(),
+      from: yup.string().required(),
+      to: yup.string().required(),
+      partDayMin: yup.mixed().when('isPartDay', {
+        is: true,
+        then: () => yup.number().test('range', t('leave.partDayRange'), isValidPartDay),
+      }),
+      reason: yup.string().max(500),
+    }),
+    onSubmit: async (values, clientId) => {
+      const leaveRequestInput = { ...toPeriod(values), clientId, reason: values.reason };
+      const request = isForColleague
+        ? recordLeave({ memberId: values.memberId, leaveRequestInput })
+        : requestLeave({ leaveRequestInput });
+      await request.unwrap().catch(rethrowFormatted);
+      showSuccess(isForColleague ? t('leave.recordedToast') : t('leave.requestedToast'));
+      onSaved();
+    },
+  });
+
+  const { values } = form;
+  const isComplete =
+    values.from !== '' &&
+    (!isForColleague || values.memberId !== '') &&
+    (!values.isPartDay || isValidPartDay(values.partDayMin));
+  const { currentData: quote } = useGetLeaveQuoteQuery(
+    isComplete ? { ...toPeriod(values), memberId: values.memberId } : skipToken,
+  );
+  const refusalMessage = quote?.refusal && translateProblem(formatProblem(quote.refusal));
+
+  function setPeriod(from: string, to: string) {
+    form.setValue('from', from);
+    form.setValue('to', to);
+    if (from !== to) form.setValue('isPartDay', false);
+  }
+
+  return {
+    ...form,
+    quote,
+    errorMessage: refusalMessage ?? form.errorMessage,
+    submit: refusalMessage ? async () => showError(t('leave.notSent')) : form.submit,
+    /** Moves the last date along when the period is a single day, or would otherwise end before it starts. */
+    setFrom: (from: string) => setPeriod(from, values.from === values.to || values.to < from ? from : values.to),
+    setTo: (to: string) => setPeriod(values.from === '' || to < values.from ? to : values.from, to),
+  };
+}
