@@ -1,3 +1,6 @@
 package httpserver_test
 
-var attendanceAccessCases = []accessCase{}
+var attendanceAccessCases = []accessCase{
+	{operationID: "getBoard", roles: supervisorRoles, modules: clockModules, build: buildGet("/board")},
+	{operationID: "getRoster", roles: supervisorRoles, modules: badgeModules, build: buildGet("/roster")},
+}
