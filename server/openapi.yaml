@@ -733,6 +733,86 @@ components:
         - hasMore
         - isReset
       type: object
+    BoardAttention:
+      additionalProperties: false
+      properties:
+        flaggedEvents:
+          description: Other members' unresolved events, newest first.
+          items:
+            $ref: "#/components/schemas/ClockEvent"
+          type: array
+        overdueReviewLists:
+          items:
+            $ref: "#/components/schemas/OverdueReviewList"
+          type: array
+        pendingLeaveCount:
+          format: int64
+          type: integer
+        pendingTimesheetCount:
+          format: int64
+          type: integer
+      required:
+        - flaggedEvents
+        - pendingTimesheetCount
+        - pendingLeaveCount
+        - overdueReviewLists
+      type: object
+    BoardMember:
+      additionalProperties: false
+      properties:
+        areaId:
+          format: uuid
+          type: string
+        clockedInAt:
+          format: date-time
+          type: string
+        displayName:
+          type: string
+        leaveUntil:
+          format: date
+          type: string
+        manual:
+          type: boolean
+        memberId:
+          format: uuid
+          type: string
+        siteId:
+          format: uuid
+          type: string
+        work:
+          $ref: "#/components/schemas/BoardWork"
+      required:
+        - memberId
+        - displayName
+        - manual
+      type: object
+    BoardWork:
+      additionalProperties: false
+      properties:
+        activityName:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        locationName:
+          type: string
+        plannedStart:
+          description: A local time such as 07:00. Absent for work that was logged without being planned.
+          type: string
+      required:
+        - activityName
+      type: object
     BriefingInput:
       additionalProperties: false
       properties:
@@ -2863,6 +2943,40 @@ components:
         - parameters
         - createdAt
       type: object
+    OnSiteBoard:
+      additionalProperties: false
+      properties:
+        attention:
+          $ref: "#/components/schemas/BoardAttention"
+        generatedAt:
+          format: date-time
+          type: string
+        notIn:
+          description: Planned for today, without a clock event today.
+          items:
+            $ref: "#/components/schemas/BoardMember"
+          type: array
+        onLeave:
+          items:
+            $ref: "#/components/schemas/BoardMember"
+          type: array
+        onSite:
+          items:
+            $ref: "#/components/schemas/BoardMember"
+          type: array
+        overdueShifts:
+          description: Clocked in for over 14 hours. They do not count as on site.
+          items:
+            $ref: "#/components/schemas/BoardMember"
+          type: array
+      required:
+        - generatedAt
+        - onSite
+        - notIn
+        - onLeave
+        - overdueShifts
+        - attention
+      type: object
     OnboardingInput:
       additionalProperties: false
       properties:
@@ -2961,6 +3075,26 @@ components:
           type: string
       required:
         - orgId
+      type: object
+    OverdueReviewList:
+      additionalProperties: false
+      properties:
+        doneCount:
+          format: int64
+          type: integer
+        id:
+          format: uuid
+          type: string
+        itemCount:
+          format: int64
+          type: integer
+        name:
+          type: string
+      required:
+        - id
+        - name
+        - itemCount
+        - doneCount
       type: object
     PageActivityEntryDetail:
       additionalProperties: false
@@ -3624,6 +3758,62 @@ components:
           type: string
       required:
         - reason
+      type: object
+    Roster:
+      additionalProperties: false
+      properties:
+        crews:
+          items:
+            $ref: "#/components/schemas/RosterCrew"
+          type: array
+        members:
+          items:
+            $ref: "#/components/schemas/RosterMember"
+          type: array
+      required:
+        - members
+        - crews
+      type: object
+    RosterCrew:
+      additionalProperties: false
+      properties:
+        id:
+          format: uuid
+          type: string
+        memberIds:
+          items:
+            format: uuid
+            type: string
+          type: array
+        name:
+          type: string
+      required:
+        - id
+        - name
+        - memberIds
+      type: object
+    RosterMember:
+      additionalProperties: false
+      properties:
+        badgeId:
+          format: uuid
+          type: string
+        displayName:
+          type: string
+        latestAt:
+          format: date-time
+          type: string
+        latestKind:
+          enum:
+            - in
+            - out
+          type: string
+        memberId:
+          format: uuid
+          type: string
+      required:
+        - memberId
+        - displayName
       type: object
     RotateSiteCodeInput:
       additionalProperties: false
@@ -5486,6 +5676,33 @@ paths:
         - Commitments
         - Reports
       x-permission: crop.record
+  /board:
+    get:
+      operationId: getBoard
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OnSiteBoard"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Board
+        - Members
+        - Approvals
+        - Leave
+        - Plans
+        - Activities
+        - ReviewLists
+      x-permission: time.manage
   /briefings:
     post:
       operationId: recordBriefing
@@ -7868,6 +8085,30 @@ paths:
       tags:
         - Availability
       x-permission: crop.record
+  /roster:
+    get:
+      operationId: getRoster
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Roster"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Board
+        - Members
+        - Badges
+        - Crews
+      x-permission: staff.manage
   /sent-updates:
     get:
       operationId: listSentUpdates

@@ -1,3 +1,31 @@
-import type { Feature } from '@/components/common';
+import roundPushpin from '@iconify-icons/fluent-emoji-flat/round-pushpin';
 
-export const clockFeature: Feature = {};
+import type { Feature } from '@/components/common';
+import { useGetClockStateQuery, useListSitesQuery } from '@/services/api';
+
+import { ClockCard } from './ClockCard';
+import { clockEventKind } from './clockEventKind';
+
+function ClockSync() {
+  useGetClockStateQuery();
+  useListSitesQuery();
+  return null;
+}
+
+export const clockFeature: Feature = {
+  todaySection: { permission: 'time.record', Component: ClockCard },
+  background: { permission: 'time.record', Component: ClockSync },
+  offlineEndpoints: ['getClockState', 'listSites'],
+  outboxKinds: [clockEventKind],
+  outboxEditors: {
+    [clockEventKind.name]: (navigation, { clientId }) => navigation.navigate('ClockEntry', { clientId }),
+  },
+  adminRows: [
+    {
+      permission: 'time.administer',
+      picture: roundPushpin,
+      getLabel: (t) => t('clock.sites.title'),
+      open: (navigation) => navigation.navigate('Sites'),
+    },
+  ],
+};

@@ -18,8 +18,9 @@ export const addTagTypes = [
   "Batches",
   "Availability",
   "Commitments",
-  "Clock",
   "Approvals",
+  "ReviewLists",
+  "Clock",
   "Crews",
   "CropTerms",
   "LeaveTypes",
@@ -353,6 +354,18 @@ const injectedRtkApi = api
           body: queryArg.batchEventInput,
         }),
         invalidatesTags: ["Batches", "Availability", "Commitments", "Reports"],
+      }),
+      getBoard: build.query<GetBoardApiResponse, GetBoardApiArg>({
+        query: () => ({ url: `/board` }),
+        providesTags: [
+          "Board",
+          "Members",
+          "Approvals",
+          "Leave",
+          "Plans",
+          "Activities",
+          "ReviewLists",
+        ],
       }),
       recordBriefing: build.mutation<
         RecordBriefingApiResponse,
@@ -1116,6 +1129,10 @@ const injectedRtkApi = api
         }),
         providesTags: ["Availability"],
       }),
+      getRoster: build.query<GetRosterApiResponse, GetRosterApiArg>({
+        query: () => ({ url: `/roster` }),
+        providesTags: ["Board", "Members", "Badges", "Crews"],
+      }),
       listSentUpdates: build.query<
         ListSentUpdatesApiResponse,
         ListSentUpdatesApiArg
@@ -1437,6 +1454,8 @@ export type RecordBatchEventApiArg = {
   batchId: string;
   batchEventInput: BatchEventInput;
 };
+export type GetBoardApiResponse = /** status 200 OK */ OnSiteBoard;
+export type GetBoardApiArg = void;
 export type RecordBriefingApiResponse = /** status 200 OK */ Acknowledgement[];
 export type RecordBriefingApiArg = {
   briefingInput: BriefingInput;
@@ -1787,6 +1806,8 @@ export type GetBatchForecastApiArg = {
   productId: string;
   week: string;
 };
+export type GetRosterApiResponse = /** status 200 OK */ Roster;
+export type GetRosterApiArg = void;
 export type ListSentUpdatesApiResponse = /** status 200 OK */ PageUpdate;
 export type ListSentUpdatesApiArg = {
   /** The nextCursor of the previous page. */
@@ -2428,16 +2449,6 @@ export type BatchEventInput = {
   stage?: string;
   toLocationId?: string;
 };
-export type BriefingInput = {
-  /** By the device's clock. Defaults to now. */
-  at?: string;
-  clientId: string;
-  /** The device's clock at this attempt, to correct its skew. */
-  deviceNow?: string;
-  itemId: string;
-  memberIds: string[];
-  version: number;
-};
 export type ClockEvent = {
   at: string;
   /** The supervisor who recorded the event for the member. */
@@ -2460,6 +2471,62 @@ export type ClockEvent = {
   voidReason?: string;
   voidedAt?: string;
   voidedBy?: string;
+};
+export type OverdueReviewList = {
+  doneCount: number;
+  id: string;
+  itemCount: number;
+  name: string;
+};
+export type BoardAttention = {
+  /** Other members' unresolved events, newest first. */
+  flaggedEvents: ClockEvent[];
+  overdueReviewLists: OverdueReviewList[];
+  pendingLeaveCount: number;
+  pendingTimesheetCount: number;
+};
+export type BoardWork = {
+  activityName: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  locationName?: string;
+  /** A local time such as 07:00. Absent for work that was logged without being planned. */
+  plannedStart?: string;
+};
+export type BoardMember = {
+  areaId?: string;
+  clockedInAt?: string;
+  displayName: string;
+  leaveUntil?: string;
+  manual: boolean;
+  memberId: string;
+  siteId?: string;
+  work?: BoardWork;
+};
+export type OnSiteBoard = {
+  attention: BoardAttention;
+  generatedAt: string;
+  /** Planned for today, without a clock event today. */
+  notIn: BoardMember[];
+  onLeave: BoardMember[];
+  onSite: BoardMember[];
+  /** Clocked in for over 14 hours. They do not count as on site. */
+  overdueShifts: BoardMember[];
+};
+export type BriefingInput = {
+  /** By the device's clock. Defaults to now. */
+  at?: string;
+  clientId: string;
+  /** The device's clock at this attempt, to correct its skew. */
+  deviceNow?: string;
+  itemId: string;
+  memberIds: string[];
+  version: number;
 };
 export type ClockState = {
   /** This week's events and the one before them, in order. */
@@ -3244,6 +3311,22 @@ export type UpdateProductInput = {
 export type BatchForecast = {
   qty: number;
 };
+export type RosterCrew = {
+  id: string;
+  memberIds: string[];
+  name: string;
+};
+export type RosterMember = {
+  badgeId?: string;
+  displayName: string;
+  latestAt?: string;
+  latestKind?: "in" | "out";
+  memberId: string;
+};
+export type Roster = {
+  crews: RosterCrew[];
+  members: RosterMember[];
+};
 export type Update = {
   ackCount: number;
   allowsReply: boolean;
@@ -3430,6 +3513,8 @@ export const {
   useListBatchEventsQuery,
   useLazyListBatchEventsQuery,
   useRecordBatchEventMutation,
+  useGetBoardQuery,
+  useLazyGetBoardQuery,
   useRecordBriefingMutation,
   useGetClockStateQuery,
   useLazyGetClockStateQuery,
@@ -3544,6 +3629,8 @@ export const {
   useUpdateProductMutation,
   useGetBatchForecastQuery,
   useLazyGetBatchForecastQuery,
+  useGetRosterQuery,
+  useLazyGetRosterQuery,
   useListSentUpdatesQuery,
   useLazyListSentUpdatesQuery,
   useSendUpdateMutation,

@@ -42,10 +42,8 @@ func (s *Service) loadAttention(ctx context.Context, actor *access.Principal) (a
 	if attention.PendingTimesheetCount, err = timesheet.CountPending(query, actor); err != nil {
 		return attention, err
 	}
-	if actor.Can(access.ManageLeave) {
-		if attention.PendingLeaveCount, err = s.leave.CountPendingRequests(ctx, actor); err != nil {
-			return attention, err
-		}
+	if attention.PendingLeaveCount, err = s.leave.CountPendingRequests(ctx, actor); err != nil {
+		return attention, err
 	}
 	if actor.Can(access.ManageCrop) {
 		attention.OverdueReviewLists, err = listOverdueReviewLists(query, actor)
