@@ -222,6 +222,51 @@ components:
         - kind
         - at
       type: object
+    Allocation:
+      additionalProperties: false
+      properties:
+        batchId:
+          format: uuid
+          type: string
+        commitmentId:
+          format: uuid
+          type: string
+        qty:
+          format: int64
+          maximum: 100000000
+          minimum: 1
+          type: integer
+      required:
+        - commitmentId
+        - batchId
+        - qty
+      type: object
+    AllocationInput:
+      additionalProperties: false
+      properties:
+        batchId:
+          format: uuid
+          type: string
+        qty:
+          format: int64
+          maximum: 100000000
+          minimum: 1
+          type: integer
+      required:
+        - batchId
+        - qty
+      type: object
+    AllocationsInput:
+      additionalProperties: false
+      properties:
+        allocations:
+          items:
+            $ref: "#/components/schemas/AllocationInput"
+          maxItems: 2000
+          type: array
+      required:
+        - allocations
+      type: object
     Area:
       additionalProperties: false
       properties:
@@ -236,6 +281,47 @@ components:
       required:
         - id
         - name
+      type: object
+    AssignableBatch:
+      additionalProperties: false
+      properties:
+        allocatedQty:
+          description: To this commitment.
+          format: int64
+          type: integer
+        code:
+          type: string
+        freeQty:
+          description: What is not allocated to any commitment.
+          format: int64
+          type: integer
+        id:
+          format: uuid
+          type: string
+        isLate:
+          description: The batch is not ready by the delivery week.
+          type: boolean
+        locationName:
+          type: string
+        proposedQty:
+          description: The allocation after accepting the proposal.
+          format: int64
+          type: integer
+        quantity:
+          format: int64
+          type: integer
+        readyWeek:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+      required:
+        - isLate
+        - allocatedQty
+        - proposedQty
+        - id
+        - code
+        - locationName
+        - quantity
+        - freeQty
       type: object
     Assignment:
       additionalProperties: false
@@ -361,6 +447,87 @@ components:
         - durationMin
         - note
         - revision
+      type: object
+    AvailabilityBreakdown:
+      additionalProperties: false
+      properties:
+        batches:
+          description: They add up to physical.
+          items:
+            $ref: "#/components/schemas/StockBatch"
+          type: array
+        commitments:
+          description: The open quantities of this week.
+          items:
+            $ref: "#/components/schemas/CommitmentShare"
+          type: array
+        figures:
+          $ref: "#/components/schemas/WeekAvailability"
+        held:
+          description: They add up to otherWeekDemand.
+          items:
+            $ref: "#/components/schemas/CommitmentShare"
+          type: array
+      required:
+        - figures
+        - batches
+        - commitments
+        - held
+      type: object
+    AvailabilityList:
+      additionalProperties: false
+      properties:
+        date:
+          format: date
+          type: string
+        rows:
+          items:
+            $ref: "#/components/schemas/AvailabilityListRow"
+          type: array
+        weeks:
+          items:
+            pattern: ^2\d{3}-W\d{2}$
+            type: string
+          type: array
+      required:
+        - date
+        - weeks
+        - rows
+      type: object
+    AvailabilityListRow:
+      additionalProperties: false
+      properties:
+        product:
+          $ref: "#/components/schemas/Product"
+        quantities:
+          description: One for each of the list's weeks.
+          items:
+            format: int64
+            type: integer
+          type: array
+      required:
+        - product
+        - quantities
+      type: object
+    AvailabilityWarning:
+      additionalProperties: false
+      properties:
+        productId:
+          format: uuid
+          type: string
+        shortQty:
+          description: The deepest shortage in these weeks.
+          format: int64
+          type: integer
+        weeks:
+          items:
+            pattern: ^2\d{3}-W\d{2}$
+            type: string
+          type: array
+      required:
+        - productId
+        - weeks
+        - shortQty
       type: object
     Badge:
       additionalProperties: false
@@ -1083,6 +1250,227 @@ components:
         - active
         - hasAccount
       type: object
+    Commitment:
+      additionalProperties: false
+      properties:
+        customerName:
+          type: string
+        dispatchedQty:
+          format: int64
+          type: integer
+        id:
+          format: uuid
+          type: string
+        productId:
+          format: uuid
+          type: string
+        qty:
+          format: int64
+          type: integer
+        reference:
+          type: string
+        status:
+          enum:
+            - open
+            - fulfilled
+            - cancelled
+          type: string
+        type:
+          enum:
+            - commitment
+            - reservation
+            - order
+          type: string
+        week:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+      required:
+        - id
+        - customerName
+        - productId
+        - week
+        - qty
+        - dispatchedQty
+        - type
+        - status
+        - reference
+      type: object
+    CommitmentChange:
+      additionalProperties: false
+      properties:
+        at:
+          format: date-time
+          type: string
+        batchCode:
+          type: string
+        cause:
+          enum:
+            - loss
+            - count
+            - potting_on
+            - delay
+            - reversal
+          type: string
+        id:
+          format: int64
+          type: integer
+        isUnresolved:
+          type: boolean
+        kind:
+          enum:
+            - create
+            - quantity
+            - week
+            - type
+            - customer
+            - reference
+            - cancel
+            - assign
+            - release
+            - transfer
+            - shortage
+            - dispatch
+            - reversal
+          type: string
+        memberName:
+          type: string
+        previousValue:
+          description: Of the edited field.
+          type: string
+        qty:
+          format: int64
+          type: integer
+        reason:
+          type: string
+        value:
+          description: Of the edited field; the type for the kind create.
+          type: string
+      required:
+        - id
+        - kind
+        - qty
+        - previousValue
+        - value
+        - batchCode
+        - reason
+        - isUnresolved
+        - memberName
+        - at
+      type: object
+    CommitmentDetail:
+      additionalProperties: false
+      properties:
+        batches:
+          description: Oldest first. Empty unless the commitment is open.
+          items:
+            $ref: "#/components/schemas/AssignableBatch"
+          type: array
+        changes:
+          description: Newest first.
+          items:
+            $ref: "#/components/schemas/CommitmentChange"
+          type: array
+        commitment:
+          $ref: "#/components/schemas/CommitmentSummary"
+      required:
+        - commitment
+        - batches
+        - changes
+      type: object
+    CommitmentLineInput:
+      additionalProperties: false
+      properties:
+        productId:
+          format: uuid
+          type: string
+        qty:
+          format: int64
+          maximum: 100000000
+          minimum: 1
+          type: integer
+      required:
+        - productId
+        - qty
+      type: object
+    CommitmentShare:
+      additionalProperties: false
+      properties:
+        commitment:
+          $ref: "#/components/schemas/Commitment"
+        qty:
+          format: int64
+          type: integer
+      required:
+        - commitment
+        - qty
+      type: object
+    CommitmentSummary:
+      additionalProperties: false
+      properties:
+        allocatedQty:
+          format: int64
+          type: integer
+        customerName:
+          type: string
+        dispatchedQty:
+          format: int64
+          type: integer
+        id:
+          format: uuid
+          type: string
+        isOverdue:
+          type: boolean
+        lateQty:
+          description: The part of allocatedQty that is not ready by the delivery week.
+          format: int64
+          type: integer
+        outstandingQty:
+          description: Open, and not allocated.
+          format: int64
+          type: integer
+        productId:
+          format: uuid
+          type: string
+        qty:
+          format: int64
+          type: integer
+        reference:
+          type: string
+        shortQty:
+          description: Above 0 while a shortage alert is unresolved.
+          format: int64
+          type: integer
+        status:
+          enum:
+            - open
+            - fulfilled
+            - cancelled
+          type: string
+        type:
+          enum:
+            - commitment
+            - reservation
+            - order
+          type: string
+        week:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+      required:
+        - allocatedQty
+        - lateQty
+        - outstandingQty
+        - shortQty
+        - isOverdue
+        - id
+        - customerName
+        - productId
+        - week
+        - qty
+        - dispatchedQty
+        - type
+        - status
+        - reference
+      type: object
     CopyPlanInput:
       additionalProperties: false
       properties:
@@ -1333,6 +1721,40 @@ components:
         - quantity
         - isInForecast
       type: object
+    CreateCommitmentsInput:
+      additionalProperties: false
+      properties:
+        clientId:
+          format: uuid
+          type: string
+        customerName:
+          maxLength: 120
+          type: string
+        lines:
+          items:
+            $ref: "#/components/schemas/CommitmentLineInput"
+          maxItems: 200
+          minItems: 1
+          type: array
+        reference:
+          maxLength: 60
+          type: string
+        type:
+          enum:
+            - commitment
+            - reservation
+            - order
+          type: string
+        week:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+      required:
+        - clientId
+        - lines
+        - customerName
+        - week
+        - type
+      type: object
     CreateCrewInput:
       additionalProperties: false
       properties:
@@ -1352,6 +1774,22 @@ components:
         - clientId
         - name
         - memberIds
+      type: object
+    CreateDispatchInput:
+      additionalProperties: false
+      properties:
+        clientId:
+          format: uuid
+          type: string
+        lines:
+          items:
+            $ref: "#/components/schemas/Allocation"
+          maxItems: 2000
+          minItems: 1
+          type: array
+      required:
+        - clientId
+        - lines
       type: object
     CreateHolidayInput:
       additionalProperties: false
@@ -1705,6 +2143,14 @@ components:
         - stages
         - reasons
       type: object
+    Customer:
+      additionalProperties: false
+      properties:
+        name:
+          type: string
+      required:
+        - name
+      type: object
     DayPlan:
       additionalProperties: false
       properties:
@@ -1748,6 +2194,161 @@ components:
       required:
         - reason
       type: object
+    Delivery:
+      additionalProperties: false
+      properties:
+        commitments:
+          items:
+            $ref: "#/components/schemas/CommitmentSummary"
+          type: array
+        dispatches:
+          description: Newest first.
+          items:
+            $ref: "#/components/schemas/DeliveryNote"
+          type: array
+        pickingLines:
+          description: The allocations, in location order.
+          items:
+            $ref: "#/components/schemas/PickingLine"
+          type: array
+      required:
+        - commitments
+        - pickingLines
+        - dispatches
+      type: object
+    DeliveryNote:
+      additionalProperties: false
+      properties:
+        at:
+          format: date-time
+          type: string
+        customerName:
+          type: string
+        id:
+          format: uuid
+          type: string
+        lines:
+          items:
+            $ref: "#/components/schemas/DeliveryNoteLine"
+          type: array
+        memberId:
+          format: uuid
+          type: string
+        number:
+          description: Of the delivery note; consecutive in the organization.
+          format: int64
+          type: integer
+        reference:
+          type: string
+        reversalReason:
+          type: string
+        reversedAt:
+          format: date-time
+          type: string
+        reversedBy:
+          format: uuid
+          type: string
+        week:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+      required:
+        - lines
+        - id
+        - number
+        - customerName
+        - week
+        - reference
+        - memberId
+        - at
+      type: object
+    DeliveryNoteLine:
+      additionalProperties: false
+      properties:
+        batchCode:
+          type: string
+        productId:
+          format: uuid
+          type: string
+        qty:
+          format: int64
+          type: integer
+      required:
+        - productId
+        - batchCode
+        - qty
+      type: object
+    DemandRow:
+      additionalProperties: false
+      properties:
+        allocatedQty:
+          format: int64
+          type: integer
+        commitmentCount:
+          format: int64
+          type: integer
+        isOverdue:
+          type: boolean
+        openQty:
+          format: int64
+          type: integer
+        outstandingQty:
+          format: int64
+          type: integer
+        productId:
+          format: uuid
+          type: string
+        week:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+      required:
+        - week
+        - productId
+        - commitmentCount
+        - openQty
+        - allocatedQty
+        - outstandingQty
+        - isOverdue
+      type: object
+    Dispatch:
+      additionalProperties: false
+      properties:
+        at:
+          format: date-time
+          type: string
+        customerName:
+          type: string
+        id:
+          format: uuid
+          type: string
+        memberId:
+          format: uuid
+          type: string
+        number:
+          description: Of the delivery note; consecutive in the organization.
+          format: int64
+          type: integer
+        reference:
+          type: string
+        reversalReason:
+          type: string
+        reversedAt:
+          format: date-time
+          type: string
+        reversedBy:
+          format: uuid
+          type: string
+        week:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+      required:
+        - id
+        - number
+        - customerName
+        - week
+        - reference
+        - memberId
+        - at
+      type: object
     Empty:
       additionalProperties: false
       type: object
@@ -1770,6 +2371,64 @@ components:
           type: string
       required:
         - clientId
+      type: object
+    File:
+      additionalProperties: false
+      properties:
+        content:
+          contentEncoding: base64
+          type: string
+        contentType:
+          type: string
+        fileName:
+          type: string
+      required:
+        - fileName
+        - contentType
+        - content
+      type: object
+    Forecast:
+      additionalProperties: false
+      properties:
+        productId:
+          format: uuid
+          type: string
+        qty:
+          format: int64
+          type: integer
+        week:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+      required:
+        - productId
+        - week
+        - qty
+      type: object
+    ForecastWeekInput:
+      additionalProperties: false
+      properties:
+        qty:
+          format: int64
+          maximum: 100000000
+          minimum: 0
+          type: integer
+        week:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+      required:
+        - week
+        - qty
+      type: object
+    ForecastsInput:
+      additionalProperties: false
+      properties:
+        weeks:
+          items:
+            $ref: "#/components/schemas/ForecastWeekInput"
+          maxItems: 104
+          type: array
+      required:
+        - weeks
       type: object
     GrowthStage:
       additionalProperties: false
@@ -2928,6 +3587,7 @@ components:
             - leave.withdrawn
             - planner.changed
             - planner.published
+            - sales.shortage
             - updates.reminder
             - updates.reply
           type: string
@@ -3135,6 +3795,45 @@ components:
       required:
         - items
       type: object
+    PageCommitmentSummary:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/CommitmentSummary"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
+    PageCustomer:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Customer"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
+    PageDemandRow:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/DemandRow"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
     PageLeaveLedgerEntry:
       additionalProperties: false
       properties:
@@ -3167,6 +3866,19 @@ components:
         items:
           items:
             $ref: "#/components/schemas/Notification"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
+    PageProductAvailability:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/ProductAvailability"
           type: array
         nextCursor:
           description: Absent on the last page.
@@ -3238,6 +3950,42 @@ components:
         - key
         - contentType
         - byteCount
+      type: object
+    PickingLine:
+      additionalProperties: false
+      properties:
+        batchCode:
+          type: string
+        batchId:
+          format: uuid
+          type: string
+        commitmentId:
+          format: uuid
+          type: string
+        isLate:
+          description: The batch is not ready by the delivery week.
+          type: boolean
+        locationCode:
+          type: string
+        locationName:
+          type: string
+        productId:
+          format: uuid
+          type: string
+        qty:
+          format: int64
+          maximum: 100000000
+          minimum: 1
+          type: integer
+      required:
+        - productId
+        - batchCode
+        - locationCode
+        - locationName
+        - isLate
+        - commitmentId
+        - batchId
+        - qty
       type: object
     Plan:
       additionalProperties: false
@@ -3542,6 +4290,13 @@ components:
             - planner.source_not_earlier
             - planner.stale_assignment
             - planner.stale_plan
+            - sales.below_dispatched
+            - sales.closed
+            - sales.exceeds_allocation
+            - sales.exceeds_batch
+            - sales.exceeds_commitment
+            - sales.mixed_deliveries
+            - sales.wrong_product
             - updates.ack_not_requested
             - updates.no_recipients
             - updates.reply_not_allowed
@@ -3593,6 +4348,25 @@ components:
         - size
         - botanicalName
         - iconName
+      type: object
+    ProductAvailability:
+      additionalProperties: false
+      properties:
+        available:
+          description: In the current week.
+          format: int64
+          type: integer
+        firstShortage:
+          $ref: "#/components/schemas/WeekAvailability"
+          description: The first week, from the current one, that is negative.
+        nextIncrease:
+          $ref: "#/components/schemas/WeekAvailability"
+          description: The first later week that offers more.
+        product:
+          $ref: "#/components/schemas/Product"
+      required:
+        - product
+        - available
       type: object
     Profile:
       additionalProperties: false
@@ -3824,6 +4598,30 @@ components:
       required:
         - clientId
       type: object
+    SalesReasonInput:
+      additionalProperties: false
+      properties:
+        reason:
+          maxLength: 500
+          type: string
+      required:
+        - reason
+      type: object
+    SavedCommitments:
+      additionalProperties: false
+      properties:
+        commitments:
+          items:
+            $ref: "#/components/schemas/Commitment"
+          type: array
+        warnings:
+          items:
+            $ref: "#/components/schemas/AvailabilityWarning"
+          type: array
+      required:
+        - commitments
+        - warnings
+      type: object
     SeenPlanChangesInput:
       additionalProperties: false
       properties:
@@ -4005,6 +4803,33 @@ components:
         - displayName
         - startDate
         - doneCount
+      type: object
+    StockBatch:
+      additionalProperties: false
+      properties:
+        code:
+          type: string
+        freeQty:
+          description: What is not allocated to any commitment.
+          format: int64
+          type: integer
+        id:
+          format: uuid
+          type: string
+        locationName:
+          type: string
+        quantity:
+          format: int64
+          type: integer
+        readyWeek:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+      required:
+        - id
+        - code
+        - locationName
+        - quantity
+        - freeQty
       type: object
     UnreadNotifications:
       additionalProperties: false
@@ -4244,6 +5069,35 @@ components:
       required:
         - baseUpdatedAt
         - code
+      type: object
+    UpdateCommitmentInput:
+      additionalProperties: false
+      properties:
+        customerName:
+          maxLength: 120
+          type: string
+        qty:
+          format: int64
+          maximum: 100000000
+          minimum: 1
+          type: integer
+        reference:
+          maxLength: 60
+          type: string
+        type:
+          enum:
+            - commitment
+            - reservation
+            - order
+          type: string
+        week:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+      required:
+        - qty
+        - customerName
+        - week
+        - type
       type: object
     UpdateCrewInput:
       additionalProperties: false
@@ -4519,6 +5373,53 @@ components:
           type: string
       required:
         - reason
+      type: object
+    WeekAvailability:
+      additionalProperties: false
+      properties:
+        available:
+          format: int64
+          type: integer
+        forecast:
+          format: int64
+          type: integer
+        ordered:
+          format: int64
+          type: integer
+        otherWeekDemand:
+          format: int64
+          minimum: 0
+          type: integer
+        physical:
+          format: int64
+          type: integer
+        reserved:
+          format: int64
+          type: integer
+        week:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+      required:
+        - week
+        - forecast
+        - physical
+        - reserved
+        - ordered
+        - otherWeekDemand
+        - available
+      type: object
+    WeekRange:
+      additionalProperties: false
+      properties:
+        fromWeek:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+        toWeek:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+      required:
+        - fromWeek
+        - toWeek
       type: object
   securitySchemes:
     bearer:
@@ -5236,6 +6137,182 @@ paths:
         - Board
         - Timesheets
       x-permission: planning.manage
+  /availability:
+    get:
+      operationId: listProductAvailability
+      parameters:
+        - explode: false
+          in: query
+          name: search
+          schema:
+            maxLength: 200
+            type: string
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageProductAvailability"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Availability
+        - Batches
+      x-permission: sales.manage
+  /availability-list:
+    post:
+      operationId: buildAvailabilityList
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WeekRange"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AvailabilityList"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      x-permission: sales.manage
+  /availability-list/xlsx:
+    post:
+      operationId: exportAvailabilityList
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WeekRange"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/File"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      x-permission: sales.manage
+  /availability/{productId}:
+    get:
+      operationId: getAvailability
+      parameters:
+        - in: path
+          name: productId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: fromWeek
+          required: true
+          schema:
+            pattern: ^2\d{3}-W\d{2}$
+            type: string
+        - explode: false
+          in: query
+          name: toWeek
+          required: true
+          schema:
+            pattern: ^2\d{3}-W\d{2}$
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/WeekAvailability"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Availability
+        - Batches
+      x-permission: sales.manage
+  /availability/{productId}/{week}:
+    get:
+      operationId: getAvailabilityBreakdown
+      parameters:
+        - in: path
+          name: productId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: week
+          required: true
+          schema:
+            pattern: ^2\d{3}-W\d{2}$
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AvailabilityBreakdown"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Availability
+        - Batches
+      x-permission: sales.manage
   /badges:
     post:
       operationId: issueBadges
@@ -5815,6 +6892,310 @@ paths:
         - Timesheets
         - Approvals
       x-permission: time.manage
+  /commitments:
+    get:
+      operationId: listCommitments
+      parameters:
+        - description: Defaults to every status with customerName, and to open without.
+          explode: false
+          in: query
+          name: status
+          schema:
+            description: Defaults to every status with customerName, and to open without.
+            enum:
+              - open
+              - fulfilled
+              - cancelled
+            type: string
+        - explode: false
+          in: query
+          name: type
+          schema:
+            enum:
+              - commitment
+              - reservation
+              - order
+            type: string
+        - explode: false
+          in: query
+          name: productId
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: customerName
+          schema:
+            maxLength: 120
+            type: string
+        - explode: false
+          in: query
+          name: week
+          schema:
+            pattern: ^2\d{3}-W\d{2}$
+            type: string
+        - description: Only commitments with an unresolved shortage alert.
+          explode: false
+          in: query
+          name: isShort
+          schema:
+            description: Only commitments with an unresolved shortage alert.
+            type: boolean
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageCommitmentSummary"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Commitments
+      x-permission: sales.manage
+    post:
+      operationId: createCommitments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateCommitmentsInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedCommitments"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Availability
+        - Commitments
+      x-permission: sales.manage
+  /commitments/{commitmentId}:
+    get:
+      operationId: getCommitment
+      parameters:
+        - in: path
+          name: commitmentId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CommitmentDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Commitments
+        - Batches
+      x-permission: sales.manage
+    put:
+      operationId: updateCommitment
+      parameters:
+        - in: path
+          name: commitmentId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateCommitmentInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedCommitments"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Availability
+        - Commitments
+        - Batches
+      x-permission: sales.manage
+  /commitments/{commitmentId}/allocations:
+    put:
+      operationId: setAllocations
+      parameters:
+        - in: path
+          name: commitmentId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AllocationsInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedCommitments"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Availability
+        - Commitments
+        - Batches
+      x-permission: sales.manage
+  /commitments/{commitmentId}/cancellation:
+    post:
+      operationId: cancelCommitment
+      parameters:
+        - in: path
+          name: commitmentId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SalesReasonInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedCommitments"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Availability
+        - Commitments
+        - Batches
+      x-permission: sales.manage
+  /commitments/{commitmentId}/delivery:
+    get:
+      operationId: getDelivery
+      parameters:
+        - in: path
+          name: commitmentId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Delivery"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Commitments
+        - Batches
+      x-permission: sales.manage
+  /commitments/{commitmentId}/shortage-dismissal:
+    post:
+      operationId: dismissShortage
+      parameters:
+        - in: path
+          name: commitmentId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedCommitments"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Commitments
+      x-permission: sales.manage
   /crew-acknowledgements:
     get:
       operationId: listCrewAcknowledgements
@@ -6004,6 +7385,221 @@ paths:
       tags:
         - CropTerms
       x-permission: crop.administer
+  /customers:
+    get:
+      operationId: listCustomers
+      parameters:
+        - explode: false
+          in: query
+          name: search
+          schema:
+            maxLength: 200
+            type: string
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageCustomer"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Commitments
+      x-permission: sales.manage
+  /demand:
+    get:
+      operationId: listDemand
+      parameters:
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageDemandRow"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Commitments
+      x-permission: sales.manage
+  /dispatches:
+    post:
+      operationId: createDispatch
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateDispatchInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Dispatch"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Availability
+        - Commitments
+        - Batches
+      x-permission: sales.manage
+  /dispatches/{dispatchId}/reversal:
+    post:
+      operationId: reverseDispatch
+      parameters:
+        - in: path
+          name: dispatchId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SalesReasonInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Dispatch"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Availability
+        - Commitments
+        - Batches
+      x-permission: sales.manage
+  /forecasts/{productId}:
+    get:
+      operationId: listForecasts
+      parameters:
+        - in: path
+          name: productId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/Forecast"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Availability
+      x-permission: sales.manage
+    put:
+      operationId: setForecasts
+      parameters:
+        - in: path
+          name: productId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ForecastsInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/Forecast"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Availability
+        - Commitments
+      x-permission: sales.manage
   /holidays:
     get:
       operationId: listHolidays

@@ -1,4 +1,7 @@
 -- +goose Up
+-- The view of all products pages in this order.
+CREATE INDEX products_availability_index ON products (org_id, lower(name), size, id) WHERE archived_at IS NULL;
+
 CREATE TABLE forecasts (
     id         uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     org_id     uuid NOT NULL,
@@ -115,3 +118,4 @@ CREATE INDEX commitment_changes_unresolved_index ON commitment_changes (org_id, 
 
 -- +goose Down
 DROP TABLE commitment_changes, dispatch_lines, dispatches, allocations, commitments, customers, forecasts;
+DROP INDEX products_availability_index;

@@ -14,9 +14,9 @@ export const addTagTypes = [
   "Locations",
   "Board",
   "Timesheets",
-  "Badges",
-  "Batches",
   "Availability",
+  "Batches",
+  "Badges",
   "Commitments",
   "Approvals",
   "ReviewLists",
@@ -242,6 +242,64 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Plans", "Assignments", "Board", "Timesheets"],
       }),
+      listProductAvailability: build.query<
+        ListProductAvailabilityApiResponse,
+        ListProductAvailabilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/availability`,
+          params: {
+            search: queryArg.search,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Availability", "Batches"],
+      }),
+      buildAvailabilityList: build.mutation<
+        BuildAvailabilityListApiResponse,
+        BuildAvailabilityListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/availability-list`,
+          method: "POST",
+          body: queryArg.weekRange,
+        }),
+        invalidatesTags: [],
+      }),
+      exportAvailabilityList: build.mutation<
+        ExportAvailabilityListApiResponse,
+        ExportAvailabilityListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/availability-list/xlsx`,
+          method: "POST",
+          body: queryArg.weekRange,
+        }),
+        invalidatesTags: [],
+      }),
+      getAvailability: build.query<
+        GetAvailabilityApiResponse,
+        GetAvailabilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/availability/${queryArg.productId}`,
+          params: {
+            fromWeek: queryArg.fromWeek,
+            toWeek: queryArg.toWeek,
+          },
+        }),
+        providesTags: ["Availability", "Batches"],
+      }),
+      getAvailabilityBreakdown: build.query<
+        GetAvailabilityBreakdownApiResponse,
+        GetAvailabilityBreakdownApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/availability/${queryArg.productId}/${queryArg.week}`,
+        }),
+        providesTags: ["Availability", "Batches"],
+      }),
       issueBadges: build.mutation<IssueBadgesApiResponse, IssueBadgesApiArg>({
         query: (queryArg) => ({
           url: `/badges`,
@@ -405,6 +463,93 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Clock", "Board", "Timesheets", "Approvals"],
       }),
+      listCommitments: build.query<
+        ListCommitmentsApiResponse,
+        ListCommitmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/commitments`,
+          params: {
+            status: queryArg.status,
+            type: queryArg["type"],
+            productId: queryArg.productId,
+            customerName: queryArg.customerName,
+            week: queryArg.week,
+            isShort: queryArg.isShort,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Commitments"],
+      }),
+      createCommitments: build.mutation<
+        CreateCommitmentsApiResponse,
+        CreateCommitmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/commitments`,
+          method: "POST",
+          body: queryArg.createCommitmentsInput,
+        }),
+        invalidatesTags: ["Availability", "Commitments"],
+      }),
+      getCommitment: build.query<GetCommitmentApiResponse, GetCommitmentApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/commitments/${queryArg.commitmentId}`,
+          }),
+          providesTags: ["Commitments", "Batches"],
+        },
+      ),
+      updateCommitment: build.mutation<
+        UpdateCommitmentApiResponse,
+        UpdateCommitmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/commitments/${queryArg.commitmentId}`,
+          method: "PUT",
+          body: queryArg.updateCommitmentInput,
+        }),
+        invalidatesTags: ["Availability", "Commitments", "Batches"],
+      }),
+      setAllocations: build.mutation<
+        SetAllocationsApiResponse,
+        SetAllocationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/commitments/${queryArg.commitmentId}/allocations`,
+          method: "PUT",
+          body: queryArg.allocationsInput,
+        }),
+        invalidatesTags: ["Availability", "Commitments", "Batches"],
+      }),
+      cancelCommitment: build.mutation<
+        CancelCommitmentApiResponse,
+        CancelCommitmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/commitments/${queryArg.commitmentId}/cancellation`,
+          method: "POST",
+          body: queryArg.salesReasonInput,
+        }),
+        invalidatesTags: ["Availability", "Commitments", "Batches"],
+      }),
+      getDelivery: build.query<GetDeliveryApiResponse, GetDeliveryApiArg>({
+        query: (queryArg) => ({
+          url: `/commitments/${queryArg.commitmentId}/delivery`,
+        }),
+        providesTags: ["Commitments", "Batches"],
+      }),
+      dismissShortage: build.mutation<
+        DismissShortageApiResponse,
+        DismissShortageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/commitments/${queryArg.commitmentId}/shortage-dismissal`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Commitments"],
+      }),
       listCrewAcknowledgements: build.query<
         ListCrewAcknowledgementsApiResponse,
         ListCrewAcknowledgementsApiArg
@@ -460,6 +605,67 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["CropTerms"],
       }),
+      listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/customers`,
+            params: {
+              search: queryArg.search,
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["Commitments"],
+        },
+      ),
+      listDemand: build.query<ListDemandApiResponse, ListDemandApiArg>({
+        query: (queryArg) => ({
+          url: `/demand`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Commitments"],
+      }),
+      createDispatch: build.mutation<
+        CreateDispatchApiResponse,
+        CreateDispatchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dispatches`,
+          method: "POST",
+          body: queryArg.createDispatchInput,
+        }),
+        invalidatesTags: ["Availability", "Commitments", "Batches"],
+      }),
+      reverseDispatch: build.mutation<
+        ReverseDispatchApiResponse,
+        ReverseDispatchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dispatches/${queryArg.dispatchId}/reversal`,
+          method: "POST",
+          body: queryArg.salesReasonInput,
+        }),
+        invalidatesTags: ["Availability", "Commitments", "Batches"],
+      }),
+      listForecasts: build.query<ListForecastsApiResponse, ListForecastsApiArg>(
+        {
+          query: (queryArg) => ({ url: `/forecasts/${queryArg.productId}` }),
+          providesTags: ["Availability"],
+        },
+      ),
+      setForecasts: build.mutation<SetForecastsApiResponse, SetForecastsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/forecasts/${queryArg.productId}`,
+            method: "PUT",
+            body: queryArg.forecastsInput,
+          }),
+          invalidatesTags: ["Availability", "Commitments"],
+        },
+      ),
       listHolidays: build.query<ListHolidaysApiResponse, ListHolidaysApiArg>({
         query: (queryArg) => ({
           url: `/holidays`,
@@ -1387,6 +1593,36 @@ export type CancelAssignmentApiArg = {
   assignmentId: string;
   cancelAssignmentInput: CancelAssignmentInput;
 };
+export type ListProductAvailabilityApiResponse =
+  /** status 200 OK */ PageProductAvailability;
+export type ListProductAvailabilityApiArg = {
+  search?: string;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type BuildAvailabilityListApiResponse =
+  /** status 200 OK */ AvailabilityList;
+export type BuildAvailabilityListApiArg = {
+  weekRange: WeekRange;
+};
+export type ExportAvailabilityListApiResponse = /** status 200 OK */ File;
+export type ExportAvailabilityListApiArg = {
+  weekRange: WeekRange;
+};
+export type GetAvailabilityApiResponse =
+  /** status 200 OK */ WeekAvailability[];
+export type GetAvailabilityApiArg = {
+  productId: string;
+  fromWeek: string;
+  toWeek: string;
+};
+export type GetAvailabilityBreakdownApiResponse =
+  /** status 200 OK */ AvailabilityBreakdown;
+export type GetAvailabilityBreakdownApiArg = {
+  productId: string;
+  week: string;
+};
 export type IssueBadgesApiResponse = /** status 200 OK */ Badge[];
 export type IssueBadgesApiArg = {
   issueBadgesInput: IssueBadgesInput;
@@ -1470,6 +1706,53 @@ export type ResolveClockFlagsApiResponse = /** status 200 OK */ ClockEvent;
 export type ResolveClockFlagsApiArg = {
   eventId: string;
 };
+export type ListCommitmentsApiResponse =
+  /** status 200 OK */ PageCommitmentSummary;
+export type ListCommitmentsApiArg = {
+  /** Defaults to every status with customerName, and to open without. */
+  status?: "open" | "fulfilled" | "cancelled";
+  type?: "commitment" | "reservation" | "order";
+  productId?: string;
+  customerName?: string;
+  week?: string;
+  /** Only commitments with an unresolved shortage alert. */
+  isShort?: boolean;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type CreateCommitmentsApiResponse =
+  /** status 200 OK */ SavedCommitments;
+export type CreateCommitmentsApiArg = {
+  createCommitmentsInput: CreateCommitmentsInput;
+};
+export type GetCommitmentApiResponse = /** status 200 OK */ CommitmentDetail;
+export type GetCommitmentApiArg = {
+  commitmentId: string;
+};
+export type UpdateCommitmentApiResponse = /** status 200 OK */ SavedCommitments;
+export type UpdateCommitmentApiArg = {
+  commitmentId: string;
+  updateCommitmentInput: UpdateCommitmentInput;
+};
+export type SetAllocationsApiResponse = /** status 200 OK */ SavedCommitments;
+export type SetAllocationsApiArg = {
+  commitmentId: string;
+  allocationsInput: AllocationsInput;
+};
+export type CancelCommitmentApiResponse = /** status 200 OK */ SavedCommitments;
+export type CancelCommitmentApiArg = {
+  commitmentId: string;
+  salesReasonInput: SalesReasonInput;
+};
+export type GetDeliveryApiResponse = /** status 200 OK */ Delivery;
+export type GetDeliveryApiArg = {
+  commitmentId: string;
+};
+export type DismissShortageApiResponse = /** status 200 OK */ SavedCommitments;
+export type DismissShortageApiArg = {
+  commitmentId: string;
+};
 export type ListCrewAcknowledgementsApiResponse =
   /** status 200 OK */ CrewAcknowledgement[];
 export type ListCrewAcknowledgementsApiArg = void;
@@ -1494,6 +1777,37 @@ export type UpdateCropTermApiResponse = /** status 200 OK */ CropTerms;
 export type UpdateCropTermApiArg = {
   termId: string;
   updateTermInput: UpdateTermInput;
+};
+export type ListCustomersApiResponse = /** status 200 OK */ PageCustomer;
+export type ListCustomersApiArg = {
+  search?: string;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type ListDemandApiResponse = /** status 200 OK */ PageDemandRow;
+export type ListDemandApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type CreateDispatchApiResponse = /** status 200 OK */ Dispatch;
+export type CreateDispatchApiArg = {
+  createDispatchInput: CreateDispatchInput;
+};
+export type ReverseDispatchApiResponse = /** status 200 OK */ Dispatch;
+export type ReverseDispatchApiArg = {
+  dispatchId: string;
+  salesReasonInput: SalesReasonInput;
+};
+export type ListForecastsApiResponse = /** status 200 OK */ Forecast[];
+export type ListForecastsApiArg = {
+  productId: string;
+};
+export type SetForecastsApiResponse = /** status 200 OK */ Forecast[];
+export type SetForecastsApiArg = {
+  productId: string;
+  forecastsInput: ForecastsInput;
 };
 export type ListHolidaysApiResponse = /** status 200 OK */ Holiday[];
 export type ListHolidaysApiArg = {
@@ -1966,6 +2280,13 @@ export type Problem = {
     | "planner.source_not_earlier"
     | "planner.stale_assignment"
     | "planner.stale_plan"
+    | "sales.below_dispatched"
+    | "sales.closed"
+    | "sales.exceeds_allocation"
+    | "sales.exceeds_batch"
+    | "sales.exceeds_commitment"
+    | "sales.mixed_deliveries"
+    | "sales.wrong_product"
     | "updates.ack_not_requested"
     | "updates.no_recipients"
     | "updates.reply_not_allowed"
@@ -2283,6 +2604,91 @@ export type CancelAssignmentInput = {
   /** Required once the plan is published. */
   reason?: string;
 };
+export type WeekAvailability = {
+  available: number;
+  forecast: number;
+  ordered: number;
+  otherWeekDemand: number;
+  physical: number;
+  reserved: number;
+  week: string;
+};
+export type Product = {
+  archivedAt?: string;
+  botanicalName: string;
+  iconName: string;
+  id: string;
+  name: string;
+  size: string;
+  sku: string;
+  unitsPerTray?: number;
+};
+export type ProductAvailability = {
+  /** In the current week. */
+  available: number;
+  /** The first week, from the current one, that is negative. */
+  firstShortage?: WeekAvailability;
+  /** The first later week that offers more. */
+  nextIncrease?: WeekAvailability;
+  product: Product;
+};
+export type PageProductAvailability = {
+  items: ProductAvailability[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type AvailabilityListRow = {
+  product: Product;
+  /** One for each of the list's weeks. */
+  quantities: number[];
+};
+export type AvailabilityList = {
+  date: string;
+  rows: AvailabilityListRow[];
+  weeks: string[];
+};
+export type WeekRange = {
+  fromWeek: string;
+  toWeek: string;
+};
+export type File = {
+  content: string;
+  contentType: string;
+  fileName: string;
+};
+export type StockBatch = {
+  code: string;
+  /** What is not allocated to any commitment. */
+  freeQty: number;
+  id: string;
+  locationName: string;
+  quantity: number;
+  readyWeek?: string;
+};
+export type Commitment = {
+  customerName: string;
+  dispatchedQty: number;
+  id: string;
+  productId: string;
+  qty: number;
+  reference: string;
+  status: "open" | "fulfilled" | "cancelled";
+  type: "commitment" | "reservation" | "order";
+  week: string;
+};
+export type CommitmentShare = {
+  commitment: Commitment;
+  qty: number;
+};
+export type AvailabilityBreakdown = {
+  /** They add up to physical. */
+  batches: StockBatch[];
+  /** The open quantities of this week. */
+  commitments: CommitmentShare[];
+  figures: WeekAvailability;
+  /** They add up to otherWeekDemand. */
+  held: CommitmentShare[];
+};
 export type Badge = {
   id: string;
   issuedAt: string;
@@ -2543,6 +2949,156 @@ export type ClockEventInput = {
   /** The device's time at this attempt to send. */
   sentAt: string;
 };
+export type CommitmentSummary = {
+  allocatedQty: number;
+  customerName: string;
+  dispatchedQty: number;
+  id: string;
+  isOverdue: boolean;
+  /** The part of allocatedQty that is not ready by the delivery week. */
+  lateQty: number;
+  /** Open, and not allocated. */
+  outstandingQty: number;
+  productId: string;
+  qty: number;
+  reference: string;
+  /** Above 0 while a shortage alert is unresolved. */
+  shortQty: number;
+  status: "open" | "fulfilled" | "cancelled";
+  type: "commitment" | "reservation" | "order";
+  week: string;
+};
+export type PageCommitmentSummary = {
+  items: CommitmentSummary[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type AvailabilityWarning = {
+  productId: string;
+  /** The deepest shortage in these weeks. */
+  shortQty: number;
+  weeks: string[];
+};
+export type SavedCommitments = {
+  commitments: Commitment[];
+  warnings: AvailabilityWarning[];
+};
+export type CommitmentLineInput = {
+  productId: string;
+  qty: number;
+};
+export type CreateCommitmentsInput = {
+  clientId: string;
+  customerName: string;
+  lines: CommitmentLineInput[];
+  reference?: string;
+  type: "commitment" | "reservation" | "order";
+  week: string;
+};
+export type AssignableBatch = {
+  /** To this commitment. */
+  allocatedQty: number;
+  code: string;
+  /** What is not allocated to any commitment. */
+  freeQty: number;
+  id: string;
+  /** The batch is not ready by the delivery week. */
+  isLate: boolean;
+  locationName: string;
+  /** The allocation after accepting the proposal. */
+  proposedQty: number;
+  quantity: number;
+  readyWeek?: string;
+};
+export type CommitmentChange = {
+  at: string;
+  batchCode: string;
+  cause?: "loss" | "count" | "potting_on" | "delay" | "reversal";
+  id: number;
+  isUnresolved: boolean;
+  kind:
+    | "create"
+    | "quantity"
+    | "week"
+    | "type"
+    | "customer"
+    | "reference"
+    | "cancel"
+    | "assign"
+    | "release"
+    | "transfer"
+    | "shortage"
+    | "dispatch"
+    | "reversal";
+  memberName: string;
+  /** Of the edited field. */
+  previousValue: string;
+  qty: number;
+  reason: string;
+  /** Of the edited field; the type for the kind create. */
+  value: string;
+};
+export type CommitmentDetail = {
+  /** Oldest first. Empty unless the commitment is open. */
+  batches: AssignableBatch[];
+  /** Newest first. */
+  changes: CommitmentChange[];
+  commitment: CommitmentSummary;
+};
+export type UpdateCommitmentInput = {
+  customerName: string;
+  qty: number;
+  reference?: string;
+  type: "commitment" | "reservation" | "order";
+  week: string;
+};
+export type AllocationInput = {
+  batchId: string;
+  qty: number;
+};
+export type AllocationsInput = {
+  allocations: AllocationInput[];
+};
+export type SalesReasonInput = {
+  reason: string;
+};
+export type DeliveryNoteLine = {
+  batchCode: string;
+  productId: string;
+  qty: number;
+};
+export type DeliveryNote = {
+  at: string;
+  customerName: string;
+  id: string;
+  lines: DeliveryNoteLine[];
+  memberId: string;
+  /** Of the delivery note; consecutive in the organization. */
+  number: number;
+  reference: string;
+  reversalReason?: string;
+  reversedAt?: string;
+  reversedBy?: string;
+  week: string;
+};
+export type PickingLine = {
+  batchCode: string;
+  batchId: string;
+  commitmentId: string;
+  /** The batch is not ready by the delivery week. */
+  isLate: boolean;
+  locationCode: string;
+  locationName: string;
+  productId: string;
+  qty: number;
+};
+export type Delivery = {
+  commitments: CommitmentSummary[];
+  /** Newest first. */
+  dispatches: DeliveryNote[];
+  /** The allocations, in location order. */
+  pickingLines: PickingLine[];
+};
 export type CrewAcknowledgement = {
   itemId: string;
   memberIds: string[];
@@ -2617,6 +3173,62 @@ export type UpdateTermInput = {
     ro?: string;
     uk?: string;
   };
+};
+export type Customer = {
+  name: string;
+};
+export type PageCustomer = {
+  items: Customer[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type DemandRow = {
+  allocatedQty: number;
+  commitmentCount: number;
+  isOverdue: boolean;
+  openQty: number;
+  outstandingQty: number;
+  productId: string;
+  week: string;
+};
+export type PageDemandRow = {
+  items: DemandRow[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type Dispatch = {
+  at: string;
+  customerName: string;
+  id: string;
+  memberId: string;
+  /** Of the delivery note; consecutive in the organization. */
+  number: number;
+  reference: string;
+  reversalReason?: string;
+  reversedAt?: string;
+  reversedBy?: string;
+  week: string;
+};
+export type Allocation = {
+  batchId: string;
+  commitmentId: string;
+  qty: number;
+};
+export type CreateDispatchInput = {
+  clientId: string;
+  lines: Allocation[];
+};
+export type Forecast = {
+  productId: string;
+  qty: number;
+  week: string;
+};
+export type ForecastWeekInput = {
+  qty: number;
+  week: string;
+};
+export type ForecastsInput = {
+  weeks: ForecastWeekInput[];
 };
 export type Holiday = {
   date: string;
@@ -3231,6 +3843,7 @@ export type Notification = {
     | "leave.withdrawn"
     | "planner.changed"
     | "planner.published"
+    | "sales.shortage"
     | "updates.reminder"
     | "updates.reply";
   parameters: {
@@ -3279,16 +3892,6 @@ export type SettingsInput = {
   name: string;
   timeZone: string;
   weekStartsOn: number;
-};
-export type Product = {
-  archivedAt?: string;
-  botanicalName: string;
-  iconName: string;
-  id: string;
-  name: string;
-  size: string;
-  sku: string;
-  unitsPerTray?: number;
 };
 export type CreateProductInput = {
   botanicalName?: string;
@@ -3497,6 +4100,14 @@ export const {
   useLazyListTeamAssignmentsQuery,
   useUpdateAssignmentMutation,
   useCancelAssignmentMutation,
+  useListProductAvailabilityQuery,
+  useLazyListProductAvailabilityQuery,
+  useBuildAvailabilityListMutation,
+  useExportAvailabilityListMutation,
+  useGetAvailabilityQuery,
+  useLazyGetAvailabilityQuery,
+  useGetAvailabilityBreakdownQuery,
+  useLazyGetAvailabilityBreakdownQuery,
   useIssueBadgesMutation,
   useRevokeBadgeMutation,
   useReverseBatchEventMutation,
@@ -3520,6 +4131,17 @@ export const {
   useLazyGetClockStateQuery,
   useRecordClockEventMutation,
   useResolveClockFlagsMutation,
+  useListCommitmentsQuery,
+  useLazyListCommitmentsQuery,
+  useCreateCommitmentsMutation,
+  useGetCommitmentQuery,
+  useLazyGetCommitmentQuery,
+  useUpdateCommitmentMutation,
+  useSetAllocationsMutation,
+  useCancelCommitmentMutation,
+  useGetDeliveryQuery,
+  useLazyGetDeliveryQuery,
+  useDismissShortageMutation,
   useListCrewAcknowledgementsQuery,
   useLazyListCrewAcknowledgementsQuery,
   useListCrewsQuery,
@@ -3530,6 +4152,15 @@ export const {
   useLazyListCropTermsQuery,
   useCreateCropTermMutation,
   useUpdateCropTermMutation,
+  useListCustomersQuery,
+  useLazyListCustomersQuery,
+  useListDemandQuery,
+  useLazyListDemandQuery,
+  useCreateDispatchMutation,
+  useReverseDispatchMutation,
+  useListForecastsQuery,
+  useLazyListForecastsQuery,
+  useSetForecastsMutation,
   useListHolidaysQuery,
   useLazyListHolidaysQuery,
   useCreateHolidayMutation,
