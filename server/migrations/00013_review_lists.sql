@@ -36,6 +36,7 @@ CREATE TABLE review_items (
     version        integer NOT NULL,
     PRIMARY KEY (review_list_id, batch_id),
     FOREIGN KEY (org_id, review_list_id) REFERENCES review_lists (org_id, id),
+    FOREIGN KEY (org_id, batch_id) REFERENCES batches (org_id, id),
     FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id)
 );
 
