@@ -1,1 +1,3 @@
-export const discussionsScreens = {};
+import { DiscussionScreen } from './DiscussionScreen';
+
+export const discussionsScreens = { Discussion: DiscussionScreen };

@@ -58,9 +58,15 @@ export interface PickedDocument {
   formPart: Blob;
 }
 
+/** In points. The default is A4. */
+export interface PageSize {
+  width: number;
+  height: number;
+}
+
 export interface Documents {
-  print(document: Html): Promise<void>;
-  sharePdf(document: Html, fileName: string): Promise<void>;
+  print(document: Html, pageSize?: PageSize): Promise<void>;
+  sharePdf(document: Html, fileName: string, pageSize?: PageSize): Promise<void>;
   /** `content` is base64, as the server sends a generated file. */
   shareFile(file: { fileName: string; contentType: string; content: string }): Promise<void>;
   pick(): Promise<PickedDocument | undefined>;

@@ -1,0 +1,2 @@
+export { ThreadList } from './ThreadList';
+export { useThreadSummary, useUnreadThreadCount, type ThreadContext } from './threads';

@@ -1,0 +1,2 @@
+export type { Label } from './labelDocument';
+export { LabelSheet } from './LabelSheet';
