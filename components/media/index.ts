@@ -1,3 +1,4 @@
+export { usePrefetchPhotos } from './imageCache';
 export { PhotoField, PhotoSourceButton, RemovablePhotos } from './PhotoField';
 export { PhotoStrip, PhotoThumbnail } from './PhotoStrip';
 export { toSelectedPhotos, useQueuePhotos, useUploadPhotos, type SelectedPhoto } from './uploads';

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { cardShadow, CountBadge, Icon, Screen, Text, type IconName } from '@/components/common';
+import { ThreadList } from '@/components/discussions';
+import { usePermission } from '@/store';
+
+import { NotificationList } from './NotificationList';
+import { useUnreadCounts } from './queries';
+
+type Segment = keyof ReturnType<typeof useUnreadCounts>;
+
+const segmentIcons: Record<Segment, IconName> = {
+  notifications: 'bell-outline',
+  discussions: 'forum-outline',
+};
+
+interface SegmentTabProps {
+  segment: Segment;
+  unreadCount: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function SegmentTab({ segment, unreadCount, isSelected, onPress }: SegmentTabProps) {
+  const { t } = useTranslation();
+  const label = t(`inbox.segments.${segment}`);
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={unreadCount > 0 ? t('common.withUnread', { label, count: unreadCount }) : label}
+      className={`min-h-14 flex-auto items-center justify-center gap-0.5 rounded-[20px] px-1 py-1.5 active:opacity-70 ${isSelected ? 'bg-white' : ''}`}
+      style={isSelected && cardShadow}
+      onPress={onPress}
+    >
+      <View>
+        <Icon name={segmentIcons[segment]} size={22} color={isSelected ? 'success' : 'muted'} />
+        <CountBadge count={unreadCount} className="absolute -top-1 left-4" />
+      </View>
+      <Text variant={isSelected ? 'captionStrong' : 'caption'} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function InboxScreen() {
+  const { t } = useTranslation();
+  const unreadCounts = useUnreadCounts();
+  const hasDiscussions = usePermission('crop.read');
+  const segments = (Object.keys(segmentIcons) as Segment[]).filter((name) => hasDiscussions || name !== 'discussions');
+  const [chosenSegment, setChosenSegment] = useState<Segment>();
+  const segment = segments.find((name) => name === chosenSegment) ?? 'notifications';
+  return (
+    <Screen title={t('inbox.title')} isScrollable={false}>
+      <View role="tablist" className="flex-row rounded-3xl bg-field p-1">
+        {segments.map((name) => (
+          <SegmentTab
+            key={name}
+            segment={name}
+            unreadCount={unreadCounts[name]}
+            isSelected={name === segment}
+            onPress={() => setChosenSegment(name)}
+          />
+        ))}
+      </View>
+      {segment === 'notifications' && <NotificationList unreadCount={unreadCounts.notifications} />}
+      {segment === 'discussions' && <ThreadList />}
+    </Screen>
+  );
+}
