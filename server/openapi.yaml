@@ -1040,6 +1040,15 @@ components:
       required:
         - baseRevision
       type: object
+    CancelReviewListInput:
+      additionalProperties: false
+      properties:
+        reason:
+          maxLength: 500
+          type: string
+      required:
+        - reason
+      type: object
     ChangeEmailInput:
       additionalProperties: false
       properties:
@@ -2003,6 +2012,42 @@ components:
           maximum: 10000
           minimum: 1
           type: integer
+      required:
+        - clientId
+        - name
+      type: object
+    CreateReviewListInput:
+      additionalProperties: false
+      properties:
+        batchIds:
+          items:
+            format: uuid
+            type: string
+          maxItems: 500
+          type: array
+        clientId:
+          format: uuid
+          type: string
+        dueOn:
+          format: date
+          type: string
+        locationIds:
+          description: Adds the active batches at these locations.
+          items:
+            format: uuid
+            type: string
+          maxItems: 500
+          type: array
+        memberIds:
+          description: The colleagues to notify.
+          items:
+            format: uuid
+            type: string
+          maxItems: 200
+          type: array
+        name:
+          maxLength: 80
+          type: string
       required:
         - clientId
         - name
@@ -3578,6 +3623,7 @@ components:
         kind:
           enum:
             - clock.corrected
+            - discussions.added
             - knowledge.new_version
             - leave.approved
             - leave.cancelled
@@ -3587,6 +3633,8 @@ components:
             - leave.withdrawn
             - planner.changed
             - planner.published
+            - reviewLists.assigned
+            - reviewLists.completed
             - sales.shortage
             - updates.reminder
             - updates.reply
@@ -3892,6 +3940,45 @@ components:
         items:
           items:
             $ref: "#/components/schemas/ReceivedUpdate"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
+    PageReviewList:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/ReviewList"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
+    PageThreadMessage:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/ThreadMessage"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
+    PageThreadPreview:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/ThreadPreview"
           type: array
         nextCursor:
           description: Absent on the last page.
@@ -4290,6 +4377,11 @@ components:
             - planner.source_not_earlier
             - planner.stale_assignment
             - planner.stale_plan
+            - reviewLists.cancelled
+            - reviewLists.completed
+            - reviewLists.due_in_past
+            - reviewLists.no_batches
+            - reviewLists.too_many_batches
             - sales.below_dispatched
             - sales.closed
             - sales.exceeds_allocation
@@ -4523,6 +4615,224 @@ components:
         - allowsReply
         - createdAt
         - isOpen
+      type: object
+    ReviewItem:
+      additionalProperties: false
+      properties:
+        at:
+          format: date-time
+          type: string
+        batchId:
+          format: uuid
+          type: string
+        memberId:
+          format: uuid
+          type: string
+        reviewListId:
+          format: uuid
+          type: string
+        status:
+          enum:
+            - open
+            - done
+            - skipped
+          type: string
+        version:
+          description: Rises with each change, so a client can keep the newer of two copies.
+          format: int64
+          type: integer
+      required:
+        - reviewListId
+        - batchId
+        - status
+        - version
+      type: object
+    ReviewItemDetail:
+      additionalProperties: false
+      properties:
+        at:
+          format: date-time
+          type: string
+        batchCode:
+          type: string
+        batchId:
+          format: uuid
+          type: string
+        iconName:
+          type: string
+        locationId:
+          format: uuid
+          type: string
+        locationName:
+          type: string
+        memberId:
+          format: uuid
+          type: string
+        productName:
+          description: With the size.
+          type: string
+        quantity:
+          format: int64
+          type: integer
+        reviewListId:
+          format: uuid
+          type: string
+        status:
+          enum:
+            - open
+            - done
+            - skipped
+          type: string
+        version:
+          description: Rises with each change, so a client can keep the newer of two copies.
+          format: int64
+          type: integer
+      required:
+        - batchCode
+        - productName
+        - iconName
+        - locationId
+        - locationName
+        - quantity
+        - reviewListId
+        - batchId
+        - status
+        - version
+      type: object
+    ReviewList:
+      additionalProperties: false
+      properties:
+        cancelReason:
+          type: string
+        cancelledBy:
+          format: uuid
+          type: string
+        closedAt:
+          format: date-time
+          type: string
+        createdAt:
+          format: date-time
+          type: string
+        createdBy:
+          format: uuid
+          type: string
+        doneCount:
+          format: int64
+          type: integer
+        dueOn:
+          format: date
+          type: string
+        id:
+          format: uuid
+          type: string
+        itemCount:
+          format: int64
+          type: integer
+        name:
+          type: string
+        skippedCount:
+          format: int64
+          type: integer
+        status:
+          enum:
+            - open
+            - completed
+            - cancelled
+          type: string
+      required:
+        - id
+        - name
+        - status
+        - itemCount
+        - doneCount
+        - skippedCount
+        - createdBy
+        - createdAt
+      type: object
+    ReviewListDetail:
+      additionalProperties: false
+      properties:
+        cancelReason:
+          type: string
+        cancelledBy:
+          format: uuid
+          type: string
+        closedAt:
+          format: date-time
+          type: string
+        createdAt:
+          format: date-time
+          type: string
+        createdBy:
+          format: uuid
+          type: string
+        doneCount:
+          format: int64
+          type: integer
+        dueOn:
+          format: date
+          type: string
+        id:
+          format: uuid
+          type: string
+        itemCount:
+          format: int64
+          type: integer
+        items:
+          items:
+            $ref: "#/components/schemas/ReviewItemDetail"
+          type: array
+        name:
+          type: string
+        skippedCount:
+          format: int64
+          type: integer
+        status:
+          enum:
+            - open
+            - completed
+            - cancelled
+          type: string
+      required:
+        - items
+        - id
+        - name
+        - status
+        - itemCount
+        - doneCount
+        - skippedCount
+        - createdBy
+        - createdAt
+      type: object
+    ReviewMarkInput:
+      additionalProperties: false
+      properties:
+        at:
+          description: The device's time when the member marked the batch.
+          format: date-time
+          type: string
+        batchId:
+          format: uuid
+          type: string
+        clientId:
+          format: uuid
+          type: string
+        sentAt:
+          description: The device's time at this attempt. Only its distance from at counts, so a wrong clock does no harm.
+          format: date-time
+          type: string
+        status:
+          enum:
+            - open
+            - done
+            - skipped
+          type: string
+      required:
+        - clientId
+        - batchId
+        - status
+        - at
+        - sentAt
       type: object
     RevokeBadgeInput:
       additionalProperties: false
@@ -4831,11 +5141,172 @@ components:
         - quantity
         - freeQty
       type: object
+    ThreadDetail:
+      additionalProperties: false
+      properties:
+        code:
+          type: string
+        externalId:
+          description: The Socket.IO room. Absent until the thread is started.
+          type: string
+        iconName:
+          description: The picture of a batch's product.
+          type: string
+        messageCount:
+          format: int64
+          type: integer
+        participantIds:
+          items:
+            format: uuid
+            type: string
+          type: array
+        title:
+          description: A batch's product and size, or a location's name.
+          type: string
+        unreadCount:
+          format: int64
+          type: integer
+      required:
+        - messageCount
+        - unreadCount
+        - participantIds
+        - title
+        - code
+      type: object
+    ThreadMessage:
+      additionalProperties: false
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        memberId:
+          format: uuid
+          type: string
+        memberName:
+          type: string
+        photoKeys:
+          items:
+            type: string
+          type: array
+        sequence:
+          description: Counts from 1 in each thread.
+          format: int64
+          type: integer
+        text:
+          type: string
+      required:
+        - id
+        - sequence
+        - memberId
+        - memberName
+        - text
+        - photoKeys
+        - createdAt
+      type: object
+    ThreadMessageInput:
+      additionalProperties: false
+      properties:
+        clientId:
+          format: uuid
+          type: string
+        photoKeys:
+          items:
+            type: string
+          maxItems: 6
+          type: array
+        text:
+          maxLength: 20000
+          type: string
+      required:
+        - clientId
+        - text
+      type: object
+    ThreadParticipantsInput:
+      additionalProperties: false
+      properties:
+        memberIds:
+          items:
+            format: uuid
+            type: string
+          maxItems: 200
+          minItems: 1
+          type: array
+      required:
+        - memberIds
+      type: object
+    ThreadPreview:
+      additionalProperties: false
+      properties:
+        code:
+          type: string
+        contextId:
+          format: uuid
+          type: string
+        contextType:
+          enum:
+            - batch
+            - location
+          type: string
+        iconName:
+          description: The picture of a batch's product.
+          type: string
+        id:
+          format: uuid
+          type: string
+        lastActivityAt:
+          format: date-time
+          type: string
+        lastMemberName:
+          description: Absent while the thread has no message.
+          type: string
+        lastText:
+          description: The start of the latest message. Absent for photos without text.
+          type: string
+        title:
+          description: A batch's product and size, or a location's name.
+          type: string
+        unreadCount:
+          format: int64
+          type: integer
+      required:
+        - id
+        - unreadCount
+        - lastActivityAt
+        - contextType
+        - contextId
+        - title
+        - code
+      type: object
+    ThreadReadInput:
+      additionalProperties: false
+      properties:
+        sequence:
+          description: The newest message that the member has seen.
+          format: int64
+          maximum: 2000000000
+          minimum: 1
+          type: integer
+      required:
+        - sequence
+      type: object
     UnreadNotifications:
       additionalProperties: false
       properties:
         count:
           description: At most 100.
+          format: int64
+          type: integer
+      required:
+        - count
+      type: object
+    UnreadThreads:
+      additionalProperties: false
+      properties:
+        count:
+          description: Threads with an unread message; at most 100.
           format: int64
           type: integer
       required:
@@ -9681,6 +10152,177 @@ paths:
       tags:
         - Availability
       x-permission: crop.record
+  /review-lists:
+    get:
+      operationId: listReviewLists
+      parameters:
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+        - description: Lists the completed and cancelled lists, latest first, instead of the open ones by due date.
+          explode: false
+          in: query
+          name: isClosed
+          schema:
+            description: Lists the completed and cancelled lists, latest first, instead of the open ones by due date.
+            type: boolean
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageReviewList"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - ReviewLists
+        - ReviewProgress
+      x-permission: crop.read
+    post:
+      operationId: createReviewList
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateReviewListInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReviewList"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - ReviewLists
+        - Board
+      x-permission: crop.manage
+  /review-lists/{reviewListId}:
+    get:
+      operationId: getReviewList
+      parameters:
+        - in: path
+          name: reviewListId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReviewListDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - ReviewLists
+      x-permission: crop.read
+  /review-lists/{reviewListId}/cancellation:
+    post:
+      operationId: cancelReviewList
+      parameters:
+        - in: path
+          name: reviewListId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CancelReviewListInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReviewList"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - ReviewLists
+        - Board
+      x-permission: crop.manage
+  /review-lists/{reviewListId}/marks:
+    post:
+      operationId: markReviewItem
+      parameters:
+        - in: path
+          name: reviewListId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReviewMarkInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReviewItem"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - ReviewProgress
+      x-permission: crop.record
   /roster:
     get:
       operationId: getRoster
@@ -10063,6 +10705,317 @@ paths:
       tags:
         - Sites
       x-permission: time.administer
+  /threads:
+    get:
+      operationId: listThreads
+      parameters:
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageThreadPreview"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Threads
+      x-permission: crop.read
+  /threads/unread:
+    get:
+      operationId: countUnreadThreads
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnreadThreads"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Threads
+      x-permission: crop.read
+  /threads/{contextType}/{contextId}:
+    get:
+      operationId: getThread
+      parameters:
+        - in: path
+          name: contextType
+          required: true
+          schema:
+            enum:
+              - batch
+              - location
+            type: string
+        - in: path
+          name: contextId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ThreadDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Threads
+      x-permission: crop.read
+  /threads/{contextType}/{contextId}/messages:
+    get:
+      operationId: listThreadMessages
+      parameters:
+        - in: path
+          name: contextType
+          required: true
+          schema:
+            enum:
+              - batch
+              - location
+            type: string
+        - in: path
+          name: contextId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageThreadMessage"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - ThreadMessages
+      x-permission: crop.read
+    post:
+      operationId: postThreadMessage
+      parameters:
+        - in: path
+          name: contextType
+          required: true
+          schema:
+            enum:
+              - batch
+              - location
+            type: string
+        - in: path
+          name: contextId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ThreadMessageInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ThreadMessage"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Threads
+        - ThreadMessages
+      x-permission: crop.read
+  /threads/{contextType}/{contextId}/participants:
+    post:
+      operationId: addThreadParticipants
+      parameters:
+        - in: path
+          name: contextType
+          required: true
+          schema:
+            enum:
+              - batch
+              - location
+            type: string
+        - in: path
+          name: contextId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ThreadParticipantsInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Empty"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Threads
+      x-permission: crop.read
+  /threads/{contextType}/{contextId}/participants/me:
+    delete:
+      operationId: leaveThread
+      parameters:
+        - in: path
+          name: contextType
+          required: true
+          schema:
+            enum:
+              - batch
+              - location
+            type: string
+        - in: path
+          name: contextId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Empty"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Threads
+      x-permission: crop.read
+  /threads/{contextType}/{contextId}/read:
+    post:
+      operationId: markThreadRead
+      parameters:
+        - in: path
+          name: contextType
+          required: true
+          schema:
+            enum:
+              - batch
+              - location
+            type: string
+        - in: path
+          name: contextId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ThreadReadInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Empty"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Threads
+      x-permission: crop.read
   /updates:
     get:
       operationId: listReceivedUpdates

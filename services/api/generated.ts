@@ -28,8 +28,11 @@ export const addTagTypes = [
   "Inbox",
   "Updates",
   "Products",
+  "ReviewProgress",
   "SentUpdates",
   "Sites",
+  "Threads",
+  "ThreadMessages",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -1335,6 +1338,61 @@ const injectedRtkApi = api
         }),
         providesTags: ["Availability"],
       }),
+      listReviewLists: build.query<
+        ListReviewListsApiResponse,
+        ListReviewListsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/review-lists`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            isClosed: queryArg.isClosed,
+          },
+        }),
+        providesTags: ["ReviewLists", "ReviewProgress"],
+      }),
+      createReviewList: build.mutation<
+        CreateReviewListApiResponse,
+        CreateReviewListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/review-lists`,
+          method: "POST",
+          body: queryArg.createReviewListInput,
+        }),
+        invalidatesTags: ["ReviewLists", "Board"],
+      }),
+      getReviewList: build.query<GetReviewListApiResponse, GetReviewListApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/review-lists/${queryArg.reviewListId}`,
+          }),
+          providesTags: ["ReviewLists"],
+        },
+      ),
+      cancelReviewList: build.mutation<
+        CancelReviewListApiResponse,
+        CancelReviewListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/review-lists/${queryArg.reviewListId}/cancellation`,
+          method: "POST",
+          body: queryArg.cancelReviewListInput,
+        }),
+        invalidatesTags: ["ReviewLists", "Board"],
+      }),
+      markReviewItem: build.mutation<
+        MarkReviewItemApiResponse,
+        MarkReviewItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/review-lists/${queryArg.reviewListId}/marks`,
+          method: "POST",
+          body: queryArg.reviewMarkInput,
+        }),
+        invalidatesTags: ["ReviewProgress"],
+      }),
       getRoster: build.query<GetRosterApiResponse, GetRosterApiArg>({
         query: () => ({ url: `/roster` }),
         providesTags: ["Board", "Members", "Badges", "Crews"],
@@ -1437,6 +1495,82 @@ const injectedRtkApi = api
           body: queryArg.rotateSiteCodeInput,
         }),
         invalidatesTags: ["Sites"],
+      }),
+      listThreads: build.query<ListThreadsApiResponse, ListThreadsApiArg>({
+        query: (queryArg) => ({
+          url: `/threads`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Threads"],
+      }),
+      countUnreadThreads: build.query<
+        CountUnreadThreadsApiResponse,
+        CountUnreadThreadsApiArg
+      >({
+        query: () => ({ url: `/threads/unread` }),
+        providesTags: ["Threads"],
+      }),
+      getThread: build.query<GetThreadApiResponse, GetThreadApiArg>({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.contextType}/${queryArg.contextId}`,
+        }),
+        providesTags: ["Threads"],
+      }),
+      listThreadMessages: build.query<
+        ListThreadMessagesApiResponse,
+        ListThreadMessagesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.contextType}/${queryArg.contextId}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["ThreadMessages"],
+      }),
+      postThreadMessage: build.mutation<
+        PostThreadMessageApiResponse,
+        PostThreadMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.contextType}/${queryArg.contextId}/messages`,
+          method: "POST",
+          body: queryArg.threadMessageInput,
+        }),
+        invalidatesTags: ["Threads", "ThreadMessages"],
+      }),
+      addThreadParticipants: build.mutation<
+        AddThreadParticipantsApiResponse,
+        AddThreadParticipantsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.contextType}/${queryArg.contextId}/participants`,
+          method: "POST",
+          body: queryArg.threadParticipantsInput,
+        }),
+        invalidatesTags: ["Threads"],
+      }),
+      leaveThread: build.mutation<LeaveThreadApiResponse, LeaveThreadApiArg>({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.contextType}/${queryArg.contextId}/participants/me`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Threads"],
+      }),
+      markThreadRead: build.mutation<
+        MarkThreadReadApiResponse,
+        MarkThreadReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.contextType}/${queryArg.contextId}/read`,
+          method: "POST",
+          body: queryArg.threadReadInput,
+        }),
+        invalidatesTags: ["Threads"],
       }),
       listReceivedUpdates: build.query<
         ListReceivedUpdatesApiResponse,
@@ -2120,6 +2254,32 @@ export type GetBatchForecastApiArg = {
   productId: string;
   week: string;
 };
+export type ListReviewListsApiResponse = /** status 200 OK */ PageReviewList;
+export type ListReviewListsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+  /** Lists the completed and cancelled lists, latest first, instead of the open ones by due date. */
+  isClosed?: boolean;
+};
+export type CreateReviewListApiResponse = /** status 200 OK */ ReviewList;
+export type CreateReviewListApiArg = {
+  createReviewListInput: CreateReviewListInput;
+};
+export type GetReviewListApiResponse = /** status 200 OK */ ReviewListDetail;
+export type GetReviewListApiArg = {
+  reviewListId: string;
+};
+export type CancelReviewListApiResponse = /** status 200 OK */ ReviewList;
+export type CancelReviewListApiArg = {
+  reviewListId: string;
+  cancelReviewListInput: CancelReviewListInput;
+};
+export type MarkReviewItemApiResponse = /** status 200 OK */ ReviewItem;
+export type MarkReviewItemApiArg = {
+  reviewListId: string;
+  reviewMarkInput: ReviewMarkInput;
+};
 export type GetRosterApiResponse = /** status 200 OK */ Roster;
 export type GetRosterApiArg = void;
 export type ListSentUpdatesApiResponse = /** status 200 OK */ PageUpdate;
@@ -2174,6 +2334,51 @@ export type RotateSiteCodeApiResponse = /** status 200 OK */ SitePoster;
 export type RotateSiteCodeApiArg = {
   siteId: string;
   rotateSiteCodeInput: RotateSiteCodeInput;
+};
+export type ListThreadsApiResponse = /** status 200 OK */ PageThreadPreview;
+export type ListThreadsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type CountUnreadThreadsApiResponse = /** status 200 OK */ UnreadThreads;
+export type CountUnreadThreadsApiArg = void;
+export type GetThreadApiResponse = /** status 200 OK */ ThreadDetail;
+export type GetThreadApiArg = {
+  contextType: "batch" | "location";
+  contextId: string;
+};
+export type ListThreadMessagesApiResponse =
+  /** status 200 OK */ PageThreadMessage;
+export type ListThreadMessagesApiArg = {
+  contextType: "batch" | "location";
+  contextId: string;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type PostThreadMessageApiResponse = /** status 200 OK */ ThreadMessage;
+export type PostThreadMessageApiArg = {
+  contextType: "batch" | "location";
+  contextId: string;
+  threadMessageInput: ThreadMessageInput;
+};
+export type AddThreadParticipantsApiResponse = /** status 200 OK */ Empty;
+export type AddThreadParticipantsApiArg = {
+  contextType: "batch" | "location";
+  contextId: string;
+  threadParticipantsInput: ThreadParticipantsInput;
+};
+export type LeaveThreadApiResponse = /** status 200 OK */ Empty;
+export type LeaveThreadApiArg = {
+  contextType: "batch" | "location";
+  contextId: string;
+};
+export type MarkThreadReadApiResponse = /** status 200 OK */ Empty;
+export type MarkThreadReadApiArg = {
+  contextType: "batch" | "location";
+  contextId: string;
+  threadReadInput: ThreadReadInput;
 };
 export type ListReceivedUpdatesApiResponse =
   /** status 200 OK */ PageReceivedUpdate;
@@ -2280,6 +2485,11 @@ export type Problem = {
     | "planner.source_not_earlier"
     | "planner.stale_assignment"
     | "planner.stale_plan"
+    | "reviewLists.cancelled"
+    | "reviewLists.completed"
+    | "reviewLists.due_in_past"
+    | "reviewLists.no_batches"
+    | "reviewLists.too_many_batches"
     | "sales.below_dispatched"
     | "sales.closed"
     | "sales.exceeds_allocation"
@@ -3834,6 +4044,7 @@ export type Notification = {
   id: number;
   kind:
     | "clock.corrected"
+    | "discussions.added"
     | "knowledge.new_version"
     | "leave.approved"
     | "leave.cancelled"
@@ -3843,6 +4054,8 @@ export type Notification = {
     | "leave.withdrawn"
     | "planner.changed"
     | "planner.published"
+    | "reviewLists.assigned"
+    | "reviewLists.completed"
     | "sales.shortage"
     | "updates.reminder"
     | "updates.reply";
@@ -3913,6 +4126,87 @@ export type UpdateProductInput = {
 };
 export type BatchForecast = {
   qty: number;
+};
+export type ReviewList = {
+  cancelReason?: string;
+  cancelledBy?: string;
+  closedAt?: string;
+  createdAt: string;
+  createdBy: string;
+  doneCount: number;
+  dueOn?: string;
+  id: string;
+  itemCount: number;
+  name: string;
+  skippedCount: number;
+  status: "open" | "completed" | "cancelled";
+};
+export type PageReviewList = {
+  items: ReviewList[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type CreateReviewListInput = {
+  batchIds?: string[];
+  clientId: string;
+  dueOn?: string;
+  /** Adds the active batches at these locations. */
+  locationIds?: string[];
+  /** The colleagues to notify. */
+  memberIds?: string[];
+  name: string;
+};
+export type ReviewItemDetail = {
+  at?: string;
+  batchCode: string;
+  batchId: string;
+  iconName: string;
+  locationId: string;
+  locationName: string;
+  memberId?: string;
+  /** With the size. */
+  productName: string;
+  quantity: number;
+  reviewListId: string;
+  status: "open" | "done" | "skipped";
+  /** Rises with each change, so a client can keep the newer of two copies. */
+  version: number;
+};
+export type ReviewListDetail = {
+  cancelReason?: string;
+  cancelledBy?: string;
+  closedAt?: string;
+  createdAt: string;
+  createdBy: string;
+  doneCount: number;
+  dueOn?: string;
+  id: string;
+  itemCount: number;
+  items: ReviewItemDetail[];
+  name: string;
+  skippedCount: number;
+  status: "open" | "completed" | "cancelled";
+};
+export type CancelReviewListInput = {
+  reason: string;
+};
+export type ReviewItem = {
+  at?: string;
+  batchId: string;
+  memberId?: string;
+  reviewListId: string;
+  status: "open" | "done" | "skipped";
+  /** Rises with each change, so a client can keep the newer of two copies. */
+  version: number;
+};
+export type ReviewMarkInput = {
+  /** The device's time when the member marked the batch. */
+  at: string;
+  batchId: string;
+  clientId: string;
+  /** The device's time at this attempt. Only its distance from at counts, so a wrong clock does no harm. */
+  sentAt: string;
+  status: "open" | "done" | "skipped";
 };
 export type RosterCrew = {
   id: string;
@@ -4032,6 +4326,70 @@ export type SitePoster = {
 };
 export type RotateSiteCodeInput = {
   clientId: string;
+};
+export type ThreadPreview = {
+  code: string;
+  contextId: string;
+  contextType: "batch" | "location";
+  /** The picture of a batch's product. */
+  iconName?: string;
+  id: string;
+  lastActivityAt: string;
+  /** Absent while the thread has no message. */
+  lastMemberName?: string;
+  /** The start of the latest message. Absent for photos without text. */
+  lastText?: string;
+  /** A batch's product and size, or a location's name. */
+  title: string;
+  unreadCount: number;
+};
+export type PageThreadPreview = {
+  items: ThreadPreview[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type UnreadThreads = {
+  /** Threads with an unread message; at most 100. */
+  count: number;
+};
+export type ThreadDetail = {
+  code: string;
+  /** The Socket.IO room. Absent until the thread is started. */
+  externalId?: string;
+  /** The picture of a batch's product. */
+  iconName?: string;
+  messageCount: number;
+  participantIds: string[];
+  /** A batch's product and size, or a location's name. */
+  title: string;
+  unreadCount: number;
+};
+export type ThreadMessage = {
+  createdAt: string;
+  id: string;
+  memberId: string;
+  memberName: string;
+  photoKeys: string[];
+  /** Counts from 1 in each thread. */
+  sequence: number;
+  text: string;
+};
+export type PageThreadMessage = {
+  items: ThreadMessage[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type ThreadMessageInput = {
+  clientId: string;
+  photoKeys?: string[];
+  text: string;
+};
+export type ThreadParticipantsInput = {
+  memberIds: string[];
+};
+export type ThreadReadInput = {
+  /** The newest message that the member has seen. */
+  sequence: number;
 };
 export type ReceivedUpdate = {
   ackAt?: string;
@@ -4260,6 +4618,13 @@ export const {
   useUpdateProductMutation,
   useGetBatchForecastQuery,
   useLazyGetBatchForecastQuery,
+  useListReviewListsQuery,
+  useLazyListReviewListsQuery,
+  useCreateReviewListMutation,
+  useGetReviewListQuery,
+  useLazyGetReviewListQuery,
+  useCancelReviewListMutation,
+  useMarkReviewItemMutation,
   useGetRosterQuery,
   useLazyGetRosterQuery,
   useListSentUpdatesQuery,
@@ -4278,6 +4643,18 @@ export const {
   useGetSitePosterQuery,
   useLazyGetSitePosterQuery,
   useRotateSiteCodeMutation,
+  useListThreadsQuery,
+  useLazyListThreadsQuery,
+  useCountUnreadThreadsQuery,
+  useLazyCountUnreadThreadsQuery,
+  useGetThreadQuery,
+  useLazyGetThreadQuery,
+  useListThreadMessagesQuery,
+  useLazyListThreadMessagesQuery,
+  usePostThreadMessageMutation,
+  useAddThreadParticipantsMutation,
+  useLeaveThreadMutation,
+  useMarkThreadReadMutation,
   useListReceivedUpdatesQuery,
   useLazyListReceivedUpdatesQuery,
   useGetReceivedUpdateQuery,
