@@ -4,7 +4,7 @@ type Content = Omit<CreateKnowledgeItemInput, 'clientId'>;
 
 export const instructions = {
   welcome: {
-    iconName: 'seedling',
+    iconName: 'wavingHand',
     isSafety: false,
     title: { en: 'Welcome to De Linde', nl: 'Welkom bij De Linde', uk: 'Ласкаво просимо до De Linde' },
     body: {
@@ -55,7 +55,7 @@ Vraag het als je twijfelt. Een plant op de verkeerde plek vind je moeilijk terug
     },
   },
   hours: {
-    iconName: 'label',
+    iconName: 'alarmClock',
     isSafety: false,
     title: { en: 'Hours, breaks and calling in sick' },
     body: {
@@ -69,7 +69,7 @@ Phone your supervisor before 06:30. A message is not enough.`,
     },
   },
   emergency: {
-    iconName: 'hammerAndWrench',
+    iconName: 'fireExtinguisher',
     isSafety: true,
     title: { en: 'Fire, accidents and first aid', pl: 'Pożar, wypadki i pierwsza pomoc' },
     body: {
@@ -182,7 +182,7 @@ Go outside, tell a colleague and call your supervisor.`,
     },
   },
   heat: {
-    iconName: 'sunflower',
+    iconName: 'sun',
     isSafety: true,
     title: { en: 'Working in heat', ro: 'Munca pe caniculă' },
     body: {

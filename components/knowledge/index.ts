@@ -1,0 +1,12 @@
+export { AcknowledgementFooter } from './AcknowledgementFooter';
+export { Article } from './Article';
+export { FormattedText } from './FormattedText';
+export { FormattedTextField } from './FormattedTextField';
+export { ItemCard } from './ItemCard';
+export { ItemView } from './ItemView';
+export { listAcknowledgementKeys } from './outboxKinds';
+export { getItemPicture } from './pictures';
+export { getPreviewText } from './textBlocks';
+export { useKnowledgeItems, useSyncedQueryOptions } from './useKnowledgeItems';
+export { useSafetyGate } from './useSafetyGate';
+export { useSafetyStatus } from './useSafetyStatus';

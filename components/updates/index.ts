@@ -1,0 +1,2 @@
+export { useOpenUpdateCount } from './queries';
+export { UpdateList } from './UpdateList';
