@@ -2,18 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  ArtDisc,
-  Card,
-  getPicture,
-  Icon,
-  pickTone,
-  Tag,
-  Text,
-  useFormat,
-  useNow,
-  useToday,
-} from '@/components/common';
+import { ArtDisc, Card, getPicture, Icon, pickTone, Tag, Text, useFormat, useNow, useToday } from '@/components/common';
 import { PhotoThumbnail } from '@/components/media';
 import type { Batch } from '@/services/api';
 import { getWeekNumber, getWeekOfDate } from '@/utils/dates';

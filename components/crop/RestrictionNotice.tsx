@@ -13,6 +13,11 @@ export function RestrictionNotice({ locationId }: { locationId: string | undefin
   const location = getLocation(locationId);
   if (!isEntryRestricted(location, useNow()) || !location?.restrictedEntryUntil) return null;
   const title = t('crop.restriction.until', { time: formatDateTime(location.restrictedEntryUntil) });
-  const detail = joinParts(location.restrictedEntryNote, isRestrictionPending(location.id) && t('common.waitingToSend'));
-  return <Notice tone="danger" icon="hand-back-right-outline" title={detail ? title : undefined} message={detail || title} />;
+  const detail = joinParts(
+    location.restrictedEntryNote,
+    isRestrictionPending(location.id) && t('common.waitingToSend'),
+  );
+  return (
+    <Notice tone="danger" icon="hand-back-right-outline" title={detail ? title : undefined} message={detail || title} />
+  );
 }

@@ -65,7 +65,12 @@ export function ScannableInput({ kind, onPick, children }: ScannableProps) {
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1">{children}</View>
-      <IconButton label={t(`crop.scan.button.${kind}`)} icon="qrcode-scan" size={52} onPress={() => setIsScanning(true)} />
+      <IconButton
+        label={t(`crop.scan.button.${kind}`)}
+        icon="qrcode-scan"
+        size={52}
+        onPress={() => setIsScanning(true)}
+      />
       {isScanning && <ScanSheet kind={kind} onPick={onPick} onClose={() => setIsScanning(false)} />}
     </View>
   );
@@ -111,7 +116,11 @@ export function ForecastSwitch({ productId, week, qty, ...field }: ForecastSwitc
 
   let hint = t('crop.forecast.unknown');
   if (currentData && !isError) {
-    const figures = { week: formatWeek(week), qty: currentData.qty, qtyAfter: Math.max(0, currentData.qty - (qty || 0)) };
+    const figures = {
+      week: formatWeek(week),
+      qty: currentData.qty,
+      qtyAfter: Math.max(0, currentData.qty - (qty || 0)),
+    };
     const isReduced = field.value && figures.qtyAfter < figures.qty;
     hint = t(isReduced ? 'crop.forecast.reduced' : 'crop.forecast.unchanged', figures);
   }

@@ -72,7 +72,7 @@ export class BatchCatalogue {
       let cursor = this.cursor;
       let isReset = false;
       const received: Batch[] = [];
-      for (let hasMore = true; hasMore; ) {
+      for (let hasMore = true; hasMore;) {
         const result = await sendRequest(this.apiContext, { url: '/batch-sync', params: { cursor } });
         if ('error' in result) return result.error;
         const page = result.data as BatchSyncPage;

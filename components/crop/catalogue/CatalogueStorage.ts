@@ -31,7 +31,9 @@ export class CatalogueStorage {
     if (!manifest) return undefined;
     const texts = await Promise.all(SHARD_NAMES.map(readFile));
     const shards = texts.map((text) => parseStoredJson<Batch[]>(text, array().required()));
-    return shards.every((shard) => shard !== undefined) ? { batches: shards.flat(), cursor: manifest.cursor } : undefined;
+    return shards.every((shard) => shard !== undefined)
+      ? { batches: shards.flat(), cursor: manifest.cursor }
+      : undefined;
   }
 
   /** Rewrites the files of the changed batches, or all files when `changed` is undefined. */

@@ -76,7 +76,14 @@ export function useBatchCatalogue(fetchedBatch?: Batch) {
 }
 
 /** Returns the active batches that match, in code order, as a query for `List`. It works offline. */
-export function useBatchSearch({ q, productId, locationId, stage, sownFrom, sownTo }: BatchFilter): QueryState<Batch[]> {
+export function useBatchSearch({
+  q,
+  productId,
+  locationId,
+  stage,
+  sownFrom,
+  sownTo,
+}: BatchFilter): QueryState<Batch[]> {
   const catalogue = useBatchCatalogue();
   const { error, refetch } = syncCatalogue.useQuery();
   const activeBatches = useMemo(() => (catalogue.isComplete ? catalogue.listActiveBatches() : undefined), [catalogue]);

@@ -24,6 +24,14 @@ export function filterBatches(batches: readonly Batch[], filter: BatchFilter): B
 
 /** Stands in for the server's searchText until a move or split has been sent. */
 export function buildSearchText(code: string, product?: Product, location?: Location): string {
-  const parts = [code, product?.name, product?.size, product?.botanicalName, product?.sku, location?.name, location?.code];
+  const parts = [
+    code,
+    product?.name,
+    product?.size,
+    product?.botanicalName,
+    product?.sku,
+    location?.name,
+    location?.code,
+  ];
   return replaceApostrophes(normalizeSearchText(parts.filter(Boolean).join(' ')));
 }

@@ -63,7 +63,11 @@ export function CountSheet(props: EventSheetProps) {
     },
     schema,
     onSubmit: ({ reasonId, note, photos, ...counted }, clientId) =>
-      recordEvent({ kind: 'adjust', qty: getTotal(counted), reasonId, note, clientId }, t('crop.count.recorded'), photos),
+      recordEvent(
+        { kind: 'adjust', qty: getTotal(counted), reasonId, note, clientId },
+        t('crop.count.recorded'),
+        photos,
+      ),
   });
   const total = getTotal(form.values);
   const caption = useQuantityCaption(batch.quantity, total);

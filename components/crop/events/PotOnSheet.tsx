@@ -42,7 +42,12 @@ export function PotOnSheet(props: EventSheetProps) {
   });
   const { productId, readyWeek, potCount, toLocationId } = form.values;
   return (
-    <FormSheet worksOffline title={t('crop.potOn.title')} submitLabel={t('crop.potOn.title')} {...{ form, subtitle, onClose }}>
+    <FormSheet
+      worksOffline
+      title={t('crop.potOn.title')}
+      submitLabel={t('crop.potOn.title')}
+      {...{ form, subtitle, onClose }}
+    >
       <Stepper
         label={t('crop.potOn.plantsUsed')}
         maximum={batch.quantity}

@@ -18,7 +18,11 @@ export function getQuantityAfter(quantity: number, { kind, qty = 0 }: Pick<Batch
 }
 
 function applyGrowth(batch: Batch, { stage, readyWeek, isReadyWeekCleared }: BatchEventInput): Batch {
-  return { ...batch, stage: stage ?? batch.stage, readyWeek: isReadyWeekCleared ? readyWeek : (readyWeek ?? batch.readyWeek) };
+  return {
+    ...batch,
+    stage: stage ?? batch.stage,
+    readyWeek: isReadyWeekCleared ? readyWeek : (readyWeek ?? batch.readyWeek),
+  };
 }
 
 function applyEvent(batch: Batch, input: BatchEventInput): Batch {
@@ -57,7 +61,8 @@ export function applyPendingEvents(entries: Entries, { getStoredBatch, getProduc
     // Sync can deliver an event's result while the event is still queued, when its response was lost.
     if (!batch || batch.lastEventId === input.clientId) continue;
     storeBatch(applyEvent(batch, input));
-    if (input.childBatchId && !getStoredBatch(input.childBatchId)) storeBatch(buildChild(batch, input.childBatchId, input));
+    if (input.childBatchId && !getStoredBatch(input.childBatchId))
+      storeBatch(buildChild(batch, input.childBatchId, input));
   }
   return batches;
 }

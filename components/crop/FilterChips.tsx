@@ -1,0 +1,155 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Chip,
+  ChipRow,
+  DateField,
+  OptionSheet,
+  Sheet,
+  useFormat,
+  useToday,
+  type Option,
+} from '@/components/common';
+import { addDays } from '@/utils/dates';
+
+import type { BatchFilter } from './catalogue/search';
+import { useCropTerms, useLocations, useProducts } from './directory';
+import { toLocationOption, toProductOption } from './fields';
+
+const RECENT_WEEK_COUNTS = [2, 4, 12];
+
+interface OptionChipProps {
+  title: string;
+  options: Option[];
+  value: string | undefined;
+  onChange: (value: string | undefined) => void;
+}
+
+function OptionChip({ title, options, value, onChange }: OptionChipProps) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const selectValue = (selected: string | undefined) => {
+    setIsOpen(false);
+    onChange(selected);
+  };
+  return (
+    <>
+      <Chip
+        label={options.find((option) => option.value === value)?.label ?? title}
+        isSelected={value !== undefined}
+        trailingIcon="chevron-down"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          {...{ title, options }}
+          selectedValues={[value]}
+          footer={
+            value && <Button label={t('common.clear')} variant="outline" onPress={() => selectValue(undefined)} />
+          }
+          onSelect={selectValue}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface FilterProps {
+  filter: BatchFilter;
+  onChange: (changes: BatchFilter) => void;
+}
+
+function SownChip({ filter: { sownFrom, sownTo }, onChange }: FilterProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const isSet = Boolean(sownFrom ?? sownTo);
+  const range = [sownFrom, sownTo].map((date) => (date ? formatDate(date) : '…')).join(' – ');
+  return (
+    <>
+      <Chip
+        label={isSet ? `${t('crop.sown')} ${range}` : t('crop.sown')}
+        isSelected={isSet}
+        trailingIcon="chevron-down"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet
+          title={t('crop.sown')}
+          footer={<Button label={t('common.done')} onPress={() => setIsOpen(false)} />}
+          onClose={() => setIsOpen(false)}
+        >
+          <ChipRow>
+            {RECENT_WEEK_COUNTS.map((count) => (
+              <Chip
+                key={count}
+                label={t('crop.filters.recentWeeks', { count })}
+                isSelected={sownFrom === addDays(today, -7 * count) && !sownTo}
+                onPress={() => onChange({ sownFrom: addDays(today, -7 * count), sownTo: undefined })}
+              />
+            ))}
+          </ChipRow>
+          <DateField
+            label={t('common.from')}
+            value={sownFrom}
+            maximumDate={sownTo}
+            onChange={(date) => onChange({ sownFrom: date })}
+            onClear={() => onChange({ sownFrom: undefined })}
+          />
+          <DateField
+            label={t('common.to')}
+            value={sownTo}
+            minimumDate={sownFrom}
+            onChange={(date) => onChange({ sownTo: date })}
+            onClear={() => onChange({ sownTo: undefined })}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+interface FilterChipsProps extends FilterProps {
+  showsEmpty: boolean;
+  onShowEmpty: (showsEmpty: boolean) => void;
+}
+
+export function FilterChips({ filter, onChange, showsEmpty, onShowEmpty }: FilterChipsProps) {
+  const { t } = useTranslation();
+  const { pickText } = useFormat();
+  const { products, activeProducts } = useProducts();
+  const { locations, activeLocations } = useLocations();
+  return (
+    <ChipRow>
+      <OptionChip
+        title={t('crop.product')}
+        options={(showsEmpty ? products : activeProducts).map(toProductOption)}
+        value={filter.productId}
+        onChange={(productId) => onChange({ productId })}
+      />
+      <OptionChip
+        title={t('crop.stage')}
+        options={useCropTerms().activeStages.map(({ id, name }) => ({ value: id, label: pickText(name) }))}
+        value={filter.stage}
+        onChange={(stage) => onChange({ stage })}
+      />
+      <OptionChip
+        title={t('crop.location')}
+        options={(showsEmpty ? locations : activeLocations).map(toLocationOption)}
+        value={filter.locationId}
+        onChange={(locationId) => onChange({ locationId })}
+      />
+      <SownChip filter={filter} onChange={onChange} />
+      <Chip
+        role="checkbox"
+        label={t('crop.filters.empty')}
+        isSelected={showsEmpty}
+        onPress={() => onShowEmpty(!showsEmpty)}
+      />
+    </ChipRow>
+  );
+}

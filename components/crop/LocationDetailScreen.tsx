@@ -1,0 +1,134 @@
+import pottedPlant from '@iconify-icons/fluent-emoji-flat/potted-plant';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  IconButton,
+  List,
+  MenuSheet,
+  QueryView,
+  Screen,
+  SectionHeader,
+  StatTile,
+  useAreas,
+  useFormat,
+  type RouteProps,
+} from '@/components/common';
+import { useListLocationsQuery } from '@/services/api';
+import { useFailedEntry, usePermission } from '@/store';
+import { joinParts } from '@/utils/text';
+
+import { BatchCard } from './BatchCard';
+import { useBatchSearch } from './catalogue/hooks';
+import { ActionTiles } from './detail/ActionTiles';
+import { useLocations } from './directory';
+import { entryRestrictionKind } from './events/outboxKinds';
+import { RestrictionNotice } from './RestrictionNotice';
+import { RestrictionSheet } from './RestrictionSheet';
+import { LocationSheet } from './setup/LocationSheet';
+
+export function LocationDetailScreen({ route }: RouteProps<{ locationId: string; failedClientId?: string }>) {
+  const { locationId, failedClientId } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatNumber } = useFormat();
+  const { getAreaName } = useAreas();
+  const canRecord = usePermission('crop.record');
+  const canManage = usePermission('crop.manage');
+  const locationsQuery = useListLocationsQuery();
+  const location = useLocations().getLocation(locationId);
+  const search = useBatchSearch({ locationId });
+  const draft = useFailedEntry(entryRestrictionKind, failedClientId)?.payload.entryRestrictionInput;
+  const [sheetName, setSheetName] = useState<'restriction' | 'editor' | undefined>(draft && 'restriction');
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const closeSheet = () => setSheetName(undefined);
+  if (!location) {
+    return (
+      <Screen title={t('crop.location')}>
+        <QueryView query={{ ...locationsQuery, currentData: undefined }} skeleton="detail">
+          {() => null}
+        </QueryView>
+      </Screen>
+    );
+  }
+
+  const batches = search.currentData ?? [];
+  const plantCount = batches.reduce((sum, { quantity }) => sum + quantity, 0);
+  const canAddBatch = canManage && !location.archivedAt;
+  const addAction = {
+    label: t('crop.batchForm.add'),
+    icon: 'plus',
+    onPress: () => navigation.navigate('BatchForm', { locationId }),
+  } as const;
+  const header = (
+    <>
+      <RestrictionNotice locationId={locationId} />
+      {search.currentData && (
+        <View className="flex-row gap-2.5">
+          <StatTile
+            value={formatNumber(plantCount)}
+            label={t('crop.plantUnit', { count: plantCount })}
+            tone="success"
+          />
+          <StatTile
+            value={formatNumber(batches.length)}
+            label={t('crop.batchUnit', { count: batches.length })}
+            tone="info"
+          />
+        </View>
+      )}
+      <ActionTiles
+        actions={[
+          canRecord && {
+            label: t('crop.restriction.action'),
+            icon: 'hand-back-right-outline',
+            onPress: () => setSheetName('restriction'),
+          },
+        ]}
+      />
+      <SectionHeader title={t('crop.batches')} detail={joinParts(location.code, getAreaName(location.areaId))} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={location.name}
+      isScrollable={false}
+      actions={<IconButton label={t('common.more')} icon="dots-horizontal" onPress={() => setIsMenuOpen(true)} />}
+    >
+      <List
+        query={search}
+        items={batches}
+        getKey={({ id }) => id}
+        header={header}
+        empty={{
+          isCompact: true,
+          picture: pottedPlant,
+          title: t('crop.locations.noBatches'),
+          action: canAddBatch ? addAction : undefined,
+        }}
+        renderItem={(batch) => (
+          <BatchCard batch={batch} onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })} />
+        )}
+      />
+      {sheetName === 'restriction' && <RestrictionSheet location={location} draft={draft} onClose={closeSheet} />}
+      {sheetName === 'editor' && <LocationSheet location={location} onClose={closeSheet} />}
+      {isMenuOpen && (
+        <MenuSheet
+          title={location.name}
+          actions={[
+            canAddBatch && addAction,
+            canManage && {
+              label: t('crop.locations.edit'),
+              icon: 'pencil-outline',
+              onPress: () => setSheetName('editor'),
+            },
+          ]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
