@@ -5061,6 +5061,23 @@ components:
         - timeZone
         - weekStartsOn
       type: object
+    SetupProgress:
+      additionalProperties: false
+      properties:
+        hasArea:
+          type: boolean
+        hasBatch:
+          type: boolean
+        hasColleague:
+          type: boolean
+        hasSite:
+          type: boolean
+      required:
+        - hasArea
+        - hasSite
+        - hasColleague
+        - hasBatch
+      type: object
     Site:
       additionalProperties: false
       properties:
@@ -10032,6 +10049,30 @@ paths:
         - bearer: []
       tags:
         - Profile
+      x-permission: organization.administer
+  /organization/setup:
+    get:
+      operationId: getSetupProgress
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SetupProgress"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Areas
+        - Sites
+        - Members
+        - Batches
       x-permission: organization.administer
   /products:
     get:

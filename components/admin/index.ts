@@ -1,1 +1,2 @@
 export { PrintInvitationsSheet } from './invitationSlips';
+export { SetupChecklist } from './SetupChecklist';

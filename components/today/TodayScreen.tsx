@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SetupChecklist } from '@/components/admin';
 import {
   Avatar,
+  IconButton,
   Screen,
   SectionHeader,
   ShortcutTiles,
@@ -28,7 +31,8 @@ const TEAM_PERMISSIONS: Permission[] = [
 function Greeting() {
   const { t } = useTranslation();
   const { formatDate, formatWeek } = useFormat();
-  const { member } = useProfile();
+  const navigation = useNavigation();
+  const { member, permissions } = useProfile();
   const today = useToday();
   const isOnline = useIsOnline();
   return (
@@ -48,6 +52,9 @@ function Greeting() {
         </Text>
         <Text variant="detail">{joinParts(formatDate(today, 'weekdayLong'), formatWeek(getWeekOfDate(today)))}</Text>
       </View>
+      {permissions.includes('crop.read') && (
+        <IconButton label={t('today.scan')} icon="qrcode-scan" onPress={() => navigation.navigate('CropScan')} />
+      )}
     </View>
   );
 }
@@ -71,6 +78,7 @@ export function TodayScreen() {
 
   return (
     <Screen header={<Greeting />} onRefresh={refetchAll}>
+      <SetupChecklist />
       {firstSection}
       {teamTiles.length > 0 && (
         <>

@@ -22,6 +22,7 @@ export function addAccountsRoutes(server: MemoryServer) {
   });
   server.handle('selectOrganization', () => ({ token: 'member-token' }));
   server.handle('signOut', () => ({}));
+  server.handle('getSetupProgress', () => ({ hasArea: true, hasSite: true, hasColleague: true, hasBatch: true }));
   server.handle('listAreas', () => areas);
   server.handle('listColleagues', () => [{ ...server.profile.member, hasAccount: true }, ...colleagues]);
 }

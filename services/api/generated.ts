@@ -27,10 +27,10 @@ export const addTagTypes = [
   "Profile",
   "Inbox",
   "Updates",
+  "Sites",
   "Products",
   "ReviewProgress",
   "SentUpdates",
-  "Sites",
   "Threads",
   "ThreadMessages",
 ] as const;
@@ -1300,6 +1300,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Profile"],
       }),
+      getSetupProgress: build.query<
+        GetSetupProgressApiResponse,
+        GetSetupProgressApiArg
+      >({
+        query: () => ({ url: `/organization/setup` }),
+        providesTags: ["Areas", "Sites", "Members", "Batches"],
+      }),
       listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
         query: () => ({ url: `/products` }),
         providesTags: ["Products"],
@@ -2238,6 +2245,8 @@ export type UpdateOrganizationApiResponse = /** status 200 OK */ Organization;
 export type UpdateOrganizationApiArg = {
   settingsInput: SettingsInput;
 };
+export type GetSetupProgressApiResponse = /** status 200 OK */ SetupProgress;
+export type GetSetupProgressApiArg = void;
 export type ListProductsApiResponse = /** status 200 OK */ Product[];
 export type ListProductsApiArg = void;
 export type CreateProductApiResponse = /** status 200 OK */ Product;
@@ -4106,6 +4115,12 @@ export type SettingsInput = {
   timeZone: string;
   weekStartsOn: number;
 };
+export type SetupProgress = {
+  hasArea: boolean;
+  hasBatch: boolean;
+  hasColleague: boolean;
+  hasSite: boolean;
+};
 export type CreateProductInput = {
   botanicalName?: string;
   clientId: string;
@@ -4612,6 +4627,8 @@ export const {
   useCountOpenUpdatesQuery,
   useLazyCountOpenUpdatesQuery,
   useUpdateOrganizationMutation,
+  useGetSetupProgressQuery,
+  useLazyGetSetupProgressQuery,
   useListProductsQuery,
   useLazyListProductsQuery,
   useCreateProductMutation,

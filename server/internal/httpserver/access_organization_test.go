@@ -17,6 +17,7 @@ var organizationAccessCases = []accessCase{
 	{operationID: "updateOrganization", roles: adminRoles, build: func(*apitest.Member) request {
 		return request{http.MethodPut, "/organization", apitest.BuildSettingsBody()}
 	}},
+	{operationID: "getSetupProgress", roles: adminRoles, build: buildGet("/organization/setup")},
 	{operationID: "listAreas", roles: everyRole, build: buildGet("/areas")},
 	{operationID: "createArea", roles: adminRoles, build: func(*apitest.Member) request {
 		return request{http.MethodPost, "/areas", apitest.Body{"clientId": uuid.New(), "name": "Tunnels"}}

@@ -72,6 +72,7 @@ func New(dependencies Dependencies) *Server {
 	s.Router.Fiber.All("/socket.io/*", adaptor.HTTPHandler(s.Hub.Handler()))
 	s.registerHealthRoutes()
 	s.Organizations.RegisterRoutes(s.Router)
+	s.Provisioning.RegisterRoutes(s.Router)
 	s.Auth.RegisterRoutes(s.Router)
 	s.Jobs.ScheduleHourly("auth:delete-expired", s.Auth.DeleteExpired)
 	s.addFeatures()
