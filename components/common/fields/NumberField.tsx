@@ -32,17 +32,19 @@ function useNumberText({ value, onChange, allowsDecimals }: NumberProps) {
   };
 }
 
-export function NumberField({
-  unit,
-  isLabelHidden,
-  ...props
-}: NumberProps & { unit?: string; isLabelHidden?: boolean }) {
+interface NumberFieldProps extends NumberProps {
+  unit?: string;
+  isLabelHidden?: boolean;
+  placeholder?: string;
+}
+
+export function NumberField({ unit, isLabelHidden, placeholder, ...props }: NumberFieldProps) {
   const { text, inputMode, setText } = useNumberText(props);
   const { label, error, hint, className } = props;
   const trailing = unit ? <Text variant="detail">{unit}</Text> : undefined;
   return (
     <TextField
-      {...{ label, error, hint, className, isLabelHidden, inputMode, trailing }}
+      {...{ label, error, hint, className, isLabelHidden, placeholder, inputMode, trailing }}
       selectTextOnFocus
       value={text}
       onChange={setText}

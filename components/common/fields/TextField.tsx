@@ -26,6 +26,7 @@ export function TextField({
   className,
   isLabelHidden,
   trailing,
+  placeholder = isLabelHidden ? label : undefined,
   ...inputProps
 }: TextFieldProps) {
   return (
@@ -33,7 +34,7 @@ export function TextField({
       <View className={getPillClasses(error)}>
         <TextInput
           aria-label={label}
-          placeholder={isLabelHidden ? label : undefined}
+          placeholder={placeholder}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={1.6}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
