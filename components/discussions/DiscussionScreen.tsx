@@ -39,7 +39,10 @@ function SubjectBar({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getName } = useColleagues();
-  const openSubject = () => navigation.goBack();
+  const openSubject = () =>
+    context.contextType === 'batch'
+      ? navigation.navigate('Batch', { batchId: context.contextId }, { pop: true })
+      : navigation.navigate('Location', { locationId: context.contextId }, { pop: true });
   return (
     <View className="flex-row items-center gap-2 border-b border-border px-5 pb-2.5">
       <Pressable

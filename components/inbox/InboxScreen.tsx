@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { cardShadow, CountBadge, Icon, Screen, Text, type IconName } from '@/components/common';
 import { ThreadList } from '@/components/discussions';
+import { UpdateList } from '@/components/updates';
 import { usePermission } from '@/store';
 
 import { NotificationList } from './NotificationList';
@@ -13,6 +14,7 @@ type Segment = keyof ReturnType<typeof useUnreadCounts>;
 
 const segmentIcons: Record<Segment, IconName> = {
   notifications: 'bell-outline',
+  updates: 'bullhorn-outline',
   discussions: 'forum-outline',
 };
 
@@ -67,6 +69,7 @@ export function InboxScreen() {
         ))}
       </View>
       {segment === 'notifications' && <NotificationList unreadCount={unreadCounts.notifications} />}
+      {segment === 'updates' && <UpdateList />}
       {segment === 'discussions' && <ThreadList />}
     </Screen>
   );

@@ -4,7 +4,7 @@ import type { Formatter } from '@/i18n/format';
 import type { Notification } from '@/services/api';
 
 /** The end of a parameter's name says how it is shown. */
-function formatParameter(name: string, value: unknown, format: Formatter): unknown {
+export function formatParameter(name: string, value: unknown, format: Formatter): unknown {
   if (typeof value === 'number') {
     if (name.endsWith('Min')) return format.formatDuration(value);
     // i18next picks the plural form from a numeric `count`.

@@ -1,4 +1,5 @@
 import { useUnreadThreadCount } from '@/components/discussions';
+import { useOpenUpdateCount } from '@/components/updates';
 import { api, createPagedQuery, useCountUnreadNotificationsQuery } from '@/services/api';
 import { useAppSelector } from '@/store';
 
@@ -16,6 +17,7 @@ export function useUnreadCounts() {
   const polling = useInboxPolling();
   return {
     notifications: useCountUnreadNotificationsQuery(undefined, polling).data?.count ?? 0,
+    updates: useOpenUpdateCount(),
     discussions: useUnreadThreadCount(polling),
   };
 }

@@ -19,7 +19,7 @@ import { useProfile } from '@/store';
 import { joinParts } from '@/utils/text';
 
 import { countLabelsPerPage, getPagePoints, labelFormats, type LabelFormatName } from './formats';
-import { countPages, formatLabelPayload, renderLabelDocument, type Label, type LabelJob } from './labelDocument';
+import { countPages, getQrText, renderLabelDocument, type Label, type LabelJob } from './labelDocument';
 
 /** Each label adds about 12 KB to a document that the phone must hold in memory. */
 const MAX_LABEL_COUNT = 500;
@@ -27,7 +27,7 @@ const MAX_LABEL_COUNT = 500;
 function LabelPreview({ orgId, label }: { orgId: string; label: Label }) {
   return (
     <Card className="flex-row items-center gap-2">
-      <QrCode text={formatLabelPayload(orgId, label)} label={label.code} size={104} />
+      <QrCode text={getQrText(orgId, label)} label={label.code} size={104} />
       <View className="flex-1">
         <Text variant="heading" numberOfLines={3}>
           {label.title}

@@ -1,3 +1,4 @@
+import { formatLabelPayload } from '@/components/crop';
 import { html, renderDocument, renderQrCode, type Html } from '@/utils/html';
 
 import { countLabelsPerPage, getPageMillimetres, type LabelFormat } from './formats';
@@ -24,13 +25,13 @@ export interface LabelJob {
 
 const LONG_CODE_LENGTH = 10;
 
-export function formatLabelPayload(orgId: string, { type, id }: Label): string {
-  return `org:${orgId}:${type}:${id}`;
+export function getQrText(orgId: string, { type, id }: Label): string {
+  return formatLabelPayload({ orgId, kind: type, id });
 }
 
 function renderLabel(orgId: string, label: Label): Html {
   return html`<div class="label">
-    ${renderQrCode(formatLabelPayload(orgId, label))}
+    ${renderQrCode(getQrText(orgId, label))}
     <div class="text">
       <div class="title">${label.title}</div>
       <div class="detail">${label.detail}</div>

@@ -12,6 +12,7 @@ import {
   useColleagues,
   useFormat,
 } from '@/components/common';
+import { useBatch } from '@/components/crop';
 import { getFirstName, joinParts } from '@/utils/text';
 
 import type { ItemStatus, ShownItem } from './items';
@@ -52,6 +53,8 @@ function StatusDisc({ item }: { item: ShownItem }) {
 export function ItemCard({ item, onPress, onMark }: ItemCardProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  // The catalogue has the count that was just corrected, offline too.
+  const { quantity } = useBatch(item.batchId) ?? item;
   return (
     <Card className="gap-3">
       <Pressable role="button" className="min-h-12 flex-row items-center gap-3 active:opacity-70" onPress={onPress}>
@@ -62,7 +65,7 @@ export function ItemCard({ item, onPress, onMark }: ItemCardProps) {
               {item.productName}
             </Text>
             <Text variant="header" isTabular>
-              {formatNumber(item.quantity)}
+              {formatNumber(quantity)}
             </Text>
           </View>
           <Text variant="detail">{item.batchCode}</Text>

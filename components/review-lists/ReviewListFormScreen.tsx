@@ -18,7 +18,8 @@ import {
   yup,
   type RouteProps,
 } from '@/components/common';
-import { useCreateReviewListMutation, useListLocationsQuery } from '@/services/api';
+import { toLocationOption, useLocations } from '@/components/crop';
+import { useCreateReviewListMutation } from '@/services/api';
 import { useProfile } from '@/store';
 import { addDays } from '@/utils/dates';
 
@@ -36,7 +37,7 @@ export function ReviewListFormScreen({ route }: RouteProps<{ batchIds?: string[]
   const today = useToday();
   const { member } = useProfile();
   const { batchIds, locationId } = route.params;
-  const locations = useListLocationsQuery().data?.filter((location) => !location.archivedAt) ?? [];
+  const { activeLocations, getLocation } = useLocations();
   const staff = useColleagues().activeColleagues.filter(
     ({ id, roles, startDate }) => id !== member.id && startDate <= today && roles.some((role) => role !== 'sales'),
   );
@@ -44,7 +45,7 @@ export function ReviewListFormScreen({ route }: RouteProps<{ batchIds?: string[]
   const form = useForm({
     initialValues: {
       name: t('reviewLists.defaultName', {
-        subject: locations.find(({ id }) => id === locationId)?.name ?? formatDate(today),
+        subject: getLocation(locationId)?.name ?? formatDate(today),
       }).slice(0, 80),
       dueOn: addDays(today, DEFAULT_DUE_DAY_COUNT) as string | undefined,
       memberIds: [] as string[],
@@ -70,7 +71,7 @@ export function ReviewListFormScreen({ route }: RouteProps<{ batchIds?: string[]
           label={t('reviewLists.locations')}
           hint={t('reviewLists.locationsHint')}
           icon="map-marker-outline"
-          options={locations.map(({ id, name, code }) => ({ value: id, label: name, detail: code }))}
+          options={activeLocations.map(toLocationOption)}
           {...form.getField('locationIds')}
           value={form.values.locationIds ?? []}
         />

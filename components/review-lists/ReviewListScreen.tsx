@@ -1,12 +1,11 @@
 import partyPopper from '@iconify-icons/fluent-emoji-flat/party-popper';
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
   Button,
-  Card,
   IconButton,
   List,
   Notice,
@@ -18,71 +17,120 @@ import {
   useColleagues,
   type RouteProps,
 } from '@/components/common';
-import { useCancelReviewListMutation } from '@/services/api';
+import { RestrictionNotice } from '@/components/crop';
+import { useCancelReviewListMutation, type ReviewList } from '@/services/api';
 import { usePermission } from '@/store';
 
 import { ItemCard } from './ItemCard';
-import { countProgress } from './items';
+import { countProgress, type ShownItem } from './items';
+import { ItemSheet } from './ItemSheet';
 import { ListProgress } from './ListProgress';
 import { useMarkItem, useReviewList } from './useReviewList';
 
-export function ReviewListScreen({ route }: RouteProps<{ reviewListId: string }>) {
+interface ReviewListParams {
+  reviewListId: string;
+  /** Set by the scanner. One batch opens its sheet; several narrow the list to them. */
+  scannedBatchIds?: string[];
+}
+
+function CancelListButton({ list }: { list: ReviewList }) {
   const { t } = useTranslation();
+  const [cancelList] = useCancelReviewListMutation();
+  const [isOpen, setIsOpen] = useState(false);
+  async function submitReason(reason: string) {
+    await cancelList({ reviewListId: list.id, cancelReviewListInput: { reason } }).unwrap();
+    showSuccess(t('reviewLists.cancelled'));
+  }
+  const label = t('reviewLists.cancel');
+  return (
+    <>
+      <IconButton label={label} icon="playlist-remove" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <ReasonSheet
+          title={label}
+          subtitle={list.name}
+          submitLabel={label}
+          onSubmit={submitReason}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function toRows(items: ShownItem[]) {
+  return items.map((item, index) => ({ item, startsLocation: item.locationId !== items[index - 1]?.locationId }));
+}
+
+export function ReviewListScreen({ route }: RouteProps<ReviewListParams>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const { getName } = useColleagues();
-  const { reviewListId } = route.params;
+  const { reviewListId, scannedBatchIds = [] } = route.params;
   const { query, list, items } = useReviewList(reviewListId);
   const markItem = useMarkItem();
-  const [cancelList] = useCancelReviewListMutation();
   const [filter, setFilter] = useState<'all' | 'open'>('all');
-  const [isCancelling, setIsCancelling] = useState(false);
+  const [pressedBatchId, setPressedBatchId] = useState<string>();
   const canMark = usePermission('crop.record') && list !== undefined && list.status !== 'cancelled';
   const canCancel = usePermission('crop.manage') && list?.status === 'open';
+
   const openItems = items.filter((item) => item.status === 'open');
-  const rows = (filter === 'all' ? items : openItems).map((item, index, shownItems) => ({
-    item,
-    startsLocation: item.locationId !== shownItems[index - 1]?.locationId,
-  }));
+  const scannedItems = items.filter((item) => scannedBatchIds.includes(item.batchId));
+  const isNarrowed = scannedItems.length > 1;
+  const filteredItems = filter === 'all' ? items : openItems;
+  const sheetItem = scannedItems.length === 1 ? scannedItems[0] : items.find((item) => item.batchId === pressedBatchId);
+  const clearScan = () => navigation.dispatch(CommonActions.setParams({ scannedBatchIds: undefined }));
+
+  function closeSheet() {
+    setPressedBatchId(undefined);
+    if (!isNarrowed) clearScan();
+  }
+
+  function renderFilter() {
+    if (list?.cancelReason) return <Notice title={getName(list.cancelledBy)} message={list.cancelReason} />;
+    if (isNarrowed)
+      return (
+        <Button label={t('reviewLists.showAll')} icon="filter-remove-outline" variant="outline" onPress={clearScan} />
+      );
+    const options = [
+      { value: 'all' as const, label: t('common.all') },
+      { value: 'open' as const, label: t('reviewLists.toDo', { number: openItems.length }) },
+    ];
+    return <SegmentedControl options={options} value={filter} onChange={setFilter} />;
+  }
 
   return (
     <Screen
       title={list?.name ?? t('reviewLists.single')}
       isScrollable={false}
-      actions={
-        canCancel && (
-          <IconButton label={t('reviewLists.cancel')} icon="playlist-remove" onPress={() => setIsCancelling(true)} />
+      actions={canCancel && <CancelListButton list={list} />}
+      footer={
+        canMark && (
+          <Button
+            label={t('reviewLists.scan')}
+            icon="qrcode-scan"
+            onPress={() => navigation.navigate('ReviewScan', { reviewListId })}
+          />
         )
       }
     >
-      {list && (
-        <Card>
-          <ListProgress {...list} {...countProgress(items)} />
-        </Card>
-      )}
+      {list && <ListProgress {...list} {...countProgress(items)} />}
       <List
+        // A new key returns to the top when a scan narrows the list.
+        key={isNarrowed ? scannedBatchIds.join() : ''}
         query={query}
-        items={rows}
+        items={toRows(isNarrowed ? scannedItems : filteredItems)}
         getKey={({ item }) => item.batchId}
-        header={
-          list &&
-          (list.cancelReason ? (
-            <Notice title={getName(list.cancelledBy)} message={list.cancelReason} />
-          ) : (
-            <SegmentedControl
-              options={[
-                { value: 'all', label: t('common.all') },
-                { value: 'open', label: t('reviewLists.toDo', { number: openItems.length }) },
-              ]}
-              value={filter}
-              onChange={setFilter}
-            />
-          ))
-        }
+        header={list && renderFilter()}
         renderItem={({ item, startsLocation }) => (
           <View className="gap-2.5">
             {startsLocation && <SectionHeader title={item.locationName} />}
+            {startsLocation && <RestrictionNotice locationId={item.locationId} />}
             <ItemCard
               item={item}
-              onPress={() => undefined}
+              onPress={() =>
+                canMark ? setPressedBatchId(item.batchId) : navigation.navigate('Batch', { batchId: item.batchId })
+              }
               onMark={canMark ? (status) => markItem(item, status) : undefined}
             />
           </View>
@@ -93,17 +141,8 @@ export function ReviewListScreen({ route }: RouteProps<{ reviewListId: string }>
           action: { label: t('reviewLists.showAll'), onPress: () => setFilter('all') },
         }}
       />
-      {isCancelling && (
-        <ReasonSheet
-          title={t('reviewLists.cancel')}
-          subtitle={list?.name}
-          submitLabel={t('reviewLists.cancel')}
-          onSubmit={async (reason) => {
-            await cancelList({ reviewListId, cancelReviewListInput: { reason } }).unwrap();
-            showSuccess(t('reviewLists.cancelled'));
-          }}
-          onClose={() => setIsCancelling(false)}
-        />
+      {canMark && sheetItem && (
+        <ItemSheet item={sheetItem} onMark={(status) => markItem(sheetItem, status)} onClose={closeSheet} />
       )}
     </Screen>
   );

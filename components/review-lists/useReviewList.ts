@@ -19,7 +19,11 @@ export function useReviewList(reviewListId: string) {
     await dispatch(api.endpoints.getReviewList.initiate({ reviewListId }, { subscribe: false, forceRefetch: true }));
   });
   const query = useGetReviewListQuery({ reviewListId }, polling);
-  useSocketEvent<ReviewItem>('reviewlist:item', (item) => storeItemChange(dispatch, item));
+  useSocketEvent<ReviewItem>('reviewlist:item', (item) => {
+    storeItemChange(dispatch, item);
+    // The colleague may have corrected the count as well.
+    if (item.status === 'done') dispatch(api.util.invalidateTags(['Batches']));
+  });
 
   const list = query.currentData;
   const pendingMarks = usePendingEntries(reviewMarkKind);

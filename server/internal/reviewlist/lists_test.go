@@ -63,7 +63,7 @@ func TestItemsAreInLocationOrder(t *testing.T) {
 	nursery := createNursery(t)
 	var batchIDs []uuid.UUID
 	for _, name := range []string{"Tunnel 10", "Bed 7", "Tunnel 2"} {
-		batchIDs = append(batchIDs, nursery.CreateBatch(apitest.Body{"locationId": nursery.CreateLocation(apitest.Body{"name": name}).ID}).ID)
+		batchIDs = append(batchIDs, nursery.CreateBatch(apitest.Body{"locationId": nursery.CreateLocation(apitest.Body{"name": name, "code": name}).ID}).ID)
 	}
 
 	items := getList(nursery, nursery.CreateReviewList(batchIDs).ID).Items

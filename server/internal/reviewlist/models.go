@@ -55,6 +55,7 @@ type ReviewItemDetail struct {
 	ProductName  string    `json:"productName" doc:"With the size."`
 	IconName     string    `json:"iconName"`
 	LocationID   uuid.UUID `json:"locationId"`
+	LocationCode string    `json:"-"`
 	LocationName string    `json:"locationName"`
 	Quantity     int       `json:"quantity"`
 }

@@ -65,20 +65,18 @@ func (s *Service) GetList(ctx context.Context, actor *access.Principal, listID u
 	if detail.ReviewList, err = database.Find[ReviewList](query, actor.OrgID, listID); err != nil {
 		return detail, err
 	}
-	err = query.Raw(`SELECT items.*, batches.code AS batch_code, batches.quantity, batches.location_id, locations.name AS location_name,
+	err = query.Raw(`SELECT items.*, batches.code AS batch_code, batches.quantity, batches.location_id,
+			locations.code AS location_code, locations.name AS location_name,
 			trim(products.name || ' ' || products.size) AS product_name, products.icon_name
 		FROM review_items items
 		JOIN batches ON batches.id = items.batch_id
 		JOIN products ON products.id = batches.product_id
 		JOIN locations ON locations.id = batches.location_id
 		WHERE items.review_list_id = ?`, listID).Scan(&detail.Items).Error
-	// Numeric collation puts "Bay 2" before "Bay 10", the order in which one walks past them.
+	// Numeric collation puts "T2" before "T10", the order in which one walks past them.
 	collator := collate.New(language.Und, collate.Numeric)
 	slices.SortFunc(detail.Items, func(left, right ReviewItemDetail) int {
-		if left.LocationID == right.LocationID {
-			return collator.CompareString(left.BatchCode, right.BatchCode)
-		}
-		return cmp.Or(collator.CompareString(left.LocationName, right.LocationName), slices.Compare(left.LocationID[:], right.LocationID[:]))
+		return cmp.Or(collator.CompareString(left.LocationCode, right.LocationCode), collator.CompareString(left.BatchCode, right.BatchCode))
 	})
 	return detail, err
 }
