@@ -41,8 +41,8 @@ function SubjectBar({
   const { getName } = useColleagues();
   const openSubject = () =>
     context.contextType === 'batch'
-      ? navigation.navigate('Batch', { batchId: context.contextId }, { pop: true })
-      : navigation.navigate('Location', { locationId: context.contextId }, { pop: true });
+      ? navigation.navigate('BatchDetail', { batchId: context.contextId }, { pop: true })
+      : navigation.navigate('LocationDetail', { locationId: context.contextId }, { pop: true });
   return (
     <View className="flex-row items-center gap-2 border-b border-border px-5 pb-2.5">
       <Pressable

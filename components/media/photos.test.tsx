@@ -6,10 +6,10 @@ import { Linking } from 'react-native';
 
 import { buildProfile, createMemoryServer, ProblemError, type MemoryServer } from '@/dev/memoryServer';
 import { createCollaborationState } from '@/dev/memoryServer/collaboration';
+import { addBatch } from '@/dev/memoryServer/crop';
 import { photos } from '@/services/device/photos';
 import { readEntries } from '@/services/outbox';
-import { openBatchNote, seedBatch } from '@/test/collaboration';
-import { pressButton, renderApp } from '@/test/renderApp';
+import { openTab, pressButton, renderApp } from '@/test/renderApp';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
@@ -46,9 +46,11 @@ beforeEach(() => {
 
 async function openNote() {
   const server = createMemoryServer(buildProfile());
-  seedBatch(server);
+  addBatch(server);
   await renderApp({ server });
-  await openBatchNote();
+  await openTab('Crop');
+  await pressButton(/B-1001/);
+  await pressButton('Note or photo');
   return server;
 }
 

@@ -59,7 +59,7 @@ export function ItemSheet({ item, onMark, onClose }: ItemSheetProps) {
           label={t('reviewLists.openBatch')}
           variant="outline"
           className="grow"
-          onPress={closeAfter(() => navigation.navigate('Batch', { batchId: item.batchId }))}
+          onPress={closeAfter(() => navigation.navigate('BatchDetail', { batchId: item.batchId }))}
         />
       </View>
       {isCounting && batch && <CountSheet batch={batch} onRecorded={markDone} onClose={() => setIsCounting(false)} />}

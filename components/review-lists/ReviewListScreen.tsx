@@ -129,7 +129,9 @@ export function ReviewListScreen({ route }: RouteProps<ReviewListParams>) {
             <ItemCard
               item={item}
               onPress={() =>
-                canMark ? setPressedBatchId(item.batchId) : navigation.navigate('Batch', { batchId: item.batchId })
+                canMark
+                  ? setPressedBatchId(item.batchId)
+                  : navigation.navigate('BatchDetail', { batchId: item.batchId })
               }
               onMark={canMark ? (status) => markItem(item, status) : undefined}
             />
