@@ -90,6 +90,7 @@ CREATE TABLE payroll_figures (
     minutes       integer NOT NULL,
     shift_times   text NOT NULL,
     FOREIGN KEY (org_id, period_id) REFERENCES payroll_periods (org_id, id),
+    FOREIGN KEY (org_id, leave_type_id) REFERENCES leave_types (org_id, id),
     FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id)
 );
 CREATE INDEX payroll_figures_period_index ON payroll_figures (period_id);

@@ -1,9 +1,14 @@
 package timesheet
 
 import (
+	"context"
+
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"growbench/server/internal/access"
+	"growbench/server/internal/calendar"
+	"growbench/server/internal/database"
 	"growbench/server/internal/organization"
 )
 
@@ -30,4 +35,45 @@ func CountPending(query *gorm.DB, actor *access.Principal) (int, error) {
 	var count int64
 	err := selectPending(query, actor).Count(&count).Error
 	return int(count), err
+}
+
+// ListApprovals returns the pending sheets, or the rejected ones that wait for their member, by week and then name.
+func (s *Service) ListApprovals(ctx context.Context, actor *access.Principal, isRejected bool, page database.PageRequest) (result database.Page[Timesheet], err error) {
+	type sortKey struct {
+		WeekStart   calendar.Date
+		DisplayName string
+		MemberID    uuid.UUID
+	}
+	type namedRecord struct {
+		Record
+		DisplayName string
+	}
+	query := s.db.Use(ctx)
+	selection := selectPending(query, actor)
+	if isRejected {
+		selection = selectUndecided(query, actor).Where("timesheets.status = ?", Rejected)
+	}
+	var previous sortKey
+	hasCursor, err := page.DecodeCursor(&previous)
+	if err != nil {
+		return result, err
+	}
+	if hasCursor {
+		selection = selection.Where("(week_start, display_name, member_id) > (?, ?, ?)", previous.WeekStart, previous.DisplayName, previous.MemberID)
+	}
+	var rows []namedRecord
+	if err := selection.Select("timesheets.*, display_name").Order("week_start, display_name, member_id").Limit(page.Limit + 1).Scan(&rows).Error; err != nil {
+		return result, err
+	}
+	rowPage, err := database.NewPage(page, rows, func(row namedRecord) sortKey { return sortKey{row.WeekStart, row.DisplayName, row.MemberID} })
+	if err != nil {
+		return result, err
+	}
+	records := make([]Record, len(rowPage.Items))
+	for index, row := range rowPage.Items {
+		records[index] = row.Record
+	}
+	result.NextCursor = rowPage.NextCursor
+	result.Items, err = summarizeRecords(query, actor, records)
+	return result, err
 }

@@ -1,0 +1,150 @@
+package payroll
+
+import (
+	"context"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"growbench/server/internal/access"
+	"growbench/server/internal/calendar"
+	"growbench/server/internal/database"
+	"growbench/server/internal/leave"
+	"growbench/server/internal/timeclock"
+	"growbench/server/internal/timesheet"
+)
+
+// computeFigures returns the current figures of weeks, and the adjustments to paidWeeks, which are earlier and in order.
+func (s *Service) computeFigures(ctx context.Context, actor *access.Principal, weeks dateRange, paidWeeks []dateRange) ([]figure, error) {
+	query := s.db.Use(ctx)
+	coveredRanges := append(slices.Clone(paidWeeks), weeks)
+	span := dateRange{coveredRanges[0].first, weeks.last}
+	paidFigures, err := sumPaidFigures(query, actor, span)
+	if err != nil {
+		return nil, err
+	}
+	sheetFigures, err := listSheetFigures(query, actor, span)
+	if err != nil {
+		return nil, err
+	}
+	leaveFigures, err := s.listLeaveFigures(ctx, actor, span)
+	if err != nil {
+		return nil, err
+	}
+	holidayFigures, err := listHolidayFigures(query, actor, span, paidFigures)
+	if err != nil {
+		return nil, err
+	}
+	figures := subtractFigures(slices.Concat(sheetFigures, leaveFigures, holidayFigures), paidFigures)
+	// Weeks in a gap between periods have not been paid, so they are not adjusted.
+	figures = slices.DeleteFunc(figures, func(item figure) bool {
+		return !slices.ContainsFunc(coveredRanges, func(covered dateRange) bool { return covered.containsDate(item.Date) })
+	})
+	recordedFigures, err := listRecordedFigures(query, actor, weeks, sheetFigures)
+	return append(figures, recordedFigures...), err
+}
+
+// sumPaidFigures returns what all periods together have paid for each member, date and kind, adjustments included.
+func sumPaidFigures(query *gorm.DB, actor *access.Principal, span dateRange) (figures []figure, err error) {
+	err = query.Select("member_id, date, kind, leave_type_id, sum(minutes) AS minutes").
+		Where("period_id IN (?)", selectPaidPeriods(query, actor).Select("id")).
+		Where("kind IN ? AND date BETWEEN ? AND ?", adjustableKinds, span.first, span.last).
+		Group("member_id, date, kind, leave_type_id").Having("sum(minutes) <> 0").Find(&figures).Error
+	return figures, err
+}
+
+// subtractFigures returns current less paid, leaving out amounts of 0.
+func subtractFigures(current, paid []figure) (differences []figure) {
+	minutesByKey := make(map[figure]int, len(current))
+	addFigures := func(figures []figure, sign int) {
+		for _, item := range figures {
+			minutesByKey[figure{MemberID: item.MemberID, Date: item.Date, Kind: item.Kind, LeaveTypeID: item.LeaveTypeID}] += sign * item.Minutes
+		}
+	}
+	addFigures(current, 1)
+	addFigures(paid, -1)
+	for difference, minutes := range minutesByKey {
+		if minutes != 0 || !slices.Contains(adjustableKinds, difference.Kind) {
+			difference.Minutes = minutes
+			differences = append(differences, difference)
+		}
+	}
+	return differences
+}
+
+func listSheetFigures(query *gorm.DB, actor *access.Principal, span dateRange) (figures []figure, err error) {
+	var records []timesheet.Record
+	err = query.Select("member_id, week_start, status, approved_min, banked_min").
+		Where("org_id = ? AND week_start BETWEEN ? AND ?", actor.OrgID, span.first, span.last).Find(&records).Error
+	for _, record := range records {
+		addFigure := func(kind figureKind, minutes int) {
+			figures = append(figures, figure{MemberID: record.MemberID, Date: record.WeekStart, Kind: kind, Minutes: minutes})
+		}
+		if record.ApprovedMin == nil {
+			addFigure(unapprovedFigure, 0)
+			continue
+		}
+		addFigure(approvedFigure, *record.ApprovedMin)
+		addFigure(bankedFigure, record.BankedMin)
+		if record.Status != timesheet.Approved {
+			addFigure(changedFigure, 0)
+		}
+	}
+	return figures, err
+}
+
+// listLeaveFigures does not check the leave module: turning it off must not reverse leave that was paid.
+func (s *Service) listLeaveFigures(ctx context.Context, actor *access.Principal, span dateRange) (figures []figure, err error) {
+	leaveDays, err := s.leave.ListApprovedLeave(ctx, actor.OrgID, span.first, span.last)
+	if err != nil {
+		return nil, err
+	}
+	payouts, err := s.leave.ListPayouts(ctx, actor.OrgID, span.first, span.last)
+	for kind, days := range map[figureKind][]leave.MemberLeaveDay{leaveFigure: leaveDays, payoutFigure: payouts} {
+		for _, day := range days {
+			figures = append(figures, figure{MemberID: day.MemberID, Date: day.Date, Kind: kind, LeaveTypeID: uuid.NullUUID{UUID: day.LeaveTypeID, Valid: true}, Minutes: day.Minutes})
+		}
+	}
+	return figures, err
+}
+
+// listRecordedFigures returns the worked minutes per day of the weeks that have an approved figure.
+func listRecordedFigures(query *gorm.DB, actor *access.Principal, weeks dateRange, sheetFigures []figure) (figures []figure, err error) {
+	type memberDate struct {
+		memberID uuid.UUID
+		date     calendar.Date
+	}
+	isApproved := map[memberDate]bool{}
+	var memberIDs database.UUIDArray
+	for _, item := range sheetFigures {
+		if item.Kind == approvedFigure && weeks.containsDate(item.Date) {
+			isApproved[memberDate{item.MemberID, item.Date}], memberIDs = true, append(memberIDs, item.MemberID)
+		}
+	}
+	shiftsByMember, err := timeclock.LoadShifts(query, actor, timeclock.ShiftFilter{MemberIDs: memberIDs.Unique(), From: weeks.first, To: weeks.last})
+	shiftsByDay := map[memberDate][]timeclock.ClockShift{}
+	for memberID, memberShifts := range shiftsByMember {
+		for _, shift := range memberShifts.Shifts {
+			if shift.IsComplete() && isApproved[memberDate{memberID, shift.WorkDate.StartOfWeek(actor.WeekStartsOn)}] {
+				day := memberDate{memberID, shift.WorkDate}
+				shiftsByDay[day] = append(shiftsByDay[day], shift)
+			}
+		}
+	}
+	for day, shifts := range shiftsByDay {
+		figures = append(figures, figure{MemberID: day.memberID, Date: day.date, Kind: recordedFigure, Minutes: timeclock.SumMinutes(shifts), ShiftTimes: formatShiftTimes(actor, shifts)})
+	}
+	return figures, err
+}
+
+// formatShiftTimes returns "07:00-12:00, 12:30-16:00".
+func formatShiftTimes(actor *access.Principal, shifts []timeclock.ClockShift) string {
+	const layout = "15:04"
+	times := make([]string, len(shifts))
+	for index, shift := range shifts {
+		times[index] = shift.In.At.In(actor.Zone).Format(layout) + "-" + shift.Out.At.In(actor.Zone).Format(layout)
+	}
+	return strings.Join(times, ", ")
+}
