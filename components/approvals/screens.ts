@@ -1,1 +1,3 @@
-export const approvalsScreens = {};
+import { ApprovalsScreen } from './ApprovalsScreen';
+
+export const approvalsScreens = { Approvals: ApprovalsScreen };

@@ -1,0 +1,2 @@
+export { IssueTags } from './TimesheetTags';
+export { useWeekFormat } from './useWeekFormat';
