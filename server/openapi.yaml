@@ -1014,6 +1014,28 @@ components:
         - itemId
         - version
       type: object
+    BulkApproval:
+      additionalProperties: false
+      properties:
+        approvedCount:
+          description: A sheet that has changed, or is not submitted and clean, is skipped.
+          format: int64
+          type: integer
+      required:
+        - approvedCount
+      type: object
+    BulkApprovalInput:
+      additionalProperties: false
+      properties:
+        timesheets:
+          items:
+            $ref: "#/components/schemas/TimesheetReference"
+          maxItems: 5000
+          minItems: 1
+          type: array
+      required:
+        - timesheets
+      type: object
     BulkInvitationInput:
       additionalProperties: false
       properties:
@@ -1209,6 +1231,32 @@ components:
         - kind
         - at
         - sentAt
+      type: object
+    ClockShift:
+      additionalProperties: false
+      properties:
+        in:
+          $ref: "#/components/schemas/ClockEvent"
+        isOpen:
+          description: The in is the member's latest event.
+          type: boolean
+        memberId:
+          format: uuid
+          type: string
+        minutes:
+          format: int64
+          type: integer
+        out:
+          $ref: "#/components/schemas/ClockEvent"
+        workDate:
+          description: The local date of the first event.
+          format: date
+          type: string
+      required:
+        - memberId
+        - workDate
+        - minutes
+        - isOpen
       type: object
     ClockState:
       additionalProperties: false
@@ -3624,6 +3672,11 @@ components:
           enum:
             - clock.corrected
             - discussions.added
+            - hours.adjusted
+            - hours.approved
+            - hours.rejected
+            - hours.reported
+            - hours.resolved
             - knowledge.new_version
             - leave.approved
             - leave.cancelled
@@ -3921,6 +3974,19 @@ components:
       required:
         - items
       type: object
+    PagePayrollPeriod:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/PayrollPeriod"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
     PageProductAvailability:
       additionalProperties: false
       properties:
@@ -3986,6 +4052,19 @@ components:
       required:
         - items
       type: object
+    PageTimesheet:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Timesheet"
+          type: array
+        nextCursor:
+          description: Absent on the last page.
+          type: string
+      required:
+        - items
+      type: object
     PageUpdate:
       additionalProperties: false
       properties:
@@ -4012,7 +4091,255 @@ components:
       required:
         - items
       type: object
+    PayrollAmounts:
+      additionalProperties: false
+      properties:
+        approvedMin:
+          format: int64
+          type: integer
+        bankedMin:
+          format: int64
+          type: integer
+        holidayMin:
+          format: int64
+          type: integer
+        leaveMin:
+          additionalProperties:
+            format: int64
+            type: integer
+          description: By leave type id.
+          type: object
+        payableMin:
+          description: approvedMin less bankedMin.
+          format: int64
+          type: integer
+        payoutMin:
+          additionalProperties:
+            format: int64
+            type: integer
+          description: By leave type id.
+          type: object
+        recordedMin:
+          format: int64
+          type: integer
+      required:
+        - recordedMin
+        - approvedMin
+        - bankedMin
+        - payableMin
+        - holidayMin
+        - leaveMin
+        - payoutMin
+      type: object
+    PayrollExportInput:
+      additionalProperties: false
+      properties:
+        format:
+          description: The workbook holds the totals, the weeks and the days.
+          enum:
+            - xlsx
+            - weeks_csv
+            - days_csv
+          type: string
+        from:
+          format: date
+          type: string
+        to:
+          format: date
+          type: string
+      required:
+        - format
+        - from
+        - to
+      type: object
+    PayrollLeaveType:
+      additionalProperties: false
+      properties:
+        id:
+          format: uuid
+          type: string
+        name:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - id
+        - name
+      type: object
+    PayrollMember:
+      additionalProperties: false
+      properties:
+        active:
+          type: boolean
+        displayName:
+          type: string
+        id:
+          format: uuid
+          type: string
+        payrollNumber:
+          type: string
+        total:
+          $ref: "#/components/schemas/PayrollAmounts"
+          description: Adjustments included.
+        weeks:
+          items:
+            $ref: "#/components/schemas/PayrollWeek"
+          type: array
+      required:
+        - id
+        - displayName
+        - payrollNumber
+        - active
+        - total
+        - weeks
+      type: object
+    PayrollPaymentInput:
+      additionalProperties: false
+      properties:
+        checksum:
+          description: From the statement that the admin saw.
+          maxLength: 64
+          type: string
+        clientId:
+          format: uuid
+          type: string
+        from:
+          format: date
+          type: string
+        to:
+          format: date
+          type: string
+      required:
+        - clientId
+        - checksum
+        - from
+        - to
+      type: object
+    PayrollPeriod:
+      additionalProperties: false
+      properties:
+        from:
+          format: date
+          type: string
+        id:
+          format: uuid
+          type: string
+        paidAt:
+          format: date-time
+          type: string
+        payableMin:
+          format: int64
+          type: integer
+        payerId:
+          format: uuid
+          type: string
+        to:
+          format: date
+          type: string
+        voidReason:
+          type: string
+        voidedAt:
+          format: date-time
+          type: string
+        voiderId:
+          format: uuid
+          type: string
+      required:
+        - id
+        - from
+        - to
+        - payableMin
+        - paidAt
+        - payerId
+        - voidReason
+      type: object
+    PayrollStatement:
+      additionalProperties: false
+      properties:
+        checksum:
+          description: Identifies the amounts, for marking exactly these as paid.
+          type: string
+        firstDate:
+          description: The first date of the period's first week.
+          format: date
+          type: string
+        lastDate:
+          description: The last date of the period's last week.
+          format: date
+          type: string
+        leaveTypes:
+          items:
+            $ref: "#/components/schemas/PayrollLeaveType"
+          type: array
+        members:
+          items:
+            $ref: "#/components/schemas/PayrollMember"
+          type: array
+        period:
+          $ref: "#/components/schemas/PayrollPeriod"
+          description: Present when the period is paid.
+        total:
+          $ref: "#/components/schemas/PayrollAmounts"
+        unapprovedWeeks:
+          items:
+            $ref: "#/components/schemas/UnapprovedWeek"
+          type: array
+      required:
+        - firstDate
+        - lastDate
+        - checksum
+        - total
+        - members
+        - unapprovedWeeks
+        - leaveTypes
+      type: object
+    PayrollVoidInput:
+      additionalProperties: false
+      properties:
+        reason:
+          maxLength: 500
+          type: string
+      required:
+        - reason
+      type: object
+    PayrollWeek:
+      additionalProperties: false
+      properties:
+        amounts:
+          $ref: "#/components/schemas/PayrollAmounts"
+        isAdjustment:
+          description: The amounts are the difference from what an earlier period paid.
+          type: boolean
+        weekStart:
+          format: date
+          type: string
+      required:
+        - weekStart
+        - isAdjustment
+        - amounts
+      type: object
     PendingLeaveCount:
+      additionalProperties: false
+      properties:
+        count:
+          format: int64
+          type: integer
+      required:
+        - count
+      type: object
+    PendingTimesheetCount:
       additionalProperties: false
       properties:
         count:
@@ -4352,6 +4679,18 @@ components:
             - crop.same_product
             - crop.stale_batch
             - crop.superseded
+            - hours.already_approved
+            - hours.figures_changed
+            - hours.future_date
+            - hours.incomplete_shift
+            - hours.not_submitted
+            - hours.own_timesheet
+            - hours.period_has_no_week
+            - hours.period_in_future
+            - hours.period_not_latest
+            - hours.period_overlaps
+            - hours.period_too_long
+            - hours.timesheet_changed
             - knowledge.stale_edit
             - leave.already_decided
             - leave.deduction_over_balance
@@ -5308,6 +5647,329 @@ components:
           type: integer
       required:
         - sequence
+      type: object
+    TimeReport:
+      additionalProperties: false
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        date:
+          format: date
+          type: string
+        id:
+          format: uuid
+          type: string
+        kind:
+          enum:
+            - missing_in
+            - missing_out
+            - wrong_time
+            - missing_shift
+          type: string
+        memberId:
+          format: uuid
+          type: string
+        message:
+          type: string
+        reply:
+          type: string
+        resolvedAt:
+          format: date-time
+          type: string
+        resolverId:
+          format: uuid
+          type: string
+      required:
+        - id
+        - memberId
+        - date
+        - kind
+        - message
+        - createdAt
+        - reply
+      type: object
+    TimeReportInput:
+      additionalProperties: false
+      properties:
+        clientId:
+          format: uuid
+          type: string
+        date:
+          format: date
+          type: string
+        kind:
+          enum:
+            - missing_in
+            - missing_out
+            - wrong_time
+            - missing_shift
+          type: string
+        message:
+          maxLength: 500
+          type: string
+      required:
+        - clientId
+        - date
+        - kind
+      type: object
+    TimeReportResolutionInput:
+      additionalProperties: false
+      properties:
+        reply:
+          maxLength: 500
+          type: string
+      type: object
+    Timesheet:
+      additionalProperties: false
+      properties:
+        approvedMin:
+          description: Stands until the next approval, whatever the status.
+          format: int64
+          type: integer
+        approverId:
+          description: Who last approved or rejected the sheet.
+          format: uuid
+          type: string
+        bankedMin:
+          description: The part of approvedMin that became time off in lieu.
+          format: int64
+          type: integer
+        issues:
+          description: Empty for a clean sheet.
+          items:
+            enum:
+              - unpaired
+              - open_shift
+              - long_shift
+              - typed_time
+              - open_report
+              - changed
+            type: string
+          type: array
+        lateCount:
+          description: Events received late.
+          format: int64
+          type: integer
+        manualCount:
+          description: Events recorded without a scan.
+          format: int64
+          type: integer
+        memberId:
+          format: uuid
+          type: string
+        plannedMin:
+          format: int64
+          type: integer
+        reason:
+          description: Why it was rejected, or why approvedMin differs from recordedMin.
+          type: string
+        recordedMin:
+          format: int64
+          type: integer
+        status:
+          enum:
+            - open
+            - submitted
+            - approved
+            - rejected
+          type: string
+        weekStart:
+          format: date
+          type: string
+      required:
+        - memberId
+        - weekStart
+        - status
+        - plannedMin
+        - recordedMin
+        - bankedMin
+        - issues
+        - manualCount
+        - lateCount
+      type: object
+    TimesheetAbsence:
+      additionalProperties: false
+      properties:
+        minutes:
+          description: Absent for a holiday.
+          format: int64
+          type: integer
+        name:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - name
+      type: object
+    TimesheetApprovalInput:
+      additionalProperties: false
+      properties:
+        approvedMin:
+          format: int64
+          maximum: 10080
+          minimum: 0
+          type: integer
+        reason:
+          description: Required when approvedMin differs from recordedMin.
+          maxLength: 500
+          type: string
+        recordedMin:
+          description: The total that the approver saw.
+          format: int64
+          type: integer
+      required:
+        - recordedMin
+        - approvedMin
+      type: object
+    TimesheetDay:
+      additionalProperties: false
+      properties:
+        absences:
+          items:
+            $ref: "#/components/schemas/TimesheetAbsence"
+          type: array
+        date:
+          format: date
+          type: string
+        plannedMin:
+          format: int64
+          type: integer
+        recordedMin:
+          format: int64
+          type: integer
+        shifts:
+          items:
+            $ref: "#/components/schemas/ClockShift"
+          type: array
+        voidedEvents:
+          items:
+            $ref: "#/components/schemas/ClockEvent"
+          type: array
+      required:
+        - date
+        - plannedMin
+        - recordedMin
+        - shifts
+        - voidedEvents
+        - absences
+      type: object
+    TimesheetDetail:
+      additionalProperties: false
+      properties:
+        contractMin:
+          description: Approved minutes above it are banked. Absent when the week earns no time off in lieu.
+          format: int64
+          type: integer
+        days:
+          items:
+            $ref: "#/components/schemas/TimesheetDay"
+          type: array
+        history:
+          description: Newest first.
+          items:
+            $ref: "#/components/schemas/TimesheetEvent"
+          type: array
+        reports:
+          items:
+            $ref: "#/components/schemas/TimeReport"
+          type: array
+        timesheet:
+          $ref: "#/components/schemas/Timesheet"
+      required:
+        - timesheet
+        - days
+        - reports
+        - history
+      type: object
+    TimesheetEvent:
+      additionalProperties: false
+      properties:
+        actorId:
+          format: uuid
+          type: string
+        approvedMin:
+          format: int64
+          type: integer
+        at:
+          format: date-time
+          type: string
+        id:
+          format: int64
+          type: integer
+        kind:
+          enum:
+            - submitted
+            - approved
+            - rejected
+            - changed
+          type: string
+        reason:
+          type: string
+      required:
+        - id
+        - kind
+        - reason
+        - actorId
+        - at
+      type: object
+    TimesheetReference:
+      additionalProperties: false
+      properties:
+        memberId:
+          format: uuid
+          type: string
+        recordedMin:
+          format: int64
+          type: integer
+        weekStart:
+          format: date
+          type: string
+      required:
+        - memberId
+        - weekStart
+        - recordedMin
+      type: object
+    TimesheetRejectionInput:
+      additionalProperties: false
+      properties:
+        reason:
+          maxLength: 500
+          type: string
+      required:
+        - reason
+      type: object
+    UnapprovedWeek:
+      additionalProperties: false
+      properties:
+        displayName:
+          type: string
+        hasEarlierApproval:
+          description: The figure of the earlier approval is counted. Otherwise nothing is.
+          type: boolean
+        memberId:
+          format: uuid
+          type: string
+        weekStart:
+          format: date
+          type: string
+      required:
+        - memberId
+        - displayName
+        - weekStart
+        - hasEarlierApproval
       type: object
     UnreadNotifications:
       additionalProperties: false
@@ -9792,6 +10454,179 @@ paths:
       tags:
         - Members
       x-permission: organization.administer
+  /members/{memberId}/timesheets:
+    get:
+      operationId: listTimesheets
+      parameters:
+        - in: path
+          name: memberId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageTimesheet"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Timesheets
+      x-permission: time.record
+  /members/{memberId}/timesheets/{weekStart}:
+    get:
+      operationId: getTimesheet
+      parameters:
+        - in: path
+          name: memberId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - description: Any date of the week.
+          in: path
+          name: weekStart
+          required: true
+          schema:
+            description: Any date of the week.
+            format: date
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TimesheetDetail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Timesheets
+      x-permission: time.record
+  /members/{memberId}/timesheets/{weekStart}/approval:
+    post:
+      operationId: approveTimesheet
+      parameters:
+        - in: path
+          name: memberId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - description: Any date of the week.
+          in: path
+          name: weekStart
+          required: true
+          schema:
+            description: Any date of the week.
+            format: date
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TimesheetApprovalInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Empty"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Timesheets
+        - Approvals
+        - Board
+        - Leave
+        - Payroll
+      x-permission: time.manage
+  /members/{memberId}/timesheets/{weekStart}/rejection:
+    post:
+      operationId: rejectTimesheet
+      parameters:
+        - in: path
+          name: memberId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - description: Any date of the week.
+          in: path
+          name: weekStart
+          required: true
+          schema:
+            description: Any date of the week.
+            format: date
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TimesheetRejectionInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Empty"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Timesheets
+        - Approvals
+        - Board
+        - Leave
+        - Payroll
+      x-permission: time.manage
   /notifications:
     get:
       operationId: listNotifications
@@ -10074,6 +10909,169 @@ paths:
         - Members
         - Batches
       x-permission: organization.administer
+  /payroll/exports:
+    post:
+      operationId: exportPayroll
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PayrollExportInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/File"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      x-permission: time.administer
+  /payroll/periods:
+    get:
+      operationId: listPayrollPeriods
+      parameters:
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PagePayrollPeriod"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Payroll
+      x-permission: time.administer
+    post:
+      operationId: markPayrollPaid
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PayrollPaymentInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PayrollPeriod"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Payroll
+        - Profile
+      x-permission: time.administer
+  /payroll/periods/{periodId}/void:
+    post:
+      operationId: voidPayrollPeriod
+      parameters:
+        - in: path
+          name: periodId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PayrollVoidInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PayrollPeriod"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Payroll
+        - Profile
+      x-permission: time.administer
+  /payroll/statement:
+    get:
+      operationId: getPayrollStatement
+      parameters:
+        - explode: false
+          in: query
+          name: from
+          required: true
+          schema:
+            format: date
+            type: string
+        - explode: false
+          in: query
+          name: to
+          required: true
+          schema:
+            format: date
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PayrollStatement"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Payroll
+        - Timesheets
+      x-permission: time.administer
   /products:
     get:
       operationId: listProducts
@@ -11057,6 +12055,196 @@ paths:
       tags:
         - Threads
       x-permission: crop.read
+  /time-reports:
+    post:
+      operationId: createTimeReport
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TimeReportInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TimeReport"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Timesheets
+      x-permission: time.record
+  /time-reports/{reportId}/resolution:
+    post:
+      operationId: resolveTimeReport
+      parameters:
+        - in: path
+          name: reportId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TimeReportResolutionInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TimeReport"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Timesheets
+        - Approvals
+        - Board
+        - Leave
+        - Payroll
+      x-permission: time.manage
+  /timesheet-approvals:
+    get:
+      operationId: listTimesheetApprovals
+      parameters:
+        - explode: false
+          in: query
+          name: isRejected
+          schema:
+            type: boolean
+        - description: The nextCursor of the previous page.
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: The nextCursor of the previous page.
+            maxLength: 2000
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageTimesheet"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Approvals
+      x-permission: time.manage
+    post:
+      operationId: approveCleanTimesheets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BulkApprovalInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BulkApproval"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Timesheets
+        - Approvals
+        - Board
+        - Leave
+        - Payroll
+      x-permission: time.manage
+  /timesheet-approvals/count:
+    get:
+      operationId: getPendingTimesheetCount
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PendingTimesheetCount"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Approvals
+      x-permission: time.manage
+  /timesheets/{weekStart}/submission:
+    post:
+      operationId: submitTimesheet
+      parameters:
+        - description: Any date of the week.
+          in: path
+          name: weekStart
+          required: true
+          schema:
+            description: Any date of the week.
+            format: date
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Empty"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Timesheets
+      x-permission: time.record
   /updates:
     get:
       operationId: listReceivedUpdates

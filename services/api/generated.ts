@@ -25,6 +25,7 @@ export const addTagTypes = [
   "CropTerms",
   "LeaveTypes",
   "Profile",
+  "Payroll",
   "Inbox",
   "Updates",
   "Sites",
@@ -1202,6 +1203,59 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Members"],
       }),
+      listTimesheets: build.query<
+        ListTimesheetsApiResponse,
+        ListTimesheetsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.memberId}/timesheets`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Timesheets"],
+      }),
+      getTimesheet: build.query<GetTimesheetApiResponse, GetTimesheetApiArg>({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.memberId}/timesheets/${queryArg.weekStart}`,
+        }),
+        providesTags: ["Timesheets"],
+      }),
+      approveTimesheet: build.mutation<
+        ApproveTimesheetApiResponse,
+        ApproveTimesheetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.memberId}/timesheets/${queryArg.weekStart}/approval`,
+          method: "POST",
+          body: queryArg.timesheetApprovalInput,
+        }),
+        invalidatesTags: [
+          "Timesheets",
+          "Approvals",
+          "Board",
+          "Leave",
+          "Payroll",
+        ],
+      }),
+      rejectTimesheet: build.mutation<
+        RejectTimesheetApiResponse,
+        RejectTimesheetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.memberId}/timesheets/${queryArg.weekStart}/rejection`,
+          method: "POST",
+          body: queryArg.timesheetRejectionInput,
+        }),
+        invalidatesTags: [
+          "Timesheets",
+          "Approvals",
+          "Board",
+          "Leave",
+          "Payroll",
+        ],
+      }),
       listNotifications: build.query<
         ListNotificationsApiResponse,
         ListNotificationsApiArg
@@ -1306,6 +1360,65 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/organization/setup` }),
         providesTags: ["Areas", "Sites", "Members", "Batches"],
+      }),
+      exportPayroll: build.mutation<
+        ExportPayrollApiResponse,
+        ExportPayrollApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payroll/exports`,
+          method: "POST",
+          body: queryArg.payrollExportInput,
+        }),
+        invalidatesTags: [],
+      }),
+      listPayrollPeriods: build.query<
+        ListPayrollPeriodsApiResponse,
+        ListPayrollPeriodsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payroll/periods`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Payroll"],
+      }),
+      markPayrollPaid: build.mutation<
+        MarkPayrollPaidApiResponse,
+        MarkPayrollPaidApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payroll/periods`,
+          method: "POST",
+          body: queryArg.payrollPaymentInput,
+        }),
+        invalidatesTags: ["Payroll", "Profile"],
+      }),
+      voidPayrollPeriod: build.mutation<
+        VoidPayrollPeriodApiResponse,
+        VoidPayrollPeriodApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payroll/periods/${queryArg.periodId}/void`,
+          method: "POST",
+          body: queryArg.payrollVoidInput,
+        }),
+        invalidatesTags: ["Payroll", "Profile"],
+      }),
+      getPayrollStatement: build.query<
+        GetPayrollStatementApiResponse,
+        GetPayrollStatementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payroll/statement`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["Payroll", "Timesheets"],
       }),
       listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
         query: () => ({ url: `/products` }),
@@ -1578,6 +1691,82 @@ const injectedRtkApi = api
           body: queryArg.threadReadInput,
         }),
         invalidatesTags: ["Threads"],
+      }),
+      createTimeReport: build.mutation<
+        CreateTimeReportApiResponse,
+        CreateTimeReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-reports`,
+          method: "POST",
+          body: queryArg.timeReportInput,
+        }),
+        invalidatesTags: ["Timesheets"],
+      }),
+      resolveTimeReport: build.mutation<
+        ResolveTimeReportApiResponse,
+        ResolveTimeReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-reports/${queryArg.reportId}/resolution`,
+          method: "POST",
+          body: queryArg.timeReportResolutionInput,
+        }),
+        invalidatesTags: [
+          "Timesheets",
+          "Approvals",
+          "Board",
+          "Leave",
+          "Payroll",
+        ],
+      }),
+      listTimesheetApprovals: build.query<
+        ListTimesheetApprovalsApiResponse,
+        ListTimesheetApprovalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheet-approvals`,
+          params: {
+            isRejected: queryArg.isRejected,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Approvals"],
+      }),
+      approveCleanTimesheets: build.mutation<
+        ApproveCleanTimesheetsApiResponse,
+        ApproveCleanTimesheetsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheet-approvals`,
+          method: "POST",
+          body: queryArg.bulkApprovalInput,
+        }),
+        invalidatesTags: [
+          "Timesheets",
+          "Approvals",
+          "Board",
+          "Leave",
+          "Payroll",
+        ],
+      }),
+      getPendingTimesheetCount: build.query<
+        GetPendingTimesheetCountApiResponse,
+        GetPendingTimesheetCountApiArg
+      >({
+        query: () => ({ url: `/timesheet-approvals/count` }),
+        providesTags: ["Approvals"],
+      }),
+      submitTimesheet: build.mutation<
+        SubmitTimesheetApiResponse,
+        SubmitTimesheetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timesheets/${queryArg.weekStart}/submission`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Timesheets"],
       }),
       listReceivedUpdates: build.query<
         ListReceivedUpdatesApiResponse,
@@ -2205,6 +2394,33 @@ export type ReactivateMemberApiArg = {
   memberId: string;
   reactivationInput: ReactivationInput;
 };
+export type ListTimesheetsApiResponse = /** status 200 OK */ PageTimesheet;
+export type ListTimesheetsApiArg = {
+  memberId: string;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type GetTimesheetApiResponse = /** status 200 OK */ TimesheetDetail;
+export type GetTimesheetApiArg = {
+  memberId: string;
+  /** Any date of the week. */
+  weekStart: string;
+};
+export type ApproveTimesheetApiResponse = /** status 200 OK */ Empty;
+export type ApproveTimesheetApiArg = {
+  memberId: string;
+  /** Any date of the week. */
+  weekStart: string;
+  timesheetApprovalInput: TimesheetApprovalInput;
+};
+export type RejectTimesheetApiResponse = /** status 200 OK */ Empty;
+export type RejectTimesheetApiArg = {
+  memberId: string;
+  /** Any date of the week. */
+  weekStart: string;
+  timesheetRejectionInput: TimesheetRejectionInput;
+};
 export type ListNotificationsApiResponse =
   /** status 200 OK */ PageNotification;
 export type ListNotificationsApiArg = {
@@ -2247,6 +2463,32 @@ export type UpdateOrganizationApiArg = {
 };
 export type GetSetupProgressApiResponse = /** status 200 OK */ SetupProgress;
 export type GetSetupProgressApiArg = void;
+export type ExportPayrollApiResponse = /** status 200 OK */ File;
+export type ExportPayrollApiArg = {
+  payrollExportInput: PayrollExportInput;
+};
+export type ListPayrollPeriodsApiResponse =
+  /** status 200 OK */ PagePayrollPeriod;
+export type ListPayrollPeriodsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type MarkPayrollPaidApiResponse = /** status 200 OK */ PayrollPeriod;
+export type MarkPayrollPaidApiArg = {
+  payrollPaymentInput: PayrollPaymentInput;
+};
+export type VoidPayrollPeriodApiResponse = /** status 200 OK */ PayrollPeriod;
+export type VoidPayrollPeriodApiArg = {
+  periodId: string;
+  payrollVoidInput: PayrollVoidInput;
+};
+export type GetPayrollStatementApiResponse =
+  /** status 200 OK */ PayrollStatement;
+export type GetPayrollStatementApiArg = {
+  from: string;
+  to: string;
+};
 export type ListProductsApiResponse = /** status 200 OK */ Product[];
 export type ListProductsApiArg = void;
 export type CreateProductApiResponse = /** status 200 OK */ Product;
@@ -2389,6 +2631,36 @@ export type MarkThreadReadApiArg = {
   contextId: string;
   threadReadInput: ThreadReadInput;
 };
+export type CreateTimeReportApiResponse = /** status 200 OK */ TimeReport;
+export type CreateTimeReportApiArg = {
+  timeReportInput: TimeReportInput;
+};
+export type ResolveTimeReportApiResponse = /** status 200 OK */ TimeReport;
+export type ResolveTimeReportApiArg = {
+  reportId: string;
+  timeReportResolutionInput: TimeReportResolutionInput;
+};
+export type ListTimesheetApprovalsApiResponse =
+  /** status 200 OK */ PageTimesheet;
+export type ListTimesheetApprovalsApiArg = {
+  isRejected?: boolean;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type ApproveCleanTimesheetsApiResponse =
+  /** status 200 OK */ BulkApproval;
+export type ApproveCleanTimesheetsApiArg = {
+  bulkApprovalInput: BulkApprovalInput;
+};
+export type GetPendingTimesheetCountApiResponse =
+  /** status 200 OK */ PendingTimesheetCount;
+export type GetPendingTimesheetCountApiArg = void;
+export type SubmitTimesheetApiResponse = /** status 200 OK */ Empty;
+export type SubmitTimesheetApiArg = {
+  /** Any date of the week. */
+  weekStart: string;
+};
 export type ListReceivedUpdatesApiResponse =
   /** status 200 OK */ PageReceivedUpdate;
 export type ListReceivedUpdatesApiArg = {
@@ -2469,6 +2741,18 @@ export type Problem = {
     | "crop.same_product"
     | "crop.stale_batch"
     | "crop.superseded"
+    | "hours.already_approved"
+    | "hours.figures_changed"
+    | "hours.future_date"
+    | "hours.incomplete_shift"
+    | "hours.not_submitted"
+    | "hours.own_timesheet"
+    | "hours.period_has_no_week"
+    | "hours.period_in_future"
+    | "hours.period_not_latest"
+    | "hours.period_overlaps"
+    | "hours.period_too_long"
+    | "hours.timesheet_changed"
     | "knowledge.stale_edit"
     | "leave.already_decided"
     | "leave.deduction_over_balance"
@@ -4048,12 +4332,118 @@ export type InvitationInput = {
 export type ReactivationInput = {
   startDate: string;
 };
+export type Timesheet = {
+  /** Stands until the next approval, whatever the status. */
+  approvedMin?: number;
+  /** Who last approved or rejected the sheet. */
+  approverId?: string;
+  /** The part of approvedMin that became time off in lieu. */
+  bankedMin: number;
+  /** Empty for a clean sheet. */
+  issues: (
+    | "unpaired"
+    | "open_shift"
+    | "long_shift"
+    | "typed_time"
+    | "open_report"
+    | "changed"
+  )[];
+  /** Events received late. */
+  lateCount: number;
+  /** Events recorded without a scan. */
+  manualCount: number;
+  memberId: string;
+  plannedMin: number;
+  /** Why it was rejected, or why approvedMin differs from recordedMin. */
+  reason?: string;
+  recordedMin: number;
+  status: "open" | "submitted" | "approved" | "rejected";
+  weekStart: string;
+};
+export type PageTimesheet = {
+  items: Timesheet[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type TimesheetAbsence = {
+  /** Absent for a holiday. */
+  minutes?: number;
+  name: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type ClockShift = {
+  in?: ClockEvent;
+  /** The in is the member's latest event. */
+  isOpen: boolean;
+  memberId: string;
+  minutes: number;
+  out?: ClockEvent;
+  /** The local date of the first event. */
+  workDate: string;
+};
+export type TimesheetDay = {
+  absences: TimesheetAbsence[];
+  date: string;
+  plannedMin: number;
+  recordedMin: number;
+  shifts: ClockShift[];
+  voidedEvents: ClockEvent[];
+};
+export type TimesheetEvent = {
+  actorId: string;
+  approvedMin?: number;
+  at: string;
+  id: number;
+  kind: "submitted" | "approved" | "rejected" | "changed";
+  reason: string;
+};
+export type TimeReport = {
+  createdAt: string;
+  date: string;
+  id: string;
+  kind: "missing_in" | "missing_out" | "wrong_time" | "missing_shift";
+  memberId: string;
+  message: string;
+  reply: string;
+  resolvedAt?: string;
+  resolverId?: string;
+};
+export type TimesheetDetail = {
+  /** Approved minutes above it are banked. Absent when the week earns no time off in lieu. */
+  contractMin?: number;
+  days: TimesheetDay[];
+  /** Newest first. */
+  history: TimesheetEvent[];
+  reports: TimeReport[];
+  timesheet: Timesheet;
+};
+export type TimesheetApprovalInput = {
+  approvedMin: number;
+  /** Required when approvedMin differs from recordedMin. */
+  reason?: string;
+  /** The total that the approver saw. */
+  recordedMin: number;
+};
+export type TimesheetRejectionInput = {
+  reason: string;
+};
 export type Notification = {
   createdAt: string;
   id: number;
   kind:
     | "clock.corrected"
     | "discussions.added"
+    | "hours.adjusted"
+    | "hours.approved"
+    | "hours.rejected"
+    | "hours.reported"
+    | "hours.resolved"
     | "knowledge.new_version"
     | "leave.approved"
     | "leave.cancelled"
@@ -4120,6 +4510,101 @@ export type SetupProgress = {
   hasBatch: boolean;
   hasColleague: boolean;
   hasSite: boolean;
+};
+export type PayrollExportInput = {
+  /** The workbook holds the totals, the weeks and the days. */
+  format: "xlsx" | "weeks_csv" | "days_csv";
+  from: string;
+  to: string;
+};
+export type PayrollPeriod = {
+  from: string;
+  id: string;
+  paidAt: string;
+  payableMin: number;
+  payerId: string;
+  to: string;
+  voidReason: string;
+  voidedAt?: string;
+  voiderId?: string;
+};
+export type PagePayrollPeriod = {
+  items: PayrollPeriod[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+};
+export type PayrollPaymentInput = {
+  /** From the statement that the admin saw. */
+  checksum: string;
+  clientId: string;
+  from: string;
+  to: string;
+};
+export type PayrollVoidInput = {
+  reason: string;
+};
+export type PayrollLeaveType = {
+  id: string;
+  name: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type PayrollAmounts = {
+  approvedMin: number;
+  bankedMin: number;
+  holidayMin: number;
+  /** By leave type id. */
+  leaveMin: {
+    [key: string]: number;
+  };
+  /** approvedMin less bankedMin. */
+  payableMin: number;
+  /** By leave type id. */
+  payoutMin: {
+    [key: string]: number;
+  };
+  recordedMin: number;
+};
+export type PayrollWeek = {
+  amounts: PayrollAmounts;
+  /** The amounts are the difference from what an earlier period paid. */
+  isAdjustment: boolean;
+  weekStart: string;
+};
+export type PayrollMember = {
+  active: boolean;
+  displayName: string;
+  id: string;
+  payrollNumber: string;
+  /** Adjustments included. */
+  total: PayrollAmounts;
+  weeks: PayrollWeek[];
+};
+export type UnapprovedWeek = {
+  displayName: string;
+  /** The figure of the earlier approval is counted. Otherwise nothing is. */
+  hasEarlierApproval: boolean;
+  memberId: string;
+  weekStart: string;
+};
+export type PayrollStatement = {
+  /** Identifies the amounts, for marking exactly these as paid. */
+  checksum: string;
+  /** The first date of the period's first week. */
+  firstDate: string;
+  /** The last date of the period's last week. */
+  lastDate: string;
+  leaveTypes: PayrollLeaveType[];
+  members: PayrollMember[];
+  /** Present when the period is paid. */
+  period?: PayrollPeriod;
+  total: PayrollAmounts;
+  unapprovedWeeks: UnapprovedWeek[];
 };
 export type CreateProductInput = {
   botanicalName?: string;
@@ -4406,6 +4891,30 @@ export type ThreadReadInput = {
   /** The newest message that the member has seen. */
   sequence: number;
 };
+export type TimeReportInput = {
+  clientId: string;
+  date: string;
+  kind: "missing_in" | "missing_out" | "wrong_time" | "missing_shift";
+  message?: string;
+};
+export type TimeReportResolutionInput = {
+  reply?: string;
+};
+export type BulkApproval = {
+  /** A sheet that has changed, or is not submitted and clean, is skipped. */
+  approvedCount: number;
+};
+export type TimesheetReference = {
+  memberId: string;
+  recordedMin: number;
+  weekStart: string;
+};
+export type BulkApprovalInput = {
+  timesheets: TimesheetReference[];
+};
+export type PendingTimesheetCount = {
+  count: number;
+};
 export type ReceivedUpdate = {
   ackAt?: string;
   allowsReply: boolean;
@@ -4610,6 +5119,12 @@ export const {
   useInviteMemberMutation,
   useRecordLeaveMutation,
   useReactivateMemberMutation,
+  useListTimesheetsQuery,
+  useLazyListTimesheetsQuery,
+  useGetTimesheetQuery,
+  useLazyGetTimesheetQuery,
+  useApproveTimesheetMutation,
+  useRejectTimesheetMutation,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
   useMarkNotificationsReadMutation,
@@ -4629,6 +5144,13 @@ export const {
   useUpdateOrganizationMutation,
   useGetSetupProgressQuery,
   useLazyGetSetupProgressQuery,
+  useExportPayrollMutation,
+  useListPayrollPeriodsQuery,
+  useLazyListPayrollPeriodsQuery,
+  useMarkPayrollPaidMutation,
+  useVoidPayrollPeriodMutation,
+  useGetPayrollStatementQuery,
+  useLazyGetPayrollStatementQuery,
   useListProductsQuery,
   useLazyListProductsQuery,
   useCreateProductMutation,
@@ -4672,6 +5194,14 @@ export const {
   useAddThreadParticipantsMutation,
   useLeaveThreadMutation,
   useMarkThreadReadMutation,
+  useCreateTimeReportMutation,
+  useResolveTimeReportMutation,
+  useListTimesheetApprovalsQuery,
+  useLazyListTimesheetApprovalsQuery,
+  useApproveCleanTimesheetsMutation,
+  useGetPendingTimesheetCountQuery,
+  useLazyGetPendingTimesheetCountQuery,
+  useSubmitTimesheetMutation,
   useListReceivedUpdatesQuery,
   useLazyListReceivedUpdatesQuery,
   useGetReceivedUpdateQuery,
