@@ -55,7 +55,9 @@ async function listAccessibilityFaults(page: Page): Promise<string[]> {
     [CONTROL_SELECTOR, MIN_TARGET_SIZE] as const,
   );
   return [
-    ...violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(-160)}`)),
+    ...violations.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(-120)} ${node.failureSummary}`),
+    ),
     ...smallTargets,
   ];
 }

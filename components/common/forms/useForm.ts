@@ -28,6 +28,8 @@ export function useForm<Values extends FormikValues>({ initialValues, schema, on
   const [clientId, setClientId] = useState(randomUUID);
   const [errorMessage, setErrorMessage] = useState<string>();
   const isSaving = useRef(false);
+  // Formik's setters start from the last render's values, so a second call in one handler would undo the first.
+  const latestValues = useRef(initialValues);
   const formik = useFormik<Values>({
     initialValues,
     validationSchema: schema,
@@ -37,7 +39,7 @@ export function useForm<Values extends FormikValues>({ initialValues, schema, on
       setErrorMessage(undefined);
       try {
         await onSubmit(values, clientId);
-        helpers.resetForm({ values });
+        helpers.resetForm({ values: latestValues.current });
         setClientId(randomUUID());
       } catch (error) {
         const field = getProblem(error)?.field;
@@ -55,8 +57,8 @@ export function useForm<Values extends FormikValues>({ initialValues, schema, on
   }
 
   function setValue<Name extends keyof Values & string>(name: Name, value: Values[Name]) {
-    // setFieldValue would delete the key of an undefined value.
-    void formik.setValues((current) => ({ ...current, [name]: value }));
+    latestValues.current = { ...latestValues.current, [name]: value };
+    void formik.setValues(latestValues.current);
   }
 
   const state: FormState = {
