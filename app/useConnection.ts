@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 
@@ -30,9 +30,10 @@ export function useConnection() {
     outbox.flush();
   }
   const handleResume = useEffectEvent(refetchAndFlush);
-  const handleNetworkChange = useEffectEvent((isReachable: boolean) => {
-    if (!isReachable) dispatch(setOnline(false));
-    else if (!isOnline) void refetchProfile();
+  const handleNetworkChange = useEffectEvent(({ isConnected, isInternetReachable }: NetInfoState) => {
+    // NetInfo also reports "unreachable" before its first probe, so a request settles any disagreement.
+    if (isConnected === false) dispatch(setOnline(false));
+    else if (isInternetReachable === !isOnline) void refetchProfile();
   });
 
   useSocketEvent('connect', () => {
@@ -65,9 +66,7 @@ export function useConnection() {
   useEffect(() => {
     // By default NetInfo probes a third party's address.
     NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, reachabilityMethod: 'GET', useNativeReachability: false });
-    return NetInfo.addEventListener((state) =>
-      handleNetworkChange(state.isConnected !== false && state.isInternetReachable !== false),
-    );
+    return NetInfo.addEventListener((state) => handleNetworkChange(state));
   }, [apiUrl]);
 
   useEffect(() => {
