@@ -1,3 +1,19 @@
 import type { Feature } from '@/components/common';
 
-export const salesFeature: Feature = {};
+import { SalesScreen } from './SalesScreen';
+import { useShortages } from './useShortages';
+
+export const salesFeature: Feature = {
+  tab: {
+    name: 'Sales',
+    icon: 'chart-box',
+    Screen: SalesScreen,
+    getLabel: (t) => t('sales.tab'),
+    isVisible: ({ permissions }) => permissions.includes('sales.manage'),
+    useBadgeCount: () => useShortages().length,
+  },
+  notificationTargets: {
+    'sales.shortage': (navigation, { commitmentId }) =>
+      navigation.navigate('Commitment', { commitmentId: String(commitmentId) }),
+  },
+};

@@ -1,1 +1,21 @@
-export const salesScreens = {};
+import { AvailabilityWeekScreen } from './availability/AvailabilityWeekScreen';
+import { ForecastScreen } from './availability/ForecastScreen';
+import { AssignBatchesScreen } from './commitments/AssignBatchesScreen';
+import { CommitmentListScreen } from './commitments/CommitmentListScreen';
+import { CommitmentScreen } from './commitments/CommitmentScreen';
+import { EditCommitmentScreen } from './commitments/EditCommitmentScreen';
+import { NewCommitmentScreen } from './commitments/NewCommitmentScreen';
+import { DeliveryScreen } from './delivery/DeliveryScreen';
+import { DispatchScreen } from './delivery/DispatchScreen';
+
+export const salesScreens = {
+  AvailabilityWeek: AvailabilityWeekScreen,
+  Forecast: ForecastScreen,
+  AssignBatches: AssignBatchesScreen,
+  CommitmentList: CommitmentListScreen,
+  Commitment: CommitmentScreen,
+  EditCommitment: EditCommitmentScreen,
+  NewCommitment: NewCommitmentScreen,
+  Delivery: DeliveryScreen,
+  Dispatch: DispatchScreen,
+};

@@ -1,0 +1,102 @@
+import magnifyingGlass from '@iconify-icons/fluent-emoji-flat/magnifying-glass-tilted-left';
+import pottedPlant from '@iconify-icons/fluent-emoji-flat/potted-plant';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { Card, List, Notice, SearchField, Tag, Text, useFormat } from '@/components/common';
+import { formatProductName, ProductPicture } from '@/components/crop';
+import { api, createPagedQuery, type ProductAvailability } from '@/services/api';
+import { getWeekNumber } from '@/utils/dates';
+
+import { Figure, getAvailabilityColor } from '../Figure';
+import { useShortages } from '../useShortages';
+import { useStockPolling } from './useStockPolling';
+
+const { usePages } = createPagedQuery(api.endpoints.listProductAvailability, ['Availability', 'Batches', 'Products']);
+
+function ProductCard({ row, onPress }: { row: ProductAvailability; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { product, available, nextIncrease, firstShortage } = row;
+  return (
+    <Card className="flex-row items-center gap-3" onPress={onPress}>
+      <ProductPicture productId={product.id} size={48} />
+      <View className="flex-1 items-start gap-0.5">
+        <Text variant="heading">{formatProductName(product)}</Text>
+        {nextIncrease && (
+          <Text variant="detail">
+            {t('sales.availability.next', { qty: nextIncrease.available, week: getWeekNumber(nextIncrease.week) })}
+          </Text>
+        )}
+        {firstShortage && (
+          <Tag
+            tone="danger"
+            label={t('sales.availability.short', {
+              qty: -firstShortage.available,
+              week: getWeekNumber(firstShortage.week),
+            })}
+          />
+        )}
+      </View>
+      <Figure value={available} color={getAvailabilityColor(available)} caption={t('sales.availability.now')} />
+    </Card>
+  );
+}
+
+function ShortageNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatWeek } = useFormat();
+  const [first, ...others] = useShortages();
+  if (!first) return null;
+  return others.length === 0 ? (
+    <Notice
+      tone="danger"
+      title={t('sales.shortage.title', { qty: first.shortQty })}
+      message={`${first.customerName}, ${formatWeek(first.week)}`}
+      onPress={() => navigation.navigate('Commitment', { commitmentId: first.id })}
+    />
+  ) : (
+    <Notice
+      tone="danger"
+      message={t('sales.shortage.several', { total: others.length + 1 })}
+      onPress={() => navigation.navigate('CommitmentList', { isShort: true })}
+    />
+  );
+}
+
+export function AllProducts({ onSelect }: { onSelect: (productId: string) => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [search, setSearch] = useState('');
+  const query = usePages({ search }, useStockPolling());
+  const selectProduct = (productId: string) => {
+    Keyboard.dismiss();
+    onSelect(productId);
+  };
+  const noProducts = {
+    picture: pottedPlant,
+    title: t('sales.availability.emptyTitle'),
+    message: t('sales.availability.emptyMessage'),
+    action: { label: t('sales.availability.addProduct'), onPress: () => navigation.navigate('Products') },
+  };
+  return (
+    <>
+      <ShortageNotice />
+      <SearchField placeholder={t('sales.availability.search')} onSearch={setSearch} />
+      <List
+        requiresConnection
+        query={query}
+        items={query.currentData}
+        getKey={(row) => row.product.id}
+        renderItem={(row) => <ProductCard row={row} onPress={() => selectProduct(row.product.id)} />}
+        empty={
+          search
+            ? { picture: magnifyingGlass, title: t('common.noMatches'), message: t('sales.availability.noMatches') }
+            : noProducts
+        }
+      />
+    </>
+  );
+}

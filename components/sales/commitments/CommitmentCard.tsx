@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Tag, Text, type Tone } from '@/components/common';
+import { ProductPicture, useProducts } from '@/components/crop';
+import type { Commitment, CommitmentSummary } from '@/services/api';
+import { joinParts } from '@/utils/text';
+
+import { Figure } from '../Figure';
+
+const typeTones: Record<Commitment['type'], Tone> = {
+  commitment: 'neutral',
+  reservation: 'info',
+  order: 'illustration',
+};
+
+/** Shows the one fact about a commitment that most needs attention. */
+function ProgressTag({ commitment }: { commitment: CommitmentSummary }) {
+  const { t } = useTranslation();
+  const { status, shortQty, isOverdue, lateQty, outstandingQty } = commitment;
+  if (status !== 'open')
+    return <Tag tone={status === 'fulfilled' ? 'success' : 'neutral'} label={t(`sales.statuses.${status}`)} />;
+  if (shortQty > 0)
+    return <Tag tone="danger" icon="alert-circle-outline" label={t('sales.shortage.title', { qty: shortQty })} />;
+  if (isOverdue) return <Tag tone="danger" icon="clock-alert-outline" label={t('sales.overdue')} />;
+  if (lateQty > 0) return <Tag tone="warning" label={t('sales.assign.late')} />;
+  if (outstandingQty > 0) return <Tag tone="warning" label={t('sales.toAssign', { qty: outstandingQty })} />;
+  return <Tag tone="success" icon="check" label={t('sales.assigned')} />;
+}
+
+export function CommitmentTags({ commitment }: { commitment: CommitmentSummary }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      <Tag tone={typeTones[commitment.type]} label={t(`sales.types.${commitment.type}`)} />
+      <ProgressTag commitment={commitment} />
+    </View>
+  );
+}
+
+interface CommitmentCardProps {
+  commitment: CommitmentSummary;
+  /** False where the screen already names the customer. */
+  showsCustomer?: boolean;
+}
+
+export function CommitmentCard({ commitment, showsCustomer = true }: CommitmentCardProps) {
+  const navigation = useNavigation();
+  const productName = useProducts().getProductName(commitment.productId);
+  const detail = joinParts(showsCustomer && productName, commitment.reference);
+  return (
+    <Card
+      className="flex-row items-center gap-3"
+      onPress={() => navigation.navigate('Commitment', { commitmentId: commitment.id })}
+    >
+      <ProductPicture productId={commitment.productId} size={44} />
+      <View className="flex-1 gap-1.5">
+        <View className="flex-row gap-2">
+          <View className="flex-1">
+            <Text variant="heading">{showsCustomer ? commitment.customerName : productName}</Text>
+            {detail ? <Text variant="detail">{detail}</Text> : null}
+          </View>
+          <Figure value={commitment.qty} />
+        </View>
+        <CommitmentTags commitment={commitment} />
+      </View>
+    </Card>
+  );
+}

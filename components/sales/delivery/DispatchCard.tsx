@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  Card,
+  Notice,
+  ReasonSheet,
+  showSuccess,
+  Text,
+  useAction,
+  useColleagues,
+  useFormat,
+} from '@/components/common';
+import { useReverseDispatchMutation, type DeliveryNote } from '@/services/api';
+import { joinParts } from '@/utils/text';
+
+import { Figure } from '../Figure';
+import { sumQuantities } from '../QuantityRow';
+import { useDeliveryDocuments } from './useDeliveryDocuments';
+
+export function DispatchCard({ dispatch }: { dispatch: DeliveryNote }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  const { getName } = useColleagues();
+  const { shareDeliveryNote } = useDeliveryDocuments();
+  const [reverseDispatch] = useReverseDispatchMutation();
+  const [isReversing, setIsReversing] = useState(false);
+  const sharing = useAction(() => shareDeliveryNote(dispatch));
+
+  async function reverseWithReason(reason: string) {
+    await reverseDispatch({ dispatchId: dispatch.id, salesReasonInput: { reason } }).unwrap();
+    showSuccess(t('sales.dispatch.reversed'));
+  }
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <Text variant="heading">{t('sales.dispatch.note', { number: dispatch.number })}</Text>
+          <Text variant="detail">{joinParts(getName(dispatch.memberId), formatDateTime(dispatch.at))}</Text>
+        </View>
+        <Figure value={sumQuantities(dispatch.lines.map((line) => line.qty))} />
+      </View>
+      {dispatch.reversedAt ? (
+        <Notice
+          icon="undo"
+          title={t('sales.dispatch.reversed')}
+          message={joinParts(dispatch.reversalReason, getName(dispatch.reversedBy))}
+        />
+      ) : (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            className="grow"
+            label={t('sales.list.sharePdf')}
+            icon="file-pdf-box"
+            variant="secondary"
+            isLoading={sharing.isRunning}
+            onPress={sharing.run}
+          />
+          <Button
+            className="grow"
+            label={t('sales.dispatch.reverse')}
+            icon="undo"
+            variant="outline"
+            onPress={() => setIsReversing(true)}
+          />
+        </View>
+      )}
+      {isReversing && (
+        <ReasonSheet
+          title={t('sales.dispatch.reverseTitle')}
+          subtitle={t('sales.dispatch.reverseMessage')}
+          submitLabel={t('sales.dispatch.reverse')}
+          onSubmit={reverseWithReason}
+          onClose={() => setIsReversing(false)}
+        />
+      )}
+    </Card>
+  );
+}

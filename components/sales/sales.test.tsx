@@ -1,0 +1,125 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { buildProfile, createMemoryServer } from '@/dev/memoryServer';
+import { buildCommitment, createSalesState } from '@/dev/memoryServer/sales';
+import type { Product } from '@/services/api';
+import type { Documents } from '@/services/device/adapters';
+import { fillField, openTab, pressButton, renderApp } from '@/test/renderApp';
+
+import { groupConsecutiveWeeks } from './weeks';
+
+const product: Product = { id: 'lavender', name: 'Lavender', size: '', sku: '', botanicalName: '', iconName: '' };
+const row = {
+  week: '2027-W14',
+  forecast: 0,
+  physical: 200,
+  reserved: 0,
+  ordered: 0,
+  otherWeekDemand: 0,
+  available: 200,
+};
+
+async function openSales(commitments = [buildCommitment({ productId: product.id })]) {
+  const server = createMemoryServer(buildProfile('sales'));
+  Object.assign(server.getState(createSalesState), { commitments, weeks: [row] });
+  server.handle('listProducts', () => [product]);
+  server.handle('listProductAvailability', () => ({ items: [{ product, available: 200 }] }));
+  const documents = {
+    print: jest.fn(),
+    pick: jest.fn(),
+    shareFile: jest.fn(),
+    sharePdf: jest.fn<Promise<void>, Parameters<Documents['sharePdf']>>(),
+  };
+  await renderApp({ server, adapters: { documents } });
+  await openTab('Sales');
+  await screen.findByText('Lavender');
+  return { server, documents };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('without a connection, availability shows a retry message and no figures', async () => {
+  const { server } = await openSales();
+
+  server.isReachable = false;
+  await pressButton(/Lavender/);
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(screen.queryByText('200')).toBeNull();
+});
+
+test("Android's back button returns from a product to all products", async () => {
+  await openSales();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await pressButton(/Lavender/);
+  await screen.findByRole('button', { name: /^Week 14/ });
+
+  await act(() => void (addListener.mock.lastCall?.[1] as () => boolean)());
+
+  expect(screen.getByRole('searchbox', { name: 'Search products' })).toBeOnTheScreen();
+});
+
+test('the figure that remains is shown while a quantity is typed', async () => {
+  await openSales();
+  await pressButton(/Lavender/);
+  await pressButton('New commitment');
+
+  await fillField('Quantity', '250');
+
+  expect(await screen.findByText(/^200 available in week \d+ · −50 after$/)).toBeOnTheScreen();
+});
+
+test('a missing customer is marked, and the typed quantity stays', async () => {
+  const { server } = await openSales([]);
+  await pressButton(/Lavender/);
+  await pressButton('New commitment');
+  await fillField('Quantity', '50');
+
+  await pressButton('Save');
+  expect(await screen.findByText('This is required')).toBeOnTheScreen();
+  await fillField('Customer', 'Bloom');
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(server.getState(createSalesState).commitments).toMatchObject([{ customerName: 'Bloom', qty: 50 }]),
+  );
+});
+
+test('the availability list goes to the share sheet as an Excel file', async () => {
+  const { server, documents } = await openSales();
+  const file = { fileName: 'Availability.xlsx', contentType: 'application/octet-stream', content: 'UEs=' };
+  server.handle('exportAvailabilityList', () => file);
+
+  await pressButton('Share availability list');
+  await pressButton('Share Excel file');
+
+  await waitFor(() => expect(documents.shareFile).toHaveBeenCalledWith(file));
+});
+
+test("a customer's name stays text in the picking list", async () => {
+  const commitment = buildCommitment({ productId: product.id, customerName: '<b>Bloom</b>' });
+  const { server, documents } = await openSales([commitment]);
+  const batch = { batchId: 'batch', batchCode: 'B-1', locationCode: 'T1', locationName: 'Tunnel 1', isLate: false };
+  server.handle('getDelivery', () => ({
+    commitments: [commitment],
+    pickingLines: [{ ...batch, commitmentId: commitment.id, productId: product.id, qty: 100 }],
+    dispatches: [],
+  }));
+
+  await fireEvent.press(screen.getByRole('tab', { name: 'Commitments' }));
+  await pressButton(/Bloom/);
+  await pressButton(/Delivery/);
+  await pressButton('Share picking list');
+
+  await waitFor(() => expect(documents.sharePdf).toHaveBeenCalled());
+  expect(documents.sharePdf.mock.lastCall?.[0].markup).toContain('&#60;b&#62;Bloom');
+});
+
+test('consecutive weeks form one range across the new year', () => {
+  expect(groupConsecutiveWeeks(['2026-W52', '2026-W53', '2027-W01', '2027-W03'])).toEqual([
+    { fromWeek: '2026-W52', toWeek: '2027-W01' },
+    { fromWeek: '2027-W03', toWeek: '2027-W03' },
+  ]);
+});
