@@ -1,16 +1,10 @@
 import type { Person } from '@/dev/accounts';
 
 import { fillField, findText, openTab, pickDate, pressButton } from './support/actions';
-import { expect, test, type Nursery } from './support/fixtures';
-import { getDateFromMonday, grantAnnualLeave, requestAnnualLeave } from './support/leave';
+import { expect, test } from './support/fixtures';
+import { createWorker, getDateFromMonday, requestAnnualLeave } from './support/leave';
 
 const NEXT_MONDAY = 7;
-
-async function createWorker(nursery: Nursery, hours: number, name = 'Marta Kowalska', areaId = nursery.areaId) {
-  const worker = await nursery.createMember('worker', name, { areaIds: [areaId] });
-  await grantAnnualLeave(nursery.admin, worker, hours);
-  return worker;
-}
 
 async function listRequests(person: Person) {
   return (await person.call('listLeaveRequests', {})).items;

@@ -6,6 +6,7 @@ import type { LeaveBalanceSummary } from '@/services/api';
 
 interface BalanceCardProps {
   balance: LeaveBalanceSummary;
+  hasSmallFigure?: boolean;
   className?: string;
   onPress?: () => void;
 }
@@ -13,21 +14,17 @@ interface BalanceCardProps {
 /** The longest figure that fits half of a 320-point screen in large type. */
 const MAX_LARGE_FIGURE_LENGTH = 7;
 
-export function BalanceCard({ balance, ...cardProps }: BalanceCardProps) {
+export function BalanceCard({ balance, hasSmallFigure, ...cardProps }: BalanceCardProps) {
   const { t } = useTranslation();
   const { formatDuration, pickText } = useFormat();
   const { leaveType, minutes, grantedMin, pendingMin } = balance;
-  const figure = formatDuration(minutes);
   return (
     <Card {...cardProps}>
       <View className="gap-1">
         <Text variant="detail">{pickText(leaveType.name)}</Text>
         <View className="min-h-[34px] justify-center">
-          <Text
-            variant={figure.length > MAX_LARGE_FIGURE_LENGTH ? 'title' : 'display'}
-            color={minutes < 0 ? 'danger' : 'ink'}
-          >
-            {figure}
+          <Text variant={hasSmallFigure ? 'title' : 'display'} color={minutes < 0 ? 'danger' : 'ink'}>
+            {formatDuration(minutes)}
           </Text>
         </View>
         {leaveType.isToil && <Text variant="caption">{t('leave.fromExtraHours')}</Text>}
@@ -54,12 +51,15 @@ interface BalanceCardsProps {
 }
 
 export function BalanceCards({ balances, onOpen }: BalanceCardsProps) {
+  const { formatDuration } = useFormat();
+  const hasSmallFigure = balances.some(({ minutes }) => formatDuration(minutes).length > MAX_LARGE_FIGURE_LENGTH);
   return (
     <View className="flex-row flex-wrap gap-3">
       {balances.map((balance) => (
         <BalanceCard
           key={balance.leaveTypeId}
           balance={balance}
+          hasSmallFigure={hasSmallFigure}
           className="grow basis-2/5"
           onPress={() => onOpen(balance.leaveTypeId)}
         />

@@ -82,12 +82,12 @@ function LeaveForm({ title, leaveTypes, ...params }: LeaveFormParams & { title: 
         options={leaveTypes.map(({ id, name }) => ({ value: id, label: pickText(name) }))}
         {...form.getField('leaveTypeId')}
       />
-      <DateField label={t('leave.firstDay')} {...form.getField('from')} onChange={form.setFrom} />
+      <DateField label={t('leave.firstDay')} {...form.getField('from')} />
       <DateField
         label={t('leave.lastDay')}
         minimumDate={values.from || undefined}
         {...form.getField('to')}
-        onChange={form.setTo}
+        value={form.lastDay}
       />
       {quote && quote.holidays.length > 0 && (
         <Notice
@@ -96,8 +96,10 @@ function LeaveForm({ title, leaveTypes, ...params }: LeaveFormParams & { title: 
           message={t('leave.holidaysNotCounted', { names: quote.holidays.map(({ name }) => name).join(', ') })}
         />
       )}
-      {values.from === values.to && <SwitchField label={t('leave.partDay')} {...form.getField('isPartDay')} />}
-      {values.isPartDay && <HoursField label={t('leave.hoursOff')} {...form.getField('partDayMin')} />}
+      {form.isSingleDay && <SwitchField label={t('leave.partDay')} {...form.getField('isPartDay')} />}
+      {form.isSingleDay && values.isPartDay && (
+        <HoursField label={t('leave.hoursOff')} {...form.getField('partDayMin')} />
+      )}
       <TextField label={t('leave.optionalReason')} {...form.getField('reason')} />
     </FormScreen>
   );

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -125,7 +125,7 @@ function Details({ request, isOwn }: SectionProps & { isOwn: boolean }) {
           title={request.memberName}
           subtitle={t('leave.balancesAndRequests')}
           leading={<Avatar name={request.memberName} size={48} />}
-          onPress={() => navigation.dispatch(StackActions.push('Leave', { memberId: request.memberId }))}
+          onPress={() => navigation.navigate('Leave', { memberId: request.memberId })}
         />
       )}
       <Overview request={request} />

@@ -36,8 +36,10 @@ function isValidPartDay(minutes: number | undefined): boolean {
   return minutes !== undefined && minutes > 0 && minutes <= MINUTES_PER_DAY;
 }
 
+/** The period is a single day until a later last day is picked, and only a single day can be a part day. */
 function toPeriod({ leaveTypeId, from, to, isPartDay, partDayMin }: LeaveValues): GetLeaveQuoteApiArg {
-  return { leaveTypeId, from, to, partDayMin: isPartDay ? partDayMin : undefined };
+  if (to > from) return { leaveTypeId, from, to };
+  return { leaveTypeId, from, to: from, partDayMin: isPartDay ? partDayMin : undefined };
 }
 
 /** The form's state, with the server's quote for what has been entered so far. */
@@ -59,9 +61,8 @@ export function useLeaveForm({ isForColleague, memberId = '', defaultTypeId, onS
     schema: yup.object({
       memberId: isForColleague ? yup.string().required() : yup.string(),
       from: yup.string().required(),
-      to: yup.string().required(),
-      partDayMin: yup.mixed().when('isPartDay', {
-        is: true,
+      partDayMin: yup.mixed().when(['isPartDay', 'from', 'to'], {
+        is: (isPartDay: boolean, from = '', to = '') => isPartDay && to <= from,
         then: () => yup.number().test('range', t('leave.partDayRange'), isValidPartDay),
       }),
       reason: yup.string().max(500),
@@ -78,28 +79,23 @@ export function useLeaveForm({ isForColleague, memberId = '', defaultTypeId, onS
   });
 
   const { values } = form;
+  const period = toPeriod(values);
+  const isSingleDay = period.from === period.to;
   const isComplete =
     values.from !== '' &&
     (!isForColleague || values.memberId !== '') &&
-    (!values.isPartDay || isValidPartDay(values.partDayMin));
+    (!isSingleDay || !values.isPartDay || isValidPartDay(values.partDayMin));
   const { currentData: quote } = useGetLeaveQuoteQuery(
-    isComplete ? { ...toPeriod(values), memberId: values.memberId } : skipToken,
+    isComplete ? { ...period, memberId: values.memberId } : skipToken,
   );
   const refusalMessage = quote?.refusal && translateProblem(formatProblem(quote.refusal));
-
-  function setPeriod(from: string, to: string) {
-    form.setValue('from', from);
-    form.setValue('to', to);
-    if (from !== to) form.setValue('isPartDay', false);
-  }
 
   return {
     ...form,
     quote,
+    lastDay: period.to,
+    isSingleDay,
     errorMessage: refusalMessage ?? form.errorMessage,
-    submit: refusalMessage ? async () => showError(t('leave.notSent')) : form.submit,
-    /** Moves the last date along when the period is a single day, or would otherwise end before it starts. */
-    setFrom: (from: string) => setPeriod(from, values.from === values.to || values.to < from ? from : values.to),
-    setTo: (to: string) => setPeriod(values.from === '' || to < values.from ? to : values.from, to),
+    submit: refusalMessage ? () => Promise.resolve(showError(t('leave.notSent'))) : form.submit,
   };
 }

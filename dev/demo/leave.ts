@@ -152,13 +152,11 @@ export async function loadLeave(demo: Demo): Promise<void> {
   await scheduleLuis(demo);
 
   const todayIndex = getTodayIndex(demo);
-  const absences = demoAbsences
-    .filter(({ username }) => username !== 'luis')
-    .map((absence): DemoLeave =>
-      SICK_USERNAMES.includes(absence.username)
-        ? { ...absence, typeName: 'Sick leave', outcome: 'recorded' }
-        : { ...absence, outcome: 'approved' },
-    );
+  const absences = demoAbsences.map((absence): DemoLeave =>
+    SICK_USERNAMES.includes(absence.username)
+      ? { ...absence, typeName: 'Sick leave', outcome: 'recorded' }
+      : { ...absence, outcome: 'approved' },
+  );
   const currentLeave: DemoLeave = {
     username: 'luis',
     firstDay: todayIndex,

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { fillField, findText, goOffline, openTab, pickDate, pressButton } from '../support/actions';
 import { capture, captureQueryStates, signInToDemo } from '../support/capture';
 import { expect, test } from '../support/fixtures';
-import { getDateFromMonday, grantAnnualLeave } from '../support/leave';
+import { createWorker, getDateFromMonday } from '../support/leave';
 
 async function openAdminRow(page: Page, name: string) {
   await openTab(page, 'Me');
@@ -42,9 +42,7 @@ test('leave form', async ({ openApp }) => {
 });
 
 test('leave, empty and offline', async ({ openApp, nursery }) => {
-  const worker = await nursery.createMember('worker', 'Marta Kowalska');
-  await grantAnnualLeave(nursery.admin, worker, 160);
-  const page = await openApp(worker);
+  const page = await openApp(await createWorker(nursery, 160));
   await pressButton(page, 'Leave');
   await capture(page, 'leave-empty');
   await goOffline(page);

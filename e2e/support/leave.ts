@@ -5,6 +5,7 @@ import type { LeaveRequest } from '@/services/api';
 import { addDays, getDateInZone, getStartOfWeek } from '@/utils/dates';
 
 import { pressButton } from './actions';
+import type { Nursery } from './fixtures';
 
 /** Returns the date `day` days after this week's Monday. */
 export function getDateFromMonday(day: number): string {
@@ -15,7 +16,7 @@ async function getAnnualLeaveId(person: Person): Promise<string> {
   return (await person.call('listLeaveTypes', undefined)).find(({ name }) => name.en === 'Annual leave')!.id;
 }
 
-export async function grantAnnualLeave(admin: Person, { memberId }: Person, hours: number): Promise<void> {
+async function grantAnnualLeave(admin: Person, { memberId }: Person, hours: number): Promise<void> {
   await admin.call('adjustLeaveBalances', {
     leaveAdjustmentInput: {
       clientId: crypto.randomUUID(),
@@ -25,6 +26,13 @@ export async function grantAnnualLeave(admin: Person, { memberId }: Person, hour
       minutes: hours * 60,
     },
   });
+}
+
+/** Adds a worker with a balance of annual leave. */
+export async function createWorker(nursery: Nursery, hours: number, name = 'Marta Kowalska', areaId = nursery.areaId) {
+  const worker = await nursery.createMember('worker', name, { areaIds: [areaId] });
+  await grantAnnualLeave(nursery.admin, worker, hours);
+  return worker;
 }
 
 export async function requestAnnualLeave(person: Person, date: string): Promise<LeaveRequest> {
