@@ -2,7 +2,6 @@ package planning_test
 
 import (
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -77,8 +76,8 @@ func TestUnacknowledgedSafetyItemIsWarnedAbout(t *testing.T) {
 // createRestrictedBatchID returns a batch whose location may not be entered until 09:00 tomorrow.
 func (f fixture) createRestrictedBatchID() uuid.UUID {
 	batch := f.CreateBatch()
-	f.supervisor.Post("/locations/"+batch.LocationID.String()+"/restrictions", apitest.Body{
-		"clientId": uuid.New(), "until": apitest.ParseLocalTime("2027-02-02 09:00"), "at": f.Server.Now().Format(time.RFC3339),
+	f.supervisor.Post("/locations/"+batch.LocationID.String()+"/entry-restrictions", apitest.Body{
+		"clientId": uuid.New(), "restrictedEntryUntil": apitest.ParseLocalTime("2027-02-02 09:00"),
 	}).RequireOK()
 	return batch.ID
 }

@@ -1,0 +1,224 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  Chip,
+  ChipRow,
+  ConfirmSheet,
+  Field,
+  FormScreen,
+  IconButton,
+  Notice,
+  NumberField,
+  ReasonSheet,
+  SelectField,
+  showSuccess,
+  Text,
+  TextField,
+  TimeField,
+  useAreas,
+  useFormat,
+  type RouteProps,
+} from '@/components/common';
+import { useCancelAssignmentMutation, useGetDayPlanQuery, type Crew, type PlannedAssignment } from '@/services/api';
+import { joinParts } from '@/utils/text';
+
+import { AssignmentRow } from './AssignmentRow';
+import { CropFields } from './CropFields';
+import { PeopleField } from './PeopleField';
+import { useActivityTypes } from './useActivityTypes';
+import { MAX_DURATION_MIN, useAssignmentForm } from './useAssignmentForm';
+import { useCrews } from './useCrews';
+import type { PlanKey } from './usePlanActions';
+import { useWarningText } from './useWarningText';
+
+type Params = PlanKey & { assignment?: PlannedAssignment; memberId?: string };
+
+function DurationField({ value, onChange }: { value: number; onChange: (minutes: number) => void }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormat();
+  const getStep = (minutes: number) => (minutes < 60 ? 15 : 30);
+  return (
+    <Field label={t('planner.duration')}>
+      <View className="flex-row items-center gap-2">
+        <IconButton
+          label={t('common.decrease')}
+          icon="minus"
+          size={52}
+          onPress={() => onChange(Math.max(15, value - getStep(value - 1)))}
+        />
+        <Text variant="title" aria-live="polite" className="flex-1 text-center">
+          {formatDuration(value)}
+        </Text>
+        <IconButton
+          label={t('common.increase')}
+          icon="plus"
+          size={52}
+          onPress={() => onChange(Math.min(MAX_DURATION_MIN, value + getStep(value)))}
+        />
+      </View>
+    </Field>
+  );
+}
+
+interface RemovalSheetProps {
+  assignmentId: string;
+  baseRevision: number;
+  isPublished: boolean;
+  onRemoved: () => void;
+  onClose: () => void;
+}
+
+function RemovalSheet({ assignmentId, baseRevision, isPublished, onRemoved, onClose }: RemovalSheetProps) {
+  const { t } = useTranslation();
+  const [cancelAssignment] = useCancelAssignmentMutation();
+  const title = t('planner.removal.title');
+  async function removeAssignment(reason?: string) {
+    await cancelAssignment({ assignmentId, cancelAssignmentInput: { baseRevision, reason } }).unwrap();
+    onRemoved();
+    showSuccess(t('planner.removal.done'));
+  }
+  return isPublished ? (
+    <ReasonSheet
+      title={title}
+      subtitle={t('planner.editsAreSent')}
+      submitLabel={t('common.remove')}
+      onSubmit={removeAssignment}
+      onClose={onClose}
+    />
+  ) : (
+    <ConfirmSheet
+      isDestructive
+      title={title}
+      message={t('planner.removal.draftMessage')}
+      confirmLabel={t('common.remove')}
+      onConfirm={() => removeAssignment()}
+      onClose={onClose}
+    />
+  );
+}
+
+function AssignmentForm({
+  assignment,
+  memberId,
+  onReplace,
+  ...planKey
+}: Params & { onReplace: (assignment: PlannedAssignment) => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormat();
+  const { getAreaName } = useAreas();
+  const { listOptions, getUnit } = useActivityTypes();
+  const getWarningText = useWarningText();
+  const crews = useCrews().crews.filter((crew) => crew.memberIds.length > 0);
+  const plan = useGetDayPlanQuery(planKey, { refetchOnMountOrArgChange: false }).currentData;
+  const { form, baseRevision, setBaseRevision } = useAssignmentForm(planKey, assignment, memberId);
+  const [isRemoving, setIsRemoving] = useState(false);
+  const { activityTypeId, crewId } = form.values;
+  const unit = getUnit(activityTypeId);
+  const isPublished = plan?.status === 'published';
+  const latest = plan?.assignments.find(({ id }) => id === assignment?.id);
+  const hasConflict = latest !== undefined && latest.revision !== baseRevision && !form.isSubmitting;
+
+  function toggleCrew(crew: Crew) {
+    const isSelected = crew.id === crewId;
+    form.setValue('crewId', isSelected ? undefined : crew.id);
+    form.setValue('memberIds', isSelected ? [] : crew.memberIds);
+  }
+
+  const conflictChoice = hasConflict && (
+    <>
+      <Notice message={t('planner.conflict.message')} />
+      <AssignmentRow assignment={{ ...latest, warnings: [] }} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label={t('planner.conflict.useTheirs')}
+          variant="outline"
+          className="grow"
+          onPress={() => onReplace(latest)}
+        />
+        <Button
+          label={t('planner.conflict.keepMine')}
+          variant="secondary"
+          className="grow"
+          onPress={() => setBaseRevision(latest.revision)}
+        />
+      </View>
+    </>
+  );
+  const publishedHint = isPublished && (
+    <Text variant="caption" className="text-center">
+      {t('planner.editsAreSent')}
+    </Text>
+  );
+
+  return (
+    <FormScreen
+      title={assignment ? t('planner.editWork') : t('planner.newWork')}
+      form={{ ...form, hasUnsavedInput: () => !isRemoving && form.hasUnsavedInput() }}
+      summary={conflictChoice || publishedHint}
+      actions={
+        assignment && (
+          <IconButton label={t('common.remove')} icon="trash-can-outline" onPress={() => setIsRemoving(true)} />
+        )
+      }
+    >
+      <Text variant="detail" className="text-center">
+        {joinParts(getAreaName(planKey.areaId), formatDate(planKey.date, 'weekdayLong'))}
+      </Text>
+      {latest?.warnings.map((warning) => (
+        <Notice key={warning.kind} message={getWarningText(warning)} />
+      ))}
+      <SelectField
+        label={t('planner.activity')}
+        options={listOptions(activityTypeId)}
+        {...form.getField('activityTypeId')}
+      />
+      {crews.length > 0 && (
+        <Field label={t('planner.crew')}>
+          <ChipRow>
+            {crews.map((crew) => (
+              <Chip
+                key={crew.id}
+                role="checkbox"
+                label={crew.name}
+                isSelected={crew.id === crewId}
+                onPress={() => toggleCrew(crew)}
+              />
+            ))}
+          </ChipRow>
+        </Field>
+      )}
+      <PeopleField planMembers={plan?.members} {...form.getField('memberIds')} />
+      <TimeField label={t('planner.start')} {...form.getField('start')} />
+      <DurationField {...form.getField('durationMin')} />
+      {unit !== '' && (
+        <NumberField
+          allowsDecimals
+          label={t('planner.target')}
+          unit={unit}
+          hint={t('planner.targetHint')}
+          {...form.getField('targetQty')}
+        />
+      )}
+      <CropFields batch={form.getField('batchId')} location={form.getField('locationId')} />
+      <TextField label={t('common.note')} multiline {...form.getField('note')} />
+      {isRemoving && assignment && (
+        <RemovalSheet
+          {...{ baseRevision, isPublished }}
+          assignmentId={assignment.id}
+          onRemoved={() => navigation.goBack()}
+          onClose={() => setIsRemoving(false)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function AssignmentFormScreen({ route: { params } }: RouteProps<Params>) {
+  const [assignment, setAssignment] = useState(params.assignment);
+  return <AssignmentForm key={assignment?.revision} {...params} assignment={assignment} onReplace={setAssignment} />;
+}
