@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen, Notice, showSuccess, useColleagues, type RouteProps } from '@/components/common';
+import { useSafetyStatus } from '@/components/knowledge';
+import { PeopleField, useActivityTypes } from '@/components/planner';
+import { useListTeamAssignmentsQuery } from '@/services/api';
+import { getFirstName } from '@/utils/text';
+
+import { EntryCropFields, NoteField, PeriodFields, QuantityField, WorkFields } from './EntryFields';
+import { suggestPeriod } from './periods';
+import { useEntryForm } from './useEntryForm';
+import { CACHED } from './useLoggedWork';
+import { useRejectedEntry } from './useRejectedEntry';
+import { useSaveEntry } from './useSaveEntry';
+
+/** A supervisor logs one piece of work for several people, who share its quantity. */
+export function CrewActivityScreen({ route: { params } }: RouteProps<{ memberIds: string[]; rejectedId?: string }>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getName } = useColleagues();
+  const { getSafetyItemIds } = useActivityTypes();
+  const { listUnacknowledged } = useSafetyStatus();
+  const teamAssignments = useListTeamAssignmentsQuery(undefined, CACHED).data ?? [];
+  const { rejectedDraft, discardRejected } = useRejectedEntry(params.rejectedId);
+  const saveEntry = useSaveEntry();
+  const form = useEntryForm(
+    () => rejectedDraft ?? { memberIds: params.memberIds, period: suggestPeriod(Date.now(), 0) },
+    async (payload) => {
+      await saveEntry(payload);
+      await discardRejected();
+      navigation.goBack();
+      showSuccess(t('activity.logged'));
+    },
+  );
+  const { memberIds, activityTypeId } = form.values;
+  const requiredIds = getSafetyItemIds(activityTypeId);
+  const unbriefedIds = memberIds.filter((memberId) => listUnacknowledged(requiredIds, memberId).length > 0);
+  const needsBriefing = unbriefedIds.length > 0;
+
+  function openBriefing() {
+    const items = unbriefedIds.flatMap((memberId) => listUnacknowledged(requiredIds, memberId));
+    navigation.navigate('CrewBriefing', { memberIds: unbriefedIds, itemIds: [...new Set(items.map(({ id }) => id))] });
+    return Promise.resolve();
+  }
+
+  return (
+    <FormScreen
+      worksOffline
+      title={t('activity.crew.title')}
+      form={{ ...form, submit: needsBriefing ? openBriefing : form.submit }}
+      submitLabel={needsBriefing ? t('activity.crew.briefFirst') : undefined}
+    >
+      <PeopleField {...form.getField('memberIds')} />
+      <WorkFields
+        form={form}
+        assignments={teamAssignments.filter((assignment) => assignment.memberIds.some((id) => memberIds.includes(id)))}
+      />
+      {needsBriefing && (
+        <Notice
+          icon="shield-alert"
+          message={t('planner.warnings.safety', {
+            count: unbriefedIds.length,
+            names: unbriefedIds.map((memberId) => getFirstName(getName(memberId))).join(', '),
+          })}
+          onPress={openBriefing}
+        />
+      )}
+      <QuantityField form={form} />
+      <PeriodFields form={form} />
+      <EntryCropFields form={form} />
+      <NoteField form={form} />
+    </FormScreen>
+  );
+}

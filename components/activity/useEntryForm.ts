@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { MAX_QUANTITY, requiredList, useForm, useFormat, yup } from '@/components/common';
+import { useActivityTypes } from '@/components/planner';
+import type { AssignmentDetail } from '@/services/api';
+
+import type { ActivityPayload } from './outboxKind';
+import { toPeriod, toPeriodFields, type Period } from './periods';
+import { useCropLabel } from './useCropLabel';
+
+export type Work = Partial<Pick<ActivityPayload['input'], 'assignmentId' | 'activityTypeId' | 'batchId' | 'locationId'>>;
+
+/** What the form starts with. */
+export interface EntryDraft extends Work {
+  memberIds: string[];
+  period: Period;
+  qty?: number;
+  note?: string;
+}
+
+const schema = yup.object({
+  activityTypeId: yup.string().required(),
+  memberIds: requiredList(),
+  qty: yup.number().min(0).max(MAX_QUANTITY),
+  note: yup.string().max(2000),
+});
+
+export function toWork(assignment: AssignmentDetail | undefined): Work {
+  const { id: assignmentId, activityTypeId, batchId, locationId } = assignment ?? {};
+  return { assignmentId, activityTypeId, batchId, locationId };
+}
+
+/** The form of one activity entry. `createDraft` is called once. */
+export function useEntryForm(createDraft: () => EntryDraft, onSubmit: (payload: ActivityPayload) => Promise<void>) {
+  const { timeZone } = useFormat();
+  const { getUnit } = useActivityTypes();
+  const [draft] = useState(createDraft);
+  const getCropLabel = useCropLabel();
+  return useForm({
+    initialValues: {
+      memberIds: draft.memberIds,
+      assignmentId: draft.assignmentId,
+      activityTypeId: draft.activityTypeId ?? '',
+      batchId: draft.batchId,
+      locationId: draft.locationId,
+      qty: draft.qty,
+      note: draft.note ?? '',
+      ...toPeriodFields(draft.period, timeZone),
+    },
+    schema,
+    onSubmit: ({ date, start, end, endsNextDay, qty, ...values }, clientId) => {
+      const period = toPeriod({ date, start, end, endsNextDay }, timeZone);
+      return onSubmit({
+        input: {
+          ...values,
+          clientId,
+          start: new Date(period.start).toISOString(),
+          end: new Date(period.end).toISOString(),
+          qty: getUnit(values.activityTypeId) ? qty : undefined,
+        },
+        cropLabel: getCropLabel(values),
+      });
+    },
+  });
+}
+
+export type EntryForm = ReturnType<typeof useEntryForm>;
