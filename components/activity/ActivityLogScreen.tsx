@@ -14,7 +14,7 @@ import { useGetScheduleQuery } from '@/services/api';
 import { useProfile } from '@/store';
 
 import { AssignmentCard } from './AssignmentCard';
-import { EntryCropFields, NoteField, PeriodFields, QuantityField, WorkFields } from './EntryFields';
+import { EntryCropFields, EntryRestriction, NoteField, PeriodFields, QuantityField, WorkFields } from './EntryFields';
 import type { ActivityPayload } from './outboxKind';
 import { floorToMinute, getPlannedPeriod, suggestPeriod } from './periods';
 import { RunningCard } from './RunningCard';
@@ -81,6 +81,7 @@ export function ActivityLogScreen({ route: { params } }: RouteProps<{ assignment
       submitLabel={isStarting ? startLabel : undefined}
     >
       {assignment && <AssignmentCard isExpanded assignment={assignment} />}
+      <EntryRestriction form={form} />
       {!params.rejectedId && (
         <SegmentedControl
           value={mode}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AvatarStack, Card, ProgressBar, Tag, Text, useColleagues, useFormat } from '@/components/common';
+import { AvatarStack, Card, ProgressBar, Tag, Text, useColleagues, useFormat, useNow } from '@/components/common';
+import { useLocations } from '@/components/crop';
 import { useSafetyStatus } from '@/components/knowledge';
 import { describeCrop, useActivityTypes, WorkHeading } from '@/components/planner';
 import type { AssignmentDetail } from '@/services/api';
@@ -9,11 +10,10 @@ import { joinParts } from '@/utils/text';
 
 import { getPlannedPeriod } from './periods';
 import { useLoggedWork } from './useLoggedWork';
-import { useRestrictionEnd } from './useRestrictionEnd';
 
 interface AssignmentCardProps {
   assignment: AssignmentDetail;
-  /** Adds the planned duration and everyone's name. */
+  /** For the top of the log form: it adds the duration and everyone's name, and leaves the warnings to the form. */
   isExpanded?: boolean;
   onPress?: () => void;
 }
@@ -27,8 +27,9 @@ export function AssignmentCard({ assignment, isExpanded, onPress }: AssignmentCa
   const { activityTypeId, targetQty, note } = assignment;
   const { doneQty, isPending, isLogged } = useLoggedWork().getProgress(assignment);
   const needsSafety = useSafetyStatus().listUnacknowledged(getSafetyItemIds(activityTypeId)).length > 0 && !isExpanded;
-  const restrictionEnd = useRestrictionEnd(assignment.workLocationId);
-  const isRestricted = restrictionEnd && Date.parse(restrictionEnd) > getPlannedPeriod(assignment, timeZone).start;
+  const restrictionEnd = useLocations().getLocation(assignment.workLocationId)?.restrictedEntryUntil ?? '';
+  const earliestStart = Math.max(useNow(), getPlannedPeriod(assignment, timeZone).start);
+  const isRestricted = !isExpanded && Date.parse(restrictionEnd) > earliestStart;
   const names = assignment.memberIds.map(getName).sort();
   const hasProgress = targetQty !== undefined && (doneQty > 0 || !needsSafety);
   const showsLogged = isLogged && !hasProgress;

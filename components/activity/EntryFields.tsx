@@ -14,6 +14,7 @@ import {
   useFormat,
   useToday,
 } from '@/components/common';
+import { RestrictionNotice, useBatch } from '@/components/crop';
 import { CropFields, useActivityTypes } from '@/components/planner';
 import type { AssignmentDetail } from '@/services/api';
 import { joinParts } from '@/utils/text';
@@ -110,6 +111,11 @@ export function PeriodFields({ form }: { form: EntryForm }) {
 
 export function EntryCropFields({ form }: { form: EntryForm }) {
   return <CropFields batch={form.getField('batchId')} location={form.getField('locationId')} />;
+}
+
+export function EntryRestriction({ form }: { form: EntryForm }) {
+  const batch = useBatch(form.values.batchId);
+  return <RestrictionNotice locationId={form.values.locationId ?? batch?.locationId} />;
 }
 
 export function NoteField({ form }: { form: EntryForm }) {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import { MAX_QUANTITY, requiredList, useForm, useFormat, yup } from '@/components/common';
-import { useActivityTypes } from '@/components/planner';
+import { useBatchCatalogue, useLocations, useProducts } from '@/components/crop';
+import { describeCrop, useActivityTypes } from '@/components/planner';
 import type { AssignmentDetail } from '@/services/api';
 
 import type { ActivityPayload } from './outboxKind';
 import { toPeriod, toPeriodFields, type Period } from './periods';
-import { useCropLabel } from './useCropLabel';
 
 export type Work = Partial<Pick<ActivityPayload['input'], 'assignmentId' | 'activityTypeId' | 'batchId' | 'locationId'>>;
 
@@ -28,6 +28,19 @@ const schema = yup.object({
 export function toWork(assignment: AssignmentDetail | undefined): Work {
   const { id: assignmentId, activityTypeId, batchId, locationId } = assignment ?? {};
   return { assignmentId, activityTypeId, batchId, locationId };
+}
+
+function useCropLabel() {
+  const { getBatch } = useBatchCatalogue();
+  const { getProductName } = useProducts();
+  const { getLocationName } = useLocations();
+  return ({ batchId, locationId }: Work) => {
+    const batch = getBatch(batchId);
+    return describeCrop({
+      productName: getProductName(batch?.productId),
+      locationName: getLocationName(locationId ?? batch?.locationId),
+    });
+  };
 }
 
 /** The form of one activity entry. `createDraft` is called once. */

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useColleagues, useFormat, useMemberServices } from '@/components/common';
+import { getBatchCreationKey } from '@/components/crop';
 import { listAcknowledgementKeys, useKnowledgeItems } from '@/components/knowledge';
 import { useActivityTypes } from '@/components/planner';
 import type { Problem } from '@/services/api';
@@ -50,7 +51,7 @@ export function useSaveEntry() {
 
   return async ({ input, cropLabel }: ActivityPayload) => {
     validatePeriod(input);
-    const { clientId, activityTypeId, memberIds } = input;
+    const { clientId, activityTypeId, memberIds, batchId } = input;
     const itemIds = getSafetyItemIds(activityTypeId);
     const items = itemIds.flatMap((itemId) => getItem(itemId) ?? []);
     const safetyVersions = Object.fromEntries(items.map(({ id, version }) => [id, version]));
@@ -58,7 +59,7 @@ export function useSaveEntry() {
     await outbox.enqueue(activityEntryKind, {
       clientId,
       payload: { input: { ...input, safetyVersions }, cropLabel },
-      requires: listAcknowledgementKeys(itemIds, memberIds),
+      requires: [...listAcknowledgementKeys(itemIds, memberIds), ...(batchId ? [getBatchCreationKey(batchId)] : [])],
       summary: {
         title: getTypeName(activityTypeId),
         detail: joinParts(
