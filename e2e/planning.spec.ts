@@ -1,8 +1,21 @@
-import { fillField, findText, goOffline, goOnline, openDocument, openTab, pickDate, pressButton, selectOption } from './support/actions';
+import {
+  fillField,
+  findText,
+  goOffline,
+  goOnline,
+  openDocument,
+  openTab,
+  pickDate,
+  pressButton,
+  selectOption,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { findActivityType, openUnplannedEntry, pickYesterdaysPeriod, publishPotting } from './support/planning';
 
-test('acceptance check 4: a clock-in and an activity made offline reach the server once', async ({ nursery, openApp }) => {
+test('acceptance check 4: a clock-in and an activity made offline reach the server once', async ({
+  nursery,
+  openApp,
+}) => {
   const worker = await nursery.createMember('worker', 'Marta Kowalska');
   await publishPotting(nursery, 0, [worker]);
   const page = await openApp(worker);
@@ -23,10 +36,13 @@ test('acceptance check 4: a clock-in and an activity made offline reach the serv
   await expect(findText(page, 'waiting to send')).toBeHidden();
   await expect(findText(page, '120 of 2,000 pots')).toBeVisible();
   expect(await worker.call('listRecentActivityEntries', undefined)).toMatchObject([{ qty: 120 }]);
-  CLOCKCHECK
+  expect((await worker.call('getClockState', undefined)).events).toMatchObject([{ kind: 'in' }]);
 });
 
-test("acceptance check 7: yesterday's plan is copied and published in 3 taps, and its workers are told", async ({ nursery, openApp }) => {
+test("acceptance check 7: yesterday's plan is copied and published in 3 taps, and its workers are told", async ({
+  nursery,
+  openApp,
+}) => {
   const supervisor = await nursery.createMember('supervisor', 'Sanne de Wit');
   const worker = await nursery.createMember('worker', 'Marta Kowalska');
   await publishPotting(nursery, -1, [worker]);
@@ -44,7 +60,10 @@ test("acceptance check 7: yesterday's plan is copied and published in 3 taps, an
   await expect(workerPage.getByRole('button', { name: /You have new work planned/ })).toHaveCount(2);
 });
 
-test('acceptance check 10: an unacknowledged safety item opens before the activity is logged', async ({ nursery, openApp }) => {
+test('acceptance check 10: an unacknowledged safety item opens before the activity is logged', async ({
+  nursery,
+  openApp,
+}) => {
   const worker = await nursery.createMember('worker', 'Marta Kowalska');
   const item = await nursery.admin.call('createKnowledgeItem', {
     createKnowledgeItemInput: {
@@ -84,7 +103,9 @@ test('planned work starts in 2 taps, and its timer survives a restart', async ({
 
   await expect(findText(page, '40 of 2,000 pots')).toBeVisible();
   await expect(findText(page, /^Started today/)).toBeHidden();
-  await expect.poll(() => worker.call('listRecentActivityEntries', undefined)).toMatchObject([{ assignmentId: assignment.id }]);
+  await expect
+    .poll(() => worker.call('listRecentActivityEntries', undefined))
+    .toMatchObject([{ assignmentId: assignment.id }]);
 });
 
 test('an edit after publishing shows the worker what changed', async ({ nursery, openApp }) => {
@@ -104,12 +125,16 @@ test('an edit after publishing shows the worker what changed', async ({ nursery,
   await expect.poll(async () => (await worker.call('getSchedule', undefined)).changes).toEqual([]);
 });
 
-test('a crew is planned with only the planning module on, and the printed plan keeps text as text', async ({ nursery, openApp }) => {
+test('a crew is planned with only the planning module on, and the printed plan keeps text as text', async ({
+  nursery,
+  openApp,
+}) => {
   const { memberId } = await nursery.createMember('worker', 'Marta Kowalska');
   await nursery.admin.call('createCrew', {
     createCrewInput: { clientId: crypto.randomUUID(), name: 'Crew <b>A</b>', memberIds: [memberId] },
   });
-  const { name, defaultLanguage, timeZone, weekStartsOn } = (await nursery.admin.call('getProfile', undefined)).organization;
+  const { name, defaultLanguage, timeZone, weekStartsOn } = (await nursery.admin.call('getProfile', undefined))
+    .organization;
   await nursery.admin.call('updateOrganization', {
     settingsInput: { name, defaultLanguage, timeZone, weekStartsOn, modules: ['planning'] },
   });

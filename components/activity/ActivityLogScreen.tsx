@@ -2,14 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  FormScreen,
-  Notice,
-  SegmentedControl,
-  showSuccess,
-  useFormat,
-  type RouteProps,
-} from '@/components/common';
+import { FormScreen, Notice, SegmentedControl, showSuccess, useFormat, type RouteProps } from '@/components/common';
 import { useGetScheduleQuery } from '@/services/api';
 import { useProfile } from '@/store';
 

@@ -1,7 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, LabeledValue, Notice, ReasonSheet, Sheet, showSuccess, useColleagues, useFormat } from '@/components/common';
+import {
+  Button,
+  LabeledValue,
+  Notice,
+  ReasonSheet,
+  Sheet,
+  showSuccess,
+  useColleagues,
+  useFormat,
+} from '@/components/common';
 import { describeCrop, useActivityTypes } from '@/components/planner';
 import { useVoidActivityEntryMutation, type ActivityEntryDetail } from '@/services/api';
 import { usePermission } from '@/store';

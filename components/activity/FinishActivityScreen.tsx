@@ -52,7 +52,11 @@ export function FinishActivityScreen({ route }: RouteProps<{ running: RunningAct
         hasUnsavedInput: () => !isDiscarding && form.hasUnsavedInput(),
       }}
       actions={
-        <IconButton label={t('activity.discard.action')} icon="trash-can-outline" onPress={() => setIsDiscarding(true)} />
+        <IconButton
+          label={t('activity.discard.action')}
+          icon="trash-can-outline"
+          onPress={() => setIsDiscarding(true)}
+        />
       }
     >
       <Card>

@@ -36,7 +36,10 @@ export function ScheduleScreen() {
             detail={date <= addDays(today, 1) ? formatDay(date) : undefined}
           />
         )}
-        <AssignmentCard assignment={assignment} onPress={date === today ? () => openAssignment(assignment) : readSafety} />
+        <AssignmentCard
+          assignment={assignment}
+          onPress={date === today ? () => openAssignment(assignment) : readSafety}
+        />
       </View>
     );
   }

@@ -49,9 +49,13 @@ function useRows(scope: Scope) {
     .pendingPayloads.filter(({ input }) => scope === 'team' || input.memberIds.includes(memberId))
     .filter(({ input }) => !storedEntries.some(({ clientId }) => clientId === input.clientId))
     .map(({ input, cropLabel }): Row => ({ ...input, cropLabel, key: input.clientId }));
-  const storedRows = storedEntries.map(
-    (entry): Row => ({ ...entry, entry, key: entry.id, memberIds: [entry.memberId], cropLabel: describeCrop(entry) }),
-  );
+  const storedRows = storedEntries.map((entry): Row => ({
+    ...entry,
+    entry,
+    key: entry.id,
+    memberIds: [entry.memberId],
+    cropLabel: describeCrop(entry),
+  }));
   const rows = [...pendingRows, ...storedRows].sort((left, right) => Date.parse(right.start) - Date.parse(left.start));
   return { rows, query: pendingRows.length > 0 ? { ...query, currentData: rows } : query };
 }
@@ -102,7 +106,9 @@ export function WorkHistoryScreen() {
     label: t('activity.logWork'),
     icon: 'plus',
     onPress: () =>
-      scope === 'team' ? navigation.navigate('CrewActivity', { memberIds: [] }) : navigation.navigate('ActivityLog', {}),
+      scope === 'team'
+        ? navigation.navigate('CrewActivity', { memberIds: [] })
+        : navigation.navigate('ActivityLog', {}),
   } as const;
 
   function renderRow(row: Row) {

@@ -8,7 +8,9 @@ import type { AssignmentDetail } from '@/services/api';
 import type { ActivityPayload } from './outboxKind';
 import { toPeriod, toPeriodFields, type Period } from './periods';
 
-export type Work = Partial<Pick<ActivityPayload['input'], 'assignmentId' | 'activityTypeId' | 'batchId' | 'locationId'>>;
+export type Work = Partial<
+  Pick<ActivityPayload['input'], 'assignmentId' | 'activityTypeId' | 'batchId' | 'locationId'>
+>;
 
 /** What the form starts with. */
 export interface EntryDraft extends Work {

@@ -28,7 +28,9 @@ export function useLoggedWork() {
     /** The end of the member's latest entry, in milliseconds. */
     loggedUntil: Math.max(0, ...ownEntries.map(({ period }) => period.end)),
     getProgress(assignment: AssignmentDetail) {
-      const pendingInputs = pendingPayloads.map(({ input }) => input).filter((input) => countsTowards(assignment, input));
+      const pendingInputs = pendingPayloads
+        .map(({ input }) => input)
+        .filter((input) => countsTowards(assignment, input));
       return {
         doneQty: pendingInputs.reduce((sum, { qty = 0 }) => sum + qty, assignment.doneQty),
         isPending: pendingInputs.length > 0,

@@ -5,7 +5,15 @@ import type { ApiClient } from '../apiClient';
 import { demoAbsences } from './clock';
 import { FEATURED_BATCH_CODE, RESTRICTED_LOCATION_CODE } from './crop';
 import type { AreaName, Demo } from './people';
-import { demoCrews, pottingJob, trimmingJob, usualJobs, wateringJob, type DemoJob, type Username } from './planningDays';
+import {
+  demoCrews,
+  pottingJob,
+  trimmingJob,
+  usualJobs,
+  wateringJob,
+  type DemoJob,
+  type Username,
+} from './planningDays';
 import { createRandom } from './random';
 
 const FULL_WEEK_COUNT = 6;

@@ -41,7 +41,10 @@ function addPlanRoutes(server: MemoryServer) {
   const listDetails = () =>
     state.assignments.map((assignment) => ({
       ...assignment,
-      doneQty: state.entries.reduce((sum, entry) => sum + (entry.assignmentId === assignment.id ? (entry.qty ?? 0) : 0), 0),
+      doneQty: state.entries.reduce(
+        (sum, entry) => sum + (entry.assignmentId === assignment.id ? (entry.qty ?? 0) : 0),
+        0,
+      ),
     }));
   server.handle('listActivityTypes', () => state.activityTypes);
   server.handle('listCrews', () => state.crews);

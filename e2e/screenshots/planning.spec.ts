@@ -2,7 +2,16 @@ import type { Page } from '@playwright/test';
 
 import { moment } from '@/utils/dates';
 
-import { fillField, findText, goOffline, openDocument, openTab, pickDate, pressButton, selectOption } from '../support/actions';
+import {
+  fillField,
+  findText,
+  goOffline,
+  openDocument,
+  openTab,
+  pickDate,
+  pressButton,
+  selectOption,
+} from '../support/actions';
 import { capture, captureQueryStates, signInToDemo } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { getDate, openUnplannedEntry, pickYesterdaysPeriod, publishPotting } from '../support/planning';
@@ -84,7 +93,10 @@ test("a team's work", async ({ openApp }) => {
   await pressButton(page, 'Work done');
   await page.getByRole('tab', { name: 'My team' }).click();
   await capture(page, 'activity-team');
-  await page.getByRole('button', { name: /^Potting · Elena/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Potting · Elena/ })
+    .first()
+    .click();
   await capture(page, 'activity-entry');
   await pressButton(page, 'Close');
   await pressButton(page, 'Log work');
