@@ -59,7 +59,7 @@ function addPlanRoutes(server: MemoryServer) {
     return {};
   });
   server.handle('getDayPlan', ({ date }) => ({
-    status: 'published',
+    status: 'published' as const,
     version: 1,
     revision: 1,
     members: [],
