@@ -5,6 +5,8 @@ import { buildProfile, createMemoryServer } from '@/dev/memoryServer';
 import { addAssignment } from '@/dev/memoryServer/planning';
 import { fillField, pressButton, renderApp } from '@/test/renderApp';
 
+jest.mock('expo-print', () => ({ printAsync: jest.fn().mockResolvedValue(undefined) }));
+
 async function openPlanner() {
   const server = createMemoryServer(buildProfile('supervisor'));
   const assignment = addAssignment(server, { targetQty: 2000 });
