@@ -7,6 +7,7 @@ test("acceptance check 11: a worker's acknowledgement raises the sender's count 
   await nursery.createMember('sales', 'Tom Visser');
   const senderPage = await openApp(nursery.admin);
   await openTab(senderPage, 'Inbox');
+  await openTab(senderPage, 'Updates');
   await pressButton(senderPage, 'New update');
   await fillField(senderPage, 'Title', 'Frost tonight');
   await fillField(senderPage, 'Message', 'Close the tunnels.');
@@ -18,6 +19,7 @@ test("acceptance check 11: a worker's acknowledgement raises the sender's count 
 
   const workerPage = await openApp(worker);
   await openTab(workerPage, 'Inbox');
+  await openTab(workerPage, 'Updates');
   await pressButton(workerPage, /Frost tonight/);
   await pressButton(workerPage, 'Acknowledge');
 

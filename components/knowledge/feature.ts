@@ -1,6 +1,7 @@
 import books from '@iconify-icons/fluent-emoji-flat/books';
 
 import type { Feature, Shortcut } from '@/components/common';
+import { usePrefetchPhotos } from '@/components/media';
 import {
   useListAcknowledgementsQuery,
   useListCrewAcknowledgementsQuery,
@@ -14,7 +15,8 @@ import { acknowledgementKind, briefingKind } from './outboxKinds';
 import { useSafetyStatus } from './useSafetyStatus';
 
 function KnowledgeSync() {
-  useListKnowledgeItemsQuery();
+  const { data: items = [] } = useListKnowledgeItemsQuery();
+  usePrefetchPhotos(items.flatMap((item) => (item.archivedAt ? [] : item.photoKeys)));
   useListAcknowledgementsQuery();
   useListCrewAcknowledgementsQuery(undefined, { skip: !usePermission('staff.manage') });
   return null;

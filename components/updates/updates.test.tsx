@@ -18,6 +18,7 @@ async function openUpdate() {
   });
   await renderApp({ server });
   await openTab('Inbox');
+  await openTab('Updates');
   await pressButton(/Frost tonight/);
   await waitFor(() => expect(server.listCalls('markUpdateRead')).toHaveLength(1));
   return server;

@@ -5,6 +5,7 @@ import { test } from '../support/fixtures';
 test('received updates', async ({ openApp }) => {
   const page = await openApp(await signInToDemo('andriy'));
   await openTab(page, 'Inbox');
+  await openTab(page, 'Updates');
   await capture(page, 'updates');
   await pressButton(page, /Night frost/);
   await capture(page, 'updates-received');
@@ -16,6 +17,7 @@ test('received updates', async ({ openApp }) => {
 test('sent updates', async ({ openApp }) => {
   const page = await openApp(await signInToDemo('sanne'));
   await openTab(page, 'Inbox');
+  await openTab(page, 'Updates');
   await capture(page, 'updates-supervisor');
   await pressButton(page, 'Sent');
   await capture(page, 'updates-sent');
@@ -36,6 +38,7 @@ test('sent updates', async ({ openApp }) => {
 test('no updates', async ({ openApp, nursery }) => {
   const page = await openApp(nursery.admin);
   await openTab(page, 'Inbox');
+  await openTab(page, 'Updates');
   await capture(page, 'updates-empty');
   await captureQueryStates(page, 'updates-sent', '/sent-updates', () => pressButton(page, 'Sent'));
 });
