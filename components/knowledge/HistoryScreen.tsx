@@ -29,13 +29,14 @@ export function HistoryScreen({ route }: RouteProps<{ itemId: string }>) {
   function renderRevision(revision: KnowledgeRevision, index: number, revisions: KnowledgeRevision[]) {
     const { version, authorId, at, changeNote } = revision;
     const isCorrection = revisions[index + 1]?.version === version;
+    const authorship = joinParts(formatDateTime(at), getName(authorId));
     return (
       <ListRow
         key={revision.revision}
         title={
           isCorrection ? t('knowledge.history.correction', { version }) : t('knowledge.history.version', { version })
         }
-        subtitle={joinParts(formatDateTime(at), getName(authorId), !isCorrection && changeNote)}
+        subtitle={changeNote && !isCorrection ? `${changeNote}\n${authorship}` : authorship}
         leading={
           isCorrection ? <IconDisc name="pencil-outline" tone="neutral" /> : <IconDisc name="text-box-outline" />
         }
