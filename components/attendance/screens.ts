@@ -1,1 +1,3 @@
-export const attendanceScreens = {};
+import { BoardScreen } from './BoardScreen';
+
+export const attendanceScreens = { Board: BoardScreen };

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice, Sheet, showSuccess, Text, useAction, useColleagues, useFormat } from '@/components/common';
+import { useResolveClockFlagsMutation, type ClockEvent } from '@/services/api';
+import { joinParts } from '@/utils/text';
+
+import { useOpenTimesheet } from './useOpenTimesheet';
+
+/** Returns the flag that put an event on the board. */
+export function getMainFlag({ flags }: ClockEvent) {
+  return (['unpaired', 'typed_time'] as const).find((flag) => flags.includes(flag)) ?? 'retired_code';
+}
+
+export function FlagSheet({ event, onClose }: { event: ClockEvent; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  const { getName } = useColleagues();
+  const openTimesheet = useOpenTimesheet();
+  const [resolveClockFlags] = useResolveClockFlagsMutation();
+  const flag = getMainFlag(event);
+  const resolving = useAction(
+    async () => {
+      await resolveClockFlags({ eventId: event.id }).unwrap();
+      showSuccess(t('attendance.accepted'));
+      onClose();
+    },
+    { showsErrorToast: false },
+  );
+
+  function openCorrection() {
+    onClose();
+    openTimesheet(event.memberId, event.at);
+  }
+
+  return (
+    <Sheet
+      title={getName(event.memberId)}
+      subtitle={joinParts(t(`clock.state.${event.kind}`), formatDateTime(event.at))}
+      onClose={onClose}
+      footer={
+        <>
+          {flag !== 'unpaired' && (
+            <Button
+              label={t('attendance.accept')}
+              icon="check"
+              isLoading={resolving.isRunning}
+              onPress={resolving.run}
+            />
+          )}
+          <Button label={t('attendance.correct')} icon="pencil-outline" variant="outline" onPress={openCorrection} />
+        </>
+      }
+    >
+      <Text>{t(`attendance.flagExplanations.${flag}`)}</Text>
+      {resolving.errorMessage && <Notice tone="danger" message={resolving.errorMessage} />}
+    </Sheet>
+  );
+}

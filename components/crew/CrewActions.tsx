@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MissedFinishSheet } from '@/components/clock';
+import { Button, useAction } from '@/components/common';
+import { useProfile } from '@/store';
+
+import { useCrewClock } from './useCrewClock';
+import type { CrewMember } from './useRoster';
+
+interface CrewActionsProps {
+  members: CrewMember[];
+  isScanned?: boolean;
+  onClocked: () => void;
+}
+
+/** What a supervisor can do for the picked members. A clock button counts those whom it would change. */
+export function CrewActions({ members, isScanned = false, onClocked }: CrewActionsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { permissions } = useProfile();
+  const { countAffected, clockMembers, questionedShift, closeQuestion } = useCrewClock({
+    members,
+    isScanned,
+    onDone: onClocked,
+  });
+  const clocking = useAction(clockMembers);
+  const memberIds = members.map((member) => member.memberId);
+  const mainKind = countAffected('in') >= countAffected('out') ? 'in' : 'out';
+
+  return (
+    <>
+      {permissions.includes('time.manage') && (
+        <View className="flex-row gap-2">
+          {(['in', 'out'] as const).map((kind) => (
+            <Button
+              key={kind}
+              label={`${t(`clock.action.${kind}`)} (${countAffected(kind)})`}
+              variant={kind === mainKind ? 'primary' : 'secondary'}
+              className="flex-1"
+              isDisabled={countAffected(kind) === 0 || clocking.isRunning}
+              onPress={() => clocking.run(kind)}
+            />
+          ))}
+        </View>
+      )}
+      <View className="flex-row gap-2">
+        {permissions.includes('planning.manage') && (
+          <Button
+            label={t('crew.logWork')}
+            variant="outline"
+            className="flex-1"
+            onPress={() => navigation.navigate('CrewActivity', { memberIds })}
+          />
+        )}
+        {permissions.includes('knowledge.read') && (
+          <Button
+            label={t('crew.briefing')}
+            variant="outline"
+            className="flex-1"
+            onPress={() => navigation.navigate('CrewBriefing', { memberIds })}
+          />
+        )}
+      </View>
+      {questionedShift && (
+        <MissedFinishSheet key={questionedShift.memberId} shift={questionedShift} onClose={closeQuestion} />
+      )}
+    </>
+  );
+}
