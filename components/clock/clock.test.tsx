@@ -148,7 +148,7 @@ test('a rejected scan is sent again as a manual event', async () => {
   await pressButton('Scan');
   await scanCode(SITE_CODE);
 
-  await pressButton(/send/);
+  await pressButton('View');
   await pressButton(/^Edit/);
   await pressButton('Send again');
 

@@ -20,6 +20,10 @@ export const clockFeature: Feature = {
   outboxEditors: {
     [clockEventKind.name]: (navigation, { clientId }) => navigation.navigate('ClockEntry', { clientId }),
   },
+  notificationTargets: {
+    'clock.corrected': (navigation, { memberId, weekStart }) =>
+      navigation.navigate('TimesheetDetail', { memberId: String(memberId), weekStart: String(weekStart) }),
+  },
   adminRows: [
     {
       permission: 'time.administer',
