@@ -18,7 +18,7 @@ const siteNames: Record<AreaName, string> = {
 const supervisorNames = { Tunnels: 'sanne', Propagation: 'joost', Dispatch: 'femke' } as const;
 /** Their supervisor clocks them with a badge. */
 const BADGE_HOLDERS: Username[] = ['bram', 'elena', 'tomasz'];
-const NOT_IN_TODAY: Username[] = ['ion', 'andriy', 'iryna'];
+const NOT_IN_TODAY: Username[] = ['ion', 'andriy', 'iryna', 'luis'];
 
 /** The days without shifts, counted from this week's Monday, for which leave can be recorded. */
 export const demoAbsences: { username: Username; firstDay: number; lastDay: number }[] = [
@@ -125,7 +125,7 @@ async function recordHistory(demo: Demo, worker: Worker, seed: number) {
   if (isAbsent(todayIndex) || NOT_IN_TODAY.includes(username)) return;
   const start = addMinutes(getTodayStart(demo), username === 'marta' ? 0 : random.drawInteger(1, 32));
   const at = new Date(Math.min(Date.parse(start), Date.now())).toISOString();
-  await recordEvent(worker, 'in', at, username === 'luis' ? { code: undefined } : {});
+  await recordEvent(worker, 'in', at, username === 'oksana' ? { code: undefined } : {});
 }
 
 export async function loadClock(demo: Demo): Promise<void> {

@@ -108,6 +108,16 @@ func TestBoardCountsPendingApprovals(t *testing.T) {
 	assert.Equal(t, []int{1, 1}, []int{attention.PendingTimesheetCount, attention.PendingLeaveCount})
 }
 
+func TestReviewListIsOverdueFromDayAfterItsDueDate(t *testing.T) {
+	supervisor, _ := createTeam(t)
+	list := supervisor.Organization.CreateReviewList([]uuid.UUID{supervisor.Organization.CreateBatch().ID}, apitest.Body{"dueOn": today})
+	assert.Empty(t, getBoard(supervisor).Attention.OverdueReviewLists)
+
+	supervisor.Server.SetNow(apitest.ParseLocalTime("2027-02-02 00:00"))
+
+	assert.Equal(t, []attendance.OverdueReviewList{{ID: list.ID, Name: list.Name, ItemCount: 1}}, getBoard(supervisor).Attention.OverdueReviewLists)
+}
+
 func TestBoardLeavesOutModulesThatAreOff(t *testing.T) {
 	supervisor, worker := createTeam(t)
 	planWork(worker, "07:00")
