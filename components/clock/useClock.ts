@@ -27,11 +27,12 @@ export function useClock() {
 
   /** Resolves to false when it has set `questionedShift` instead of recording an event. */
   async function toggleClock(code?: string): Promise<boolean> {
-    if (latestEvent?.kind === 'in' && needsFinishQuestion(latestEvent.at, Date.now(), timeZone)) {
+    const now = new Date();
+    if (latestEvent?.kind === 'in' && needsFinishQuestion(latestEvent.at, now.getTime(), timeZone)) {
       setQuestionedShift({ startAt: latestEvent.at, code });
       return false;
     }
-    await enqueueEvent({ kind: nextKind, code });
+    await enqueueEvent({ kind: nextKind, at: now.toISOString(), code });
     showSuccess(t(`clock.state.${nextKind}`), getSiteName(parseSiteCode(code ?? '')?.id));
     return true;
   }
