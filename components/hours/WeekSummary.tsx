@@ -35,6 +35,7 @@ export function WeekSummary({ detail }: { detail: TimesheetDetail }) {
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormat();
   const { timesheet: sheet, contractMin, days } = detail;
+  const headlineMin = sheet.status === 'approved' ? sheet.approvedMin : sheet.recordedMin;
   const bars = days.map(({ date, recordedMin }) => ({
     label: formatDate(date, 'weekday'),
     value: recordedMin,
@@ -45,7 +46,7 @@ export function WeekSummary({ detail }: { detail: TimesheetDetail }) {
       <DecisionNotices detail={detail} />
       <Card className="gap-3">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <Text variant="display">{formatDuration(sheet.recordedMin)}</Text>
+          <Text variant="display">{formatDuration(headlineMin ?? 0)}</Text>
           <StatusTag status={sheet.status} />
         </View>
         <IssueTags sheet={sheet} />
