@@ -66,12 +66,12 @@ test('a payroll export goes to the share sheet', async () => {
   const shareFile = jest.fn();
   await renderApp({ server, adapters: { documents: { ...phoneAdapters.documents, shareFile } } });
   await openTab('Me');
-  await pressButton('Admin');
-  await pressButton('Payroll');
+  await pressButton(/Admin/);
+  await pressButton(/Payroll/);
   await pressButton('Show hours');
 
   await pressButton('Export');
-  await pressButton('CSV by day');
+  await pressButton(/CSV by day/);
 
   await waitFor(() => expect(shareFile).toHaveBeenCalledWith(file));
   expect(server.listCalls('exportPayroll')).toMatchObject([{ payrollExportInput: { format: 'days_csv' } }]);
