@@ -91,3 +91,13 @@ test('ordering the checklist', async ({ openApp }) => {
   await pressButton(page, 'Edit checklist');
   await capture(page, 'onboarding-editor');
 });
+
+test('crew briefing', async ({ openApp }) => {
+  const page = await openApp(await signInToDemo('sanne'));
+  await pressButton(page, 'Crew');
+  await page.getByRole('checkbox', { name: /^All/ }).click();
+  await pressButton(page, /briefing/i);
+  await capture(page, 'knowledge-briefing');
+  await pressButton(page, 'Safe use of hedge trimmers');
+  await capture(page, 'knowledge-briefing-form');
+});
