@@ -8,6 +8,7 @@ import (
 	"net/url"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -35,7 +36,9 @@ type Response struct {
 	Status int
 	Header http.Header
 	Body   []byte
-	t      testing.TB
+	// Duration runs from sending the request to reading the last byte.
+	Duration time.Duration
+	t        testing.TB
 }
 
 var httpClient = &http.Client{
@@ -69,12 +72,13 @@ func (c *Client) Send(method, path string, body any) Response {
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
+	startTime := time.Now()
 	received, err := httpClient.Do(request)
 	require.NoError(t, err)
 	content, err := io.ReadAll(received.Body)
 	require.NoError(t, err)
 	require.NoError(t, received.Body.Close())
-	response := Response{Status: received.StatusCode, Header: received.Header, Body: content, t: t}
+	response := Response{Status: received.StatusCode, Header: received.Header, Body: content, Duration: time.Since(startTime), t: t}
 	assert.Empty(t, c.Server.validateResponse(request, response), "%s %s does not match its schema: %s", method, path, content)
 	return response
 }

@@ -1,0 +1,110 @@
+package httpserver_test
+
+import (
+	"fmt"
+	"net/http"
+	"testing"
+	"time"
+
+	"growbench/server/internal/access"
+	"growbench/server/internal/apitest"
+)
+
+const (
+	// The first samples prepare statements and are discarded.
+	warmUpSampleCount = 2
+	readSampleCount   = 25
+	writeSampleCount  = 9
+	// maxSamplingTime cuts the samples of a slow operation, such as an export, down to minSampleCount.
+	maxSamplingTime = 3 * time.Second
+	minSampleCount  = 3
+)
+
+type operationResult struct {
+	BaselineMs             float64 `json:"baseline_ms"`
+	LargeMs                float64 `json:"large_ms"`
+	BaselineStatementCount int64   `json:"baseline_statements"`
+	LargeStatementCount    int64   `json:"large_statements"`
+	// OutputRatio is how much larger the response is on the large set.
+	OutputRatio float64 `json:"output_ratio"`
+	// ScalingRatio is the latency ratio. For a whole-catalogue view, whose output at least doubles, it is divided by OutputRatio.
+	ScalingRatio float64 `json:"scaling_ratio"`
+}
+
+// operationSampler times one operation on one data set, with the request of its access case.
+type operationSampler struct {
+	data      dataset
+	testCase  accessCase
+	actor     *apitest.Member
+	request   request
+	durations []float64
+	byteCount int
+}
+
+// send builds a new request for every write, and repeats a read.
+func (s *operationSampler) send(process *apitest.Process) apitest.Response {
+	if s.request.method != http.MethodGet {
+		s.data.nursery.Server.SetNow(time.Now().Truncate(time.Microsecond))
+		s.actor = s.data.nursery.CreateMember(access.Admin)
+		s.request = s.testCase.build(s.actor)
+	}
+	return s.request.sendAs(process.NewClient(s.actor.Token)).RequireOK()
+}
+
+func (s *operationSampler) takeSample() {
+	response := s.send(s.data.process)
+	s.durations, s.byteCount = append(s.durations, response.Duration.Seconds()*1000), len(response.Body)
+}
+
+func (s *operationSampler) countStatements() int64 {
+	countBefore := s.data.proxy.StatementCount.Load()
+	s.send(s.data.countedProcess)
+	return s.data.proxy.StatementCount.Load() - countBefore
+}
+
+func measureOperations(b *testing.B, baseline, large dataset) map[string]operationResult {
+	results := map[string]operationResult{}
+	fmt.Printf("\n%-32s %11s %9s %7s %7s %11s\n", "operation", "baseline ms", "large ms", "output", "scaling", "statements")
+	for _, testCase := range accessCases {
+		if !isSelected(testCase.operationID) {
+			continue
+		}
+		// A failed request ends only its own goroutine, so that one run reports every operation that fails.
+		isDone := make(chan struct{})
+		go func() {
+			defer close(isDone)
+			result := measureOperation(&operationSampler{data: baseline, testCase: testCase}, &operationSampler{data: large, testCase: testCase})
+			results[testCase.operationID] = result
+			fmt.Printf("%-32s %11.2f %9.2f %7.1f %7.2f %5d %5d\n", testCase.operationID,
+				result.BaselineMs, result.LargeMs, result.OutputRatio, result.ScalingRatio, result.BaselineStatementCount, result.LargeStatementCount)
+		}()
+		<-isDone
+		if _, isMeasured := results[testCase.operationID]; !isMeasured {
+			fmt.Printf("%-32s failed\n", testCase.operationID)
+		}
+	}
+	return results
+}
+
+func measureOperation(baseline, large *operationSampler) operationResult {
+	for startTime, index := time.Now(), -warmUpSampleCount; ; index++ {
+		baseline.takeSample()
+		large.takeSample()
+		sampleCount := writeSampleCount
+		if baseline.request.method == http.MethodGet {
+			sampleCount = readSampleCount
+		}
+		if index+1 >= sampleCount || (index+1 >= minSampleCount && time.Since(startTime) > maxSamplingTime) {
+			break
+		}
+	}
+	result := operationResult{
+		BaselineMs: findMedian(baseline.durations[warmUpSampleCount:]), LargeMs: findMedian(large.durations[warmUpSampleCount:]),
+		BaselineStatementCount: baseline.countStatements(), LargeStatementCount: large.countStatements(),
+		OutputRatio: float64(large.byteCount) / float64(max(1, baseline.byteCount)),
+	}
+	if result.ScalingRatio = result.LargeMs / result.BaselineMs; result.OutputRatio >= 2 {
+		result.ScalingRatio /= result.OutputRatio
+	}
+	return result
+}
