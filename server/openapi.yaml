@@ -148,6 +148,64 @@ components:
         - isSafetyOutdated
         - enteredBy
       type: object
+    ActivityOutput:
+      additionalProperties: false
+      properties:
+        activityTypeId:
+          format: uuid
+          type: string
+        iconName:
+          type: string
+        minutes:
+          format: int64
+          type: integer
+        name:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+        qty:
+          format: double
+          type: number
+        qtyPerHour:
+          description: Per person-hour of the entries that have a quantity.
+          format: double
+          type: number
+        unit:
+          additionalProperties: false
+          properties:
+            en:
+              type: string
+            es:
+              type: string
+            nl:
+              type: string
+            pl:
+              type: string
+            ro:
+              type: string
+            uk:
+              type: string
+          type: object
+      required:
+        - activityTypeId
+        - name
+        - unit
+        - iconName
+        - minutes
+        - qty
+      type: object
     ActivityType:
       additionalProperties: false
       properties:
@@ -830,6 +888,19 @@ components:
           type: integer
       required:
         - qty
+      type: object
+    BatchLabour:
+      additionalProperties: false
+      properties:
+        minutes:
+          format: double
+          type: number
+        minutesPerPlant:
+          description: Absent when the batch is empty.
+          format: double
+          type: number
+      required:
+        - minutes
       type: object
     BatchReason:
       additionalProperties: false
@@ -4716,6 +4787,7 @@ components:
             - planner.source_not_earlier
             - planner.stale_assignment
             - planner.stale_plan
+            - reports.invalid_period
             - reviewLists.cancelled
             - reviewLists.completed
             - reviewLists.due_in_past
@@ -4798,6 +4870,26 @@ components:
       required:
         - product
         - available
+      type: object
+    ProductStock:
+      additionalProperties: false
+      properties:
+        batchCount:
+          format: int64
+          type: integer
+        label:
+          type: string
+        productId:
+          format: uuid
+          type: string
+        quantity:
+          format: int64
+          type: integer
+      required:
+        - productId
+        - label
+        - quantity
+        - batchCount
       type: object
     Profile:
       additionalProperties: false
@@ -5496,6 +5588,55 @@ components:
         - locationName
         - quantity
         - freeQty
+      type: object
+    StockChangeGroup:
+      additionalProperties: false
+      properties:
+        delta:
+          format: int64
+          type: integer
+        eventCount:
+          format: int64
+          type: integer
+        label:
+          type: string
+      required:
+        - label
+        - delta
+        - eventCount
+      type: object
+    StockChangeReport:
+      additionalProperties: false
+      properties:
+        delta:
+          format: int64
+          type: integer
+        groups:
+          items:
+            $ref: "#/components/schemas/StockChangeGroup"
+          type: array
+        weeks:
+          items:
+            $ref: "#/components/schemas/WeeklyStockChange"
+          type: array
+      required:
+        - delta
+        - groups
+        - weeks
+      type: object
+    StockReport:
+      additionalProperties: false
+      properties:
+        products:
+          items:
+            $ref: "#/components/schemas/ProductStock"
+          type: array
+        quantity:
+          format: int64
+          type: integer
+      required:
+        - quantity
+        - products
       type: object
     ThreadDetail:
       additionalProperties: false
@@ -6570,6 +6711,19 @@ components:
       required:
         - fromWeek
         - toWeek
+      type: object
+    WeeklyStockChange:
+      additionalProperties: false
+      properties:
+        delta:
+          format: int64
+          type: integer
+        week:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+      required:
+        - week
+        - delta
       type: object
   securitySchemes:
     bearer:
@@ -7903,6 +8057,36 @@ paths:
         - Commitments
         - Reports
       x-permission: crop.record
+  /batches/{batchId}/labour:
+    get:
+      operationId: getBatchLabour
+      parameters:
+        - in: path
+          name: batchId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BatchLabour"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Reports
+        - Activities
+        - Batches
+      x-permission: crop.manage
   /board:
     get:
       operationId: getBoard
@@ -11191,6 +11375,159 @@ paths:
       tags:
         - Availability
       x-permission: crop.record
+  /reports/output:
+    get:
+      operationId: getOutputReport
+      parameters:
+        - explode: false
+          in: query
+          name: from
+          required: true
+          schema:
+            format: date
+            type: string
+        - explode: false
+          in: query
+          name: to
+          required: true
+          schema:
+            format: date
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                items:
+                  $ref: "#/components/schemas/ActivityOutput"
+                type: array
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Reports
+        - Activities
+        - Batches
+      x-permission: planning.manage
+  /reports/stock:
+    get:
+      operationId: getStockReport
+      parameters:
+        - explode: false
+          in: query
+          name: date
+          required: true
+          schema:
+            format: date
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StockReport"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Reports
+        - Batches
+      x-permission: crop.manage
+  /reports/stock-changes:
+    get:
+      operationId: getStockChangeReport
+      parameters:
+        - explode: false
+          in: query
+          name: from
+          required: true
+          schema:
+            format: date
+            type: string
+        - explode: false
+          in: query
+          name: to
+          required: true
+          schema:
+            format: date
+            type: string
+        - explode: false
+          in: query
+          name: kind
+          required: true
+          schema:
+            enum:
+              - loss
+              - adjust
+            type: string
+        - explode: false
+          in: query
+          name: groupBy
+          required: true
+          schema:
+            enum:
+              - reason
+              - product
+              - location
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StockChangeReport"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Reports
+        - Batches
+      x-permission: crop.manage
+  /reports/stock/xlsx:
+    post:
+      operationId: exportStockReport
+      parameters:
+        - explode: false
+          in: query
+          name: date
+          required: true
+          schema:
+            format: date
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/File"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      x-permission: crop.manage
   /review-lists:
     get:
       operationId: listReviewLists

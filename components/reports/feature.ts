@@ -1,3 +1,14 @@
+import barChart from '@iconify-icons/fluent-emoji-flat/bar-chart';
+
 import type { Feature } from '@/components/common';
 
-export const reportsFeature: Feature = {};
+export const reportsFeature: Feature = {
+  todayTiles: [
+    {
+      permission: 'reports.read',
+      picture: barChart,
+      getLabel: (t) => t('reports.title'),
+      open: (navigation) => navigation.navigate('Reports'),
+    },
+  ],
+};

@@ -1,1 +1,3 @@
-export const reportsScreens = {};
+import { ReportsScreen } from './ReportsScreen';
+
+export const reportsScreens = { Reports: ReportsScreen };

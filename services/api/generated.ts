@@ -417,6 +417,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Batches", "Availability", "Commitments", "Reports"],
       }),
+      getBatchLabour: build.query<
+        GetBatchLabourApiResponse,
+        GetBatchLabourApiArg
+      >({
+        query: (queryArg) => ({ url: `/batches/${queryArg.batchId}/labour` }),
+        providesTags: ["Reports", "Activities", "Batches"],
+      }),
       getBoard: build.query<GetBoardApiResponse, GetBoardApiArg>({
         query: () => ({ url: `/board` }),
         providesTags: [
@@ -1458,6 +1465,59 @@ const injectedRtkApi = api
         }),
         providesTags: ["Availability"],
       }),
+      getOutputReport: build.query<
+        GetOutputReportApiResponse,
+        GetOutputReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/output`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["Reports", "Activities", "Batches"],
+      }),
+      getStockReport: build.query<
+        GetStockReportApiResponse,
+        GetStockReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/stock`,
+          params: {
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ["Reports", "Batches"],
+      }),
+      getStockChangeReport: build.query<
+        GetStockChangeReportApiResponse,
+        GetStockChangeReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/stock-changes`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            kind: queryArg.kind,
+            groupBy: queryArg.groupBy,
+          },
+        }),
+        providesTags: ["Reports", "Batches"],
+      }),
+      exportStockReport: build.mutation<
+        ExportStockReportApiResponse,
+        ExportStockReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/stock/xlsx`,
+          method: "POST",
+          params: {
+            date: queryArg.date,
+          },
+        }),
+        invalidatesTags: [],
+      }),
       listReviewLists: build.query<
         ListReviewListsApiResponse,
         ListReviewListsApiArg
@@ -2020,6 +2080,10 @@ export type RecordBatchEventApiArg = {
   batchId: string;
   batchEventInput: BatchEventInput;
 };
+export type GetBatchLabourApiResponse = /** status 200 OK */ BatchLabour;
+export type GetBatchLabourApiArg = {
+  batchId: string;
+};
 export type GetBoardApiResponse = /** status 200 OK */ OnSiteBoard;
 export type GetBoardApiArg = void;
 export type RecordBriefingApiResponse = /** status 200 OK */ Acknowledgement[];
@@ -2505,6 +2569,27 @@ export type GetBatchForecastApiArg = {
   productId: string;
   week: string;
 };
+export type GetOutputReportApiResponse = /** status 200 OK */ ActivityOutput[];
+export type GetOutputReportApiArg = {
+  from: string;
+  to: string;
+};
+export type GetStockReportApiResponse = /** status 200 OK */ StockReport;
+export type GetStockReportApiArg = {
+  date: string;
+};
+export type GetStockChangeReportApiResponse =
+  /** status 200 OK */ StockChangeReport;
+export type GetStockChangeReportApiArg = {
+  from: string;
+  to: string;
+  kind: "loss" | "adjust";
+  groupBy: "reason" | "product" | "location";
+};
+export type ExportStockReportApiResponse = /** status 200 OK */ File;
+export type ExportStockReportApiArg = {
+  date: string;
+};
 export type ListReviewListsApiResponse = /** status 200 OK */ PageReviewList;
 export type ListReviewListsApiArg = {
   /** The nextCursor of the previous page. */
@@ -2778,6 +2863,7 @@ export type Problem = {
     | "planner.source_not_earlier"
     | "planner.stale_assignment"
     | "planner.stale_plan"
+    | "reports.invalid_period"
     | "reviewLists.cancelled"
     | "reviewLists.completed"
     | "reviewLists.due_in_past"
@@ -3357,6 +3443,11 @@ export type BatchEventInput = {
   /** Absent keeps the stage. */
   stage?: string;
   toLocationId?: string;
+};
+export type BatchLabour = {
+  minutes: number;
+  /** Absent when the batch is empty. */
+  minutesPerPlant?: number;
 };
 export type ClockEvent = {
   at: string;
@@ -4627,6 +4718,54 @@ export type UpdateProductInput = {
 export type BatchForecast = {
   qty: number;
 };
+export type ActivityOutput = {
+  activityTypeId: string;
+  iconName: string;
+  minutes: number;
+  name: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+  qty: number;
+  /** Per person-hour of the entries that have a quantity. */
+  qtyPerHour?: number;
+  unit: {
+    en?: string;
+    es?: string;
+    nl?: string;
+    pl?: string;
+    ro?: string;
+    uk?: string;
+  };
+};
+export type ProductStock = {
+  batchCount: number;
+  label: string;
+  productId: string;
+  quantity: number;
+};
+export type StockReport = {
+  products: ProductStock[];
+  quantity: number;
+};
+export type StockChangeGroup = {
+  delta: number;
+  eventCount: number;
+  label: string;
+};
+export type WeeklyStockChange = {
+  delta: number;
+  week: string;
+};
+export type StockChangeReport = {
+  delta: number;
+  groups: StockChangeGroup[];
+  weeks: WeeklyStockChange[];
+};
 export type ReviewList = {
   cancelReason?: string;
   cancelledBy?: string;
@@ -5006,6 +5145,8 @@ export const {
   useListBatchEventsQuery,
   useLazyListBatchEventsQuery,
   useRecordBatchEventMutation,
+  useGetBatchLabourQuery,
+  useLazyGetBatchLabourQuery,
   useGetBoardQuery,
   useLazyGetBoardQuery,
   useRecordBriefingMutation,
@@ -5157,6 +5298,13 @@ export const {
   useUpdateProductMutation,
   useGetBatchForecastQuery,
   useLazyGetBatchForecastQuery,
+  useGetOutputReportQuery,
+  useLazyGetOutputReportQuery,
+  useGetStockReportQuery,
+  useLazyGetStockReportQuery,
+  useGetStockChangeReportQuery,
+  useLazyGetStockChangeReportQuery,
+  useExportStockReportMutation,
   useListReviewListsQuery,
   useLazyListReviewListsQuery,
   useCreateReviewListMutation,

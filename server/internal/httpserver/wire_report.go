@@ -4,4 +4,5 @@ import "growbench/server/internal/report"
 
 func (s *Server) addReports() {
 	s.Reports = report.NewService(s.DB)
+	s.Reports.RegisterRoutes(s.Router)
 }

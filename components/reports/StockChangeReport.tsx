@@ -1,0 +1,82 @@
+import seedling from '@iconify-icons/fluent-emoji-flat/seedling';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BarChart, ChipField, List, useFormat } from '@/components/common';
+import { useGetStockChangeReportQuery, type WeeklyStockChange } from '@/services/api';
+import { getWeekNumber } from '@/utils/dates';
+
+import { PeriodChips, type PeriodState } from './PeriodChips';
+import { RankedRow, TotalCard } from './ReportParts';
+
+const GROUPINGS = ['reason', 'product', 'location'] as const;
+const MAX_BAR_COUNT = 8;
+
+/** Joins neighbouring weeks until the bars fit. Each bar is named after its first week. */
+function joinWeeks(weeks: WeeklyStockChange[]): WeeklyStockChange[] {
+  const weeksPerBar = Math.ceil(weeks.length / MAX_BAR_COUNT);
+  return weeks.flatMap(({ week }, index) =>
+    index % weeksPerBar === 0
+      ? { week, delta: weeks.slice(index, index + weeksPerBar).reduce((sum, { delta }) => sum + delta, 0) }
+      : [],
+  );
+}
+
+export function StockChangeReport({ kind, ...periodState }: PeriodState & { kind: 'loss' | 'adjust' }) {
+  const { t } = useTranslation();
+  const { formatNumber, formatSignedNumber, formatDateRange } = useFormat();
+  const [groupBy, setGroupBy] = useState<(typeof GROUPINGS)[number]>('reason');
+  const { from, to } = periodState.period;
+  const query = useGetStockChangeReportQuery({ kind, groupBy, from, to });
+  const report = query.currentData;
+  // Losses are always negative, so they are shown as plain amounts.
+  const sign = kind === 'loss' ? -1 : 1;
+  const formatDelta = (delta: number) => (kind === 'loss' ? formatNumber(-delta) : formatSignedNumber(delta));
+
+  return (
+    <List
+      requiresConnection
+      query={query}
+      items={report?.groups}
+      separator="line"
+      getKey={({ label, delta }) => `${label}:${delta}`}
+      header={
+        <>
+          <PeriodChips {...periodState} />
+          {report && report.groups.length > 0 && (
+            <>
+              <TotalCard
+                figure={formatDelta(report.delta)}
+                caption={t(`reports.totals.${kind}`, { period: formatDateRange(from, to) })}
+              >
+                <BarChart
+                  bars={joinWeeks(report.weeks).map(({ week, delta }) => ({
+                    label: t('reports.shortWeek', { number: getWeekNumber(week) }),
+                    value: sign * delta,
+                    valueLabel: formatDelta(delta),
+                  }))}
+                />
+              </TotalCard>
+              <ChipField
+                label={t('reports.groupBy')}
+                value={groupBy}
+                onChange={setGroupBy}
+                options={GROUPINGS.map((value) => ({ value, label: t(`reports.groupings.${value}`) }))}
+              />
+            </>
+          )}
+        </>
+      }
+      empty={{ picture: seedling, title: t(`reports.empty.${kind}`), message: t('reports.tryLongerPeriod') }}
+      renderItem={({ label, delta, eventCount }) => (
+        <RankedRow
+          label={label}
+          detail={t('reports.recordCount', { count: eventCount })}
+          figure={formatDelta(delta)}
+          value={delta}
+          largestValue={report?.groups[0]?.delta ?? 0}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { BatchLabourCard } from './BatchLabourCard';
