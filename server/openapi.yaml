@@ -2639,6 +2639,266 @@ components:
         - date
         - name
       type: object
+    ImportAmbiguities:
+      additionalProperties: false
+      properties:
+        date:
+          $ref: "#/components/schemas/ImportAmbiguity"
+        number:
+          $ref: "#/components/schemas/ImportAmbiguity"
+        week:
+          $ref: "#/components/schemas/ImportAmbiguity"
+      type: object
+    ImportAmbiguity:
+      additionalProperties: false
+      properties:
+        readAs:
+          type: string
+        value:
+          type: string
+      required:
+        - value
+        - readAs
+      type: object
+    ImportChange:
+      additionalProperties: false
+      properties:
+        detail:
+          type: string
+        label:
+          type: string
+        previousQty:
+          format: int64
+          type: integer
+        qty:
+          format: int64
+          type: integer
+        row:
+          format: int64
+          type: integer
+        week:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+      required:
+        - row
+        - label
+      type: object
+    ImportChangeList:
+      additionalProperties: false
+      properties:
+        count:
+          format: int64
+          type: integer
+        items:
+          items:
+            $ref: "#/components/schemas/ImportChange"
+          type: array
+      required:
+        - count
+        - items
+      type: object
+    ImportColumn:
+      additionalProperties: false
+      properties:
+        example:
+          type: string
+        field:
+          enum:
+            - area
+            - batchCode
+            - botanicalName
+            - contractHours
+            - customer
+            - ignored
+            - language
+            - lastName
+            - location
+            - locationCode
+            - name
+            - payrollNumber
+            - picture
+            - pottedOn
+            - product
+            - quantity
+            - readyWeek
+            - reference
+            - roles
+            - size
+            - sku
+            - sownOn
+            - stage
+            - startDate
+            - type
+            - unitsPerTray
+            - week
+            - weekColumn
+            - workingHours
+          type: string
+        header:
+          type: string
+      required:
+        - header
+        - example
+        - field
+      type: object
+    ImportRefusal:
+      additionalProperties: false
+      properties:
+        column:
+          type: string
+        problem:
+          $ref: "#/components/schemas/Problem"
+        row:
+          format: int64
+          type: integer
+        value:
+          type: string
+      required:
+        - row
+        - column
+        - value
+        - problem
+      type: object
+    ImportSummary:
+      additionalProperties: false
+      properties:
+        ambiguities:
+          $ref: "#/components/schemas/ImportAmbiguities"
+        changed:
+          $ref: "#/components/schemas/ImportChangeList"
+        columns:
+          items:
+            $ref: "#/components/schemas/ImportColumn"
+          type: array
+        created:
+          $ref: "#/components/schemas/ImportChangeList"
+        createdMemberIds:
+          items:
+            format: uuid
+            type: string
+          type: array
+        defaultLocation:
+          description: Present when a new batch has no location of its own.
+          type: string
+        fields:
+          description: The fields that a column can be mapped to.
+          items:
+            enum:
+              - area
+              - batchCode
+              - botanicalName
+              - contractHours
+              - customer
+              - ignored
+              - language
+              - lastName
+              - location
+              - locationCode
+              - name
+              - payrollNumber
+              - picture
+              - pottedOn
+              - product
+              - quantity
+              - readyWeek
+              - reference
+              - roles
+              - size
+              - sku
+              - sownOn
+              - stage
+              - startDate
+              - type
+              - unitsPerTray
+              - week
+              - weekColumn
+              - workingHours
+            type: string
+          type: array
+        isMonthFirst:
+          type: boolean
+        missingFields:
+          description: Required fields without a column. No row is read until there are none.
+          items:
+            enum:
+              - area
+              - batchCode
+              - botanicalName
+              - contractHours
+              - customer
+              - ignored
+              - language
+              - lastName
+              - location
+              - locationCode
+              - name
+              - payrollNumber
+              - picture
+              - pottedOn
+              - product
+              - quantity
+              - readyWeek
+              - reference
+              - roles
+              - size
+              - sku
+              - sownOn
+              - stage
+              - startDate
+              - type
+              - unitsPerTray
+              - week
+              - weekColumn
+              - workingHours
+            type: string
+          type: array
+        needsReadyWeek:
+          description: True when a new batch has no ready week of its own.
+          type: boolean
+        newAreas:
+          $ref: "#/components/schemas/ImportChangeList"
+        newLocations:
+          $ref: "#/components/schemas/ImportChangeList"
+        newProducts:
+          $ref: "#/components/schemas/ImportChangeList"
+          description: Products that the rows name and that do not exist yet.
+        reducedForecasts:
+          $ref: "#/components/schemas/ImportChangeList"
+        refusals:
+          items:
+            $ref: "#/components/schemas/ImportRefusal"
+          type: array
+        refusedCount:
+          format: int64
+          type: integer
+        sheetName:
+          type: string
+        sheetNames:
+          items:
+            type: string
+          type: array
+        unchangedCount:
+          format: int64
+          type: integer
+      required:
+        - sheetNames
+        - columns
+        - fields
+        - missingFields
+        - ambiguities
+        - isMonthFirst
+        - created
+        - changed
+        - unchangedCount
+        - refusedCount
+        - refusals
+        - newProducts
+        - newLocations
+        - newAreas
+        - reducedForecasts
+        - needsReadyWeek
+        - createdMemberIds
+      type: object
     Invitation:
       additionalProperties: false
       properties:
@@ -4800,6 +5060,30 @@ components:
             - sales.exceeds_commitment
             - sales.mixed_deliveries
             - sales.wrong_product
+            - transfer.ambiguous_record
+            - transfer.archived_record
+            - transfer.broken_quotes
+            - transfer.different_product
+            - transfer.empty_file
+            - transfer.extra_cells
+            - transfer.history_too_large
+            - transfer.invalid_encoding
+            - transfer.missing_columns
+            - transfer.not_a_date
+            - transfer.not_a_number
+            - transfer.not_a_week
+            - transfer.not_seven_days
+            - transfer.not_whole
+            - transfer.own_admin_role
+            - transfer.refused_rows
+            - transfer.repeated_row
+            - transfer.summary_row
+            - transfer.too_many_columns
+            - transfer.too_many_rows
+            - transfer.unknown_choice
+            - transfer.unknown_sku
+            - transfer.unpacks_too_large
+            - transfer.unsupported_file
             - updates.ack_not_requested
             - updates.no_recipients
             - updates.reply_not_allowed
@@ -8868,6 +9152,31 @@ paths:
         - Commitments
         - Batches
       x-permission: sales.manage
+  /exports:
+    post:
+      operationId: exportOrganization
+      parameters:
+        - explode: false
+          in: query
+          name: includesHistory
+          schema:
+            type: boolean
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/File"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      x-permission: organization.administer
   /forecasts/{productId}:
     get:
       operationId: listForecasts
@@ -9034,6 +9343,297 @@ paths:
         - Leave
         - Timesheets
       x-permission: leave.administer
+  /imports:
+    post:
+      operationId: runImport
+      parameters:
+        - explode: false
+          in: query
+          name: kind
+          required: true
+          schema:
+            enum:
+              - members
+              - products
+              - locations
+              - batches
+              - forecasts
+              - commitments
+            type: string
+        - explode: false
+          in: query
+          name: encoding
+          schema:
+            enum:
+              - utf-8
+              - windows-1252
+              - windows-1250
+              - windows-1251
+            type: string
+        - explode: false
+          in: query
+          name: sheet
+          schema:
+            maxLength: 100
+            type: string
+        - description: The field of each column. Absent accepts the proposal.
+          explode: false
+          in: query
+          name: columns
+          schema:
+            description: The field of each column. Absent accepts the proposal.
+            items:
+              type: string
+            maxItems: 200
+            type: array
+        - description: Absent means day first, unless a date in the file can only be month first.
+          explode: false
+          in: query
+          name: dateOrder
+          schema:
+            description: Absent means day first, unless a date in the file can only be month first.
+            enum:
+              - dayFirst
+              - monthFirst
+            type: string
+        - description: Read 1.250 as one and a quarter.
+          explode: false
+          in: query
+          name: readsDecimals
+          schema:
+            description: Read 1.250 as one and a quarter.
+            type: boolean
+        - description: The year of weeks that have none.
+          explode: false
+          in: query
+          name: weekYear
+          schema:
+            description: The year of weeks that have none.
+            format: int64
+            maximum: 2199
+            minimum: 2000
+            type: integer
+        - explode: false
+          in: query
+          name: defaultLocation
+          schema:
+            maxLength: 120
+            type: string
+        - explode: false
+          in: query
+          name: defaultReadyWeek
+          schema:
+            pattern: ^2\d{3}-W\d{2}$
+            type: string
+        - description: New batches do not reduce forecasts.
+          explode: false
+          in: query
+          name: keepsForecasts
+          schema:
+            description: New batches do not reduce forecasts.
+            type: boolean
+        - explode: false
+          in: query
+          name: skipsRefusedRows
+          schema:
+            type: boolean
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              properties:
+                filename:
+                  contentMediaType: application/octet-stream
+                  description: filename of the file being uploaded
+                  format: binary
+                  type: string
+                name:
+                  description: general purpose name for multipart form value
+                  type: string
+              type: object
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportSummary"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Members
+        - Areas
+        - Products
+        - Locations
+        - Batches
+        - Availability
+        - Commitments
+      x-permission: organization.administer
+  /imports/preview:
+    post:
+      operationId: previewImport
+      parameters:
+        - explode: false
+          in: query
+          name: kind
+          required: true
+          schema:
+            enum:
+              - members
+              - products
+              - locations
+              - batches
+              - forecasts
+              - commitments
+            type: string
+        - explode: false
+          in: query
+          name: encoding
+          schema:
+            enum:
+              - utf-8
+              - windows-1252
+              - windows-1250
+              - windows-1251
+            type: string
+        - explode: false
+          in: query
+          name: sheet
+          schema:
+            maxLength: 100
+            type: string
+        - description: The field of each column. Absent accepts the proposal.
+          explode: false
+          in: query
+          name: columns
+          schema:
+            description: The field of each column. Absent accepts the proposal.
+            items:
+              type: string
+            maxItems: 200
+            type: array
+        - description: Absent means day first, unless a date in the file can only be month first.
+          explode: false
+          in: query
+          name: dateOrder
+          schema:
+            description: Absent means day first, unless a date in the file can only be month first.
+            enum:
+              - dayFirst
+              - monthFirst
+            type: string
+        - description: Read 1.250 as one and a quarter.
+          explode: false
+          in: query
+          name: readsDecimals
+          schema:
+            description: Read 1.250 as one and a quarter.
+            type: boolean
+        - description: The year of weeks that have none.
+          explode: false
+          in: query
+          name: weekYear
+          schema:
+            description: The year of weeks that have none.
+            format: int64
+            maximum: 2199
+            minimum: 2000
+            type: integer
+        - explode: false
+          in: query
+          name: defaultLocation
+          schema:
+            maxLength: 120
+            type: string
+        - explode: false
+          in: query
+          name: defaultReadyWeek
+          schema:
+            pattern: ^2\d{3}-W\d{2}$
+            type: string
+        - description: New batches do not reduce forecasts.
+          explode: false
+          in: query
+          name: keepsForecasts
+          schema:
+            description: New batches do not reduce forecasts.
+            type: boolean
+        - explode: false
+          in: query
+          name: skipsRefusedRows
+          schema:
+            type: boolean
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              properties:
+                filename:
+                  contentMediaType: application/octet-stream
+                  description: filename of the file being uploaded
+                  format: binary
+                  type: string
+                name:
+                  description: general purpose name for multipart form value
+                  type: string
+              type: object
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportSummary"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      x-permission: organization.administer
+  /imports/template:
+    post:
+      operationId: buildImportTemplate
+      parameters:
+        - explode: false
+          in: query
+          name: kind
+          required: true
+          schema:
+            enum:
+              - members
+              - products
+              - locations
+              - batches
+              - forecasts
+              - commitments
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/File"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      x-permission: organization.administer
   /invitations:
     post:
       operationId: inviteMembers

@@ -114,7 +114,7 @@ CREATE TABLE notifications (
     read_at    timestamptz,
     FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id)
 );
-CREATE INDEX notifications_member_index ON notifications (member_id, id);
+CREATE INDEX notifications_member_index ON notifications (member_id, created_at, id);
 CREATE INDEX notifications_unread_index ON notifications (member_id) WHERE read_at IS NULL;
 
 -- +goose Down

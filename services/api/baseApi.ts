@@ -24,7 +24,8 @@ interface Request {
 }
 
 const REQUEST_TIMEOUT_MS = 20_000;
-const UPLOAD_TIMEOUT_MS = 300_000;
+const FILE_TIMEOUT_MS = 300_000;
+const EXPORT_URL_PATTERN = /\/(exports|xlsx)$/;
 
 export function createHttpClient(apiUrl: string, token?: string, adapter?: AxiosAdapter): AxiosInstance {
   return axios.create({
@@ -47,7 +48,8 @@ export async function sendRequest(
   request: Request,
 ): Promise<{ data: unknown } | { error: ApiError }> {
   const { body, ...options } = request;
-  const timeout = body instanceof FormData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+  const timeout =
+    body instanceof FormData || EXPORT_URL_PATTERN.test(request.url) ? FILE_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
   const response = await context.httpClient
     .request<unknown>({ ...options, data: body, timeout })
     .catch(() => undefined);

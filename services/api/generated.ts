@@ -23,13 +23,13 @@ export const addTagTypes = [
   "Clock",
   "Crews",
   "CropTerms",
+  "Products",
   "LeaveTypes",
   "Profile",
   "Payroll",
   "Inbox",
   "Updates",
   "Sites",
-  "Products",
   "ReviewProgress",
   "SentUpdates",
   "Threads",
@@ -661,6 +661,19 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Availability", "Commitments", "Batches"],
       }),
+      exportOrganization: build.mutation<
+        ExportOrganizationApiResponse,
+        ExportOrganizationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/exports`,
+          method: "POST",
+          params: {
+            includesHistory: queryArg.includesHistory,
+          },
+        }),
+        invalidatesTags: [],
+      }),
       listForecasts: build.query<ListForecastsApiResponse, ListForecastsApiArg>(
         {
           query: (queryArg) => ({ url: `/forecasts/${queryArg.productId}` }),
@@ -708,6 +721,72 @@ const injectedRtkApi = api
           body: queryArg.updateHolidayInput,
         }),
         invalidatesTags: ["Leave", "Timesheets"],
+      }),
+      runImport: build.mutation<RunImportApiResponse, RunImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            kind: queryArg.kind,
+            encoding: queryArg.encoding,
+            sheet: queryArg.sheet,
+            columns: queryArg.columns,
+            dateOrder: queryArg.dateOrder,
+            readsDecimals: queryArg.readsDecimals,
+            weekYear: queryArg.weekYear,
+            defaultLocation: queryArg.defaultLocation,
+            defaultReadyWeek: queryArg.defaultReadyWeek,
+            keepsForecasts: queryArg.keepsForecasts,
+            skipsRefusedRows: queryArg.skipsRefusedRows,
+          },
+        }),
+        invalidatesTags: [
+          "Members",
+          "Areas",
+          "Products",
+          "Locations",
+          "Batches",
+          "Availability",
+          "Commitments",
+        ],
+      }),
+      previewImport: build.mutation<
+        PreviewImportApiResponse,
+        PreviewImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/preview`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            kind: queryArg.kind,
+            encoding: queryArg.encoding,
+            sheet: queryArg.sheet,
+            columns: queryArg.columns,
+            dateOrder: queryArg.dateOrder,
+            readsDecimals: queryArg.readsDecimals,
+            weekYear: queryArg.weekYear,
+            defaultLocation: queryArg.defaultLocation,
+            defaultReadyWeek: queryArg.defaultReadyWeek,
+            keepsForecasts: queryArg.keepsForecasts,
+            skipsRefusedRows: queryArg.skipsRefusedRows,
+          },
+        }),
+        invalidatesTags: [],
+      }),
+      buildImportTemplate: build.mutation<
+        BuildImportTemplateApiResponse,
+        BuildImportTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/template`,
+          method: "POST",
+          params: {
+            kind: queryArg.kind,
+          },
+        }),
+        invalidatesTags: [],
       }),
       inviteMembers: build.mutation<
         InviteMembersApiResponse,
@@ -2194,6 +2273,10 @@ export type ReverseDispatchApiArg = {
   dispatchId: string;
   salesReasonInput: SalesReasonInput;
 };
+export type ExportOrganizationApiResponse = /** status 200 OK */ File;
+export type ExportOrganizationApiArg = {
+  includesHistory?: boolean;
+};
 export type ListForecastsApiResponse = /** status 200 OK */ Forecast[];
 export type ListForecastsApiArg = {
   productId: string;
@@ -2216,6 +2299,78 @@ export type UpdateHolidayApiResponse = /** status 200 OK */ Holiday;
 export type UpdateHolidayApiArg = {
   holidayId: string;
   updateHolidayInput: UpdateHolidayInput;
+};
+export type RunImportApiResponse = /** status 200 OK */ ImportSummary;
+export type RunImportApiArg = {
+  kind:
+    | "members"
+    | "products"
+    | "locations"
+    | "batches"
+    | "forecasts"
+    | "commitments";
+  encoding?: "utf-8" | "windows-1252" | "windows-1250" | "windows-1251";
+  sheet?: string;
+  /** The field of each column. Absent accepts the proposal. */
+  columns?: string[];
+  /** Absent means day first, unless a date in the file can only be month first. */
+  dateOrder?: "dayFirst" | "monthFirst";
+  /** Read 1.250 as one and a quarter. */
+  readsDecimals?: boolean;
+  /** The year of weeks that have none. */
+  weekYear?: number;
+  defaultLocation?: string;
+  defaultReadyWeek?: string;
+  /** New batches do not reduce forecasts. */
+  keepsForecasts?: boolean;
+  skipsRefusedRows?: boolean;
+  body: {
+    /** filename of the file being uploaded */
+    filename?: Blob;
+    /** general purpose name for multipart form value */
+    name?: string;
+  };
+};
+export type PreviewImportApiResponse = /** status 200 OK */ ImportSummary;
+export type PreviewImportApiArg = {
+  kind:
+    | "members"
+    | "products"
+    | "locations"
+    | "batches"
+    | "forecasts"
+    | "commitments";
+  encoding?: "utf-8" | "windows-1252" | "windows-1250" | "windows-1251";
+  sheet?: string;
+  /** The field of each column. Absent accepts the proposal. */
+  columns?: string[];
+  /** Absent means day first, unless a date in the file can only be month first. */
+  dateOrder?: "dayFirst" | "monthFirst";
+  /** Read 1.250 as one and a quarter. */
+  readsDecimals?: boolean;
+  /** The year of weeks that have none. */
+  weekYear?: number;
+  defaultLocation?: string;
+  defaultReadyWeek?: string;
+  /** New batches do not reduce forecasts. */
+  keepsForecasts?: boolean;
+  skipsRefusedRows?: boolean;
+  body: {
+    /** filename of the file being uploaded */
+    filename?: Blob;
+    /** general purpose name for multipart form value */
+    name?: string;
+  };
+};
+export type BuildImportTemplateApiResponse = /** status 200 OK */ File;
+export type BuildImportTemplateApiArg = {
+  kind:
+    | "members"
+    | "products"
+    | "locations"
+    | "batches"
+    | "forecasts"
+    | "commitments";
 };
 export type InviteMembersApiResponse = /** status 200 OK */ Invitation[];
 export type InviteMembersApiArg = {
@@ -2876,6 +3031,30 @@ export type Problem = {
     | "sales.exceeds_commitment"
     | "sales.mixed_deliveries"
     | "sales.wrong_product"
+    | "transfer.ambiguous_record"
+    | "transfer.archived_record"
+    | "transfer.broken_quotes"
+    | "transfer.different_product"
+    | "transfer.empty_file"
+    | "transfer.extra_cells"
+    | "transfer.history_too_large"
+    | "transfer.invalid_encoding"
+    | "transfer.missing_columns"
+    | "transfer.not_a_date"
+    | "transfer.not_a_number"
+    | "transfer.not_a_week"
+    | "transfer.not_seven_days"
+    | "transfer.not_whole"
+    | "transfer.own_admin_role"
+    | "transfer.refused_rows"
+    | "transfer.repeated_row"
+    | "transfer.summary_row"
+    | "transfer.too_many_columns"
+    | "transfer.too_many_rows"
+    | "transfer.unknown_choice"
+    | "transfer.unknown_sku"
+    | "transfer.unpacks_too_large"
+    | "transfer.unsupported_file"
     | "updates.ack_not_requested"
     | "updates.no_recipients"
     | "updates.reply_not_allowed"
@@ -3838,6 +4017,153 @@ export type UpdateHolidayInput = {
   date: string;
   isArchived: boolean;
   name: string;
+};
+export type ImportAmbiguity = {
+  readAs: string;
+  value: string;
+};
+export type ImportAmbiguities = {
+  date?: ImportAmbiguity;
+  number?: ImportAmbiguity;
+  week?: ImportAmbiguity;
+};
+export type ImportChange = {
+  detail?: string;
+  label: string;
+  previousQty?: number;
+  qty?: number;
+  row: number;
+  week?: string;
+};
+export type ImportChangeList = {
+  count: number;
+  items: ImportChange[];
+};
+export type ImportColumn = {
+  example: string;
+  field:
+    | "area"
+    | "batchCode"
+    | "botanicalName"
+    | "contractHours"
+    | "customer"
+    | "ignored"
+    | "language"
+    | "lastName"
+    | "location"
+    | "locationCode"
+    | "name"
+    | "payrollNumber"
+    | "picture"
+    | "pottedOn"
+    | "product"
+    | "quantity"
+    | "readyWeek"
+    | "reference"
+    | "roles"
+    | "size"
+    | "sku"
+    | "sownOn"
+    | "stage"
+    | "startDate"
+    | "type"
+    | "unitsPerTray"
+    | "week"
+    | "weekColumn"
+    | "workingHours";
+  header: string;
+};
+export type ImportRefusal = {
+  column: string;
+  problem: Problem;
+  row: number;
+  value: string;
+};
+export type ImportSummary = {
+  ambiguities: ImportAmbiguities;
+  changed: ImportChangeList;
+  columns: ImportColumn[];
+  created: ImportChangeList;
+  createdMemberIds: string[];
+  /** Present when a new batch has no location of its own. */
+  defaultLocation?: string;
+  /** The fields that a column can be mapped to. */
+  fields: (
+    | "area"
+    | "batchCode"
+    | "botanicalName"
+    | "contractHours"
+    | "customer"
+    | "ignored"
+    | "language"
+    | "lastName"
+    | "location"
+    | "locationCode"
+    | "name"
+    | "payrollNumber"
+    | "picture"
+    | "pottedOn"
+    | "product"
+    | "quantity"
+    | "readyWeek"
+    | "reference"
+    | "roles"
+    | "size"
+    | "sku"
+    | "sownOn"
+    | "stage"
+    | "startDate"
+    | "type"
+    | "unitsPerTray"
+    | "week"
+    | "weekColumn"
+    | "workingHours"
+  )[];
+  isMonthFirst: boolean;
+  /** Required fields without a column. No row is read until there are none. */
+  missingFields: (
+    | "area"
+    | "batchCode"
+    | "botanicalName"
+    | "contractHours"
+    | "customer"
+    | "ignored"
+    | "language"
+    | "lastName"
+    | "location"
+    | "locationCode"
+    | "name"
+    | "payrollNumber"
+    | "picture"
+    | "pottedOn"
+    | "product"
+    | "quantity"
+    | "readyWeek"
+    | "reference"
+    | "roles"
+    | "size"
+    | "sku"
+    | "sownOn"
+    | "stage"
+    | "startDate"
+    | "type"
+    | "unitsPerTray"
+    | "week"
+    | "weekColumn"
+    | "workingHours"
+  )[];
+  /** True when a new batch has no ready week of its own. */
+  needsReadyWeek: boolean;
+  newAreas: ImportChangeList;
+  newLocations: ImportChangeList;
+  /** Products that the rows name and that do not exist yet. */
+  newProducts: ImportChangeList;
+  reducedForecasts: ImportChangeList;
+  refusals: ImportRefusal[];
+  refusedCount: number;
+  sheetName?: string;
+  sheetNames: string[];
+  unchangedCount: number;
 };
 export type Invitation = {
   code: string;
@@ -5181,6 +5507,7 @@ export const {
   useLazyListDemandQuery,
   useCreateDispatchMutation,
   useReverseDispatchMutation,
+  useExportOrganizationMutation,
   useListForecastsQuery,
   useLazyListForecastsQuery,
   useSetForecastsMutation,
@@ -5188,6 +5515,9 @@ export const {
   useLazyListHolidaysQuery,
   useCreateHolidayMutation,
   useUpdateHolidayMutation,
+  useRunImportMutation,
+  usePreviewImportMutation,
+  useBuildImportTemplateMutation,
   useInviteMembersMutation,
   usePreviewInvitationMutation,
   useListKnowledgeItemsQuery,

@@ -115,15 +115,16 @@ var rules = map[Permission]rule{
 func listAllPermissions() []Permission { return slices.Sorted(maps.Keys(rules)) }
 
 // Schema implements huma.SchemaProvider.
-func (Role) Schema(huma.Registry) *huma.Schema { return newEnumSchema(AllRoles) }
+func (Role) Schema(huma.Registry) *huma.Schema { return NewEnumSchema(AllRoles) }
 
 // Schema implements huma.SchemaProvider.
-func (Module) Schema(huma.Registry) *huma.Schema { return newEnumSchema(AllModules) }
+func (Module) Schema(huma.Registry) *huma.Schema { return NewEnumSchema(AllModules) }
 
 // Schema implements huma.SchemaProvider.
-func (Permission) Schema(huma.Registry) *huma.Schema { return newEnumSchema(listAllPermissions()) }
+func (Permission) Schema(huma.Registry) *huma.Schema { return NewEnumSchema(listAllPermissions()) }
 
-func newEnumSchema[Value ~string](values []Value) *huma.Schema {
+// NewEnumSchema describes a string type by its values.
+func NewEnumSchema[Value ~string](values []Value) *huma.Schema {
 	schema := &huma.Schema{Type: huma.TypeString}
 	for _, value := range values {
 		schema.Enum = append(schema.Enum, string(value))

@@ -1,3 +1,13 @@
 package httpserver_test
 
-var exporterAccessCases = []accessCase{}
+import (
+	"net/http"
+
+	"growbench/server/internal/apitest"
+)
+
+var exporterAccessCases = []accessCase{
+	{operationID: "exportOrganization", roles: adminRoles, build: func(*apitest.Member) request {
+		return request{http.MethodPost, "/exports", nil}
+	}},
+}

@@ -19,7 +19,7 @@ const (
 	byteOrderMark   = "\uFEFF"
 	// formulaPrefixes are the first characters that make a spreadsheet evaluate a CSV cell.
 	formulaPrefixes = "=+-@\t\r"
-	minColumnWidth  = 10
+	minColumnWidth  = 14
 	maxColumnWidth  = 50
 )
 
@@ -29,6 +29,8 @@ type Sheet struct {
 	Name   string
 	Header []string
 	Rows   [][]any
+	// StreamRows, when set, adds the rows of an XLSX sheet that is too large to hold in Rows.
+	StreamRows func(addRow func(row []any) error) error
 }
 
 // WriteXLSX returns a workbook named "<baseName>.xlsx".
@@ -72,8 +74,18 @@ func addSheet(workbook *excelize.File, sheet Sheet) error {
 			return err
 		}
 	}
-	for index, row := range append([][]any{header}, sheet.Rows...) {
-		if err := writer.SetRow("A"+strconv.Itoa(index+1), row); err != nil {
+	rowCount := 0
+	addRow := func(row []any) error {
+		rowCount++
+		return writer.SetRow("A"+strconv.Itoa(rowCount), row)
+	}
+	for _, row := range append([][]any{header}, sheet.Rows...) {
+		if err := addRow(row); err != nil {
+			return err
+		}
+	}
+	if sheet.StreamRows != nil {
+		if err := sheet.StreamRows(addRow); err != nil {
 			return err
 		}
 	}

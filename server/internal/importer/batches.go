@@ -1,0 +1,220 @@
+package importer
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+
+	"growbench/server/internal/apperror"
+	"growbench/server/internal/calendar"
+	"growbench/server/internal/crop"
+)
+
+// bulkSize is the number of rows that one step stores, which is also how often progress advances.
+const bulkSize = 1000
+
+// batchRow is an accepted row. Its location and stage ids are uuid.Nil when the cells are empty.
+type batchRow struct {
+	*record
+	input  crop.CreateBatchInput
+	change ImportChange
+	stored *crop.Batch
+}
+
+// planBatches reads a stock list: a row that matches a stored batch corrects it, and any other row creates one.
+func (p *plan) planBatches(ctx context.Context, records []*record) error {
+	terms, err := p.crop.ListTerms(ctx, p.actor)
+	if err != nil {
+		return err
+	}
+	stages := slices.DeleteFunc(terms.Stages, func(stage crop.GrowthStage) bool { return stage.ArchivedAt != nil })
+	var batches []crop.Batch
+	if err := p.db.Use(ctx).Where("org_id = ?", p.actor.OrgID).Order("normalized_code").Find(&batches).Error; err != nil {
+		return err
+	}
+	batchesByCode := make(map[string]*crop.Batch, len(batches))
+	for index, batch := range batches {
+		batchesByCode[batch.NormalizedCode] = &batches[index]
+	}
+	var rows []*batchRow
+	for _, r := range records {
+		if row := p.readBatch(r, stages, batchesByCode); r.refusal == nil {
+			rows = append(rows, row)
+		}
+	}
+	matchRowsWithoutCode(rows, batches)
+
+	var inputs []crop.CreateBatchInput
+	for _, row := range rows {
+		if row.stored != nil {
+			p.addBatchUpdate(row)
+		} else if row.input.Quantity == 0 {
+			p.summary.UnchangedCount++
+		} else {
+			p.applyBatchDefaults(row, stages)
+			p.summary.Created.add(row.change)
+			inputs = append(inputs, row.input)
+		}
+	}
+	if err := p.planForecastReductions(ctx, inputs); err != nil {
+		return err
+	}
+	// Batches with a code go first, so that no generated code takes one of theirs.
+	slices.SortStableFunc(inputs, func(left, right crop.CreateBatchInput) int { return min(len(right.Code), 1) - min(len(left.Code), 1) })
+	for chunk := range slices.Chunk(inputs, bulkSize) {
+		addCall(p, p.crop.CreateBatches, chunk)
+	}
+	return nil
+}
+
+func (p *plan) readBatch(r *record, stages []crop.GrowthStage, batchesByCode map[string]*crop.Batch) *batchRow {
+	product := p.readProduct(r)
+	row := &batchRow{record: r, input: crop.CreateBatchInput{
+		ClientID: uuid.New(), Code: r.readText("batchCode", 60), Quantity: r.readRequiredInteger("quantity", 0, crop.MaxQuantity),
+		Stage: p.readStage(r, stages), SownOn: r.readDate("sownOn"), PottedOn: r.readDate("pottedOn"), ReadyWeek: r.readWeek("readyWeek"),
+	}}
+	if row.input.SownOn != nil && row.input.PottedOn != nil && *row.input.PottedOn < *row.input.SownOn {
+		r.refuse("pottedOn", crop.ErrPottedTooEarly)
+	}
+	var location crop.Location
+	if name, code := r.readText("location", 120), r.readText("locationCode", 60); name != "" || code != "" {
+		location = p.findLocation(r, name, code)
+	}
+	if code := crop.NormalizeSearchText(row.input.Code); code != "" {
+		if row.stored = batchesByCode[code]; row.stored != nil && row.stored.ProductID != product.ID {
+			r.refuse("batchCode", errDifferentProduct)
+		}
+		r.claim("batchCode", code)
+	}
+	if r.refusal != nil {
+		return row
+	}
+	row.input.ProductID = p.ensureProduct(r, product, &p.summary.NewProducts).ID
+	if location.Name != "" {
+		row.input.LocationID = p.ensureLocation(r, location, &p.summary.NewLocations).ID
+	}
+	row.change = ImportChange{
+		Row: r.row.Number, Label: product.FormatName(), Detail: strings.Trim(row.input.Code+" · "+location.Name, " ·"), Week: row.input.ReadyWeek, Qty: &row.input.Quantity,
+	}
+	return row
+}
+
+func (p *plan) readStage(r *record, stages []crop.GrowthStage) uuid.UUID {
+	text := normalizeName(r.readText("stage", 120))
+	if text == "" {
+		return uuid.Nil
+	}
+	var choices []string
+	for _, stage := range stages {
+		for _, name := range stage.Name {
+			if normalizeName(name) == text {
+				return stage.ID
+			}
+		}
+		choices = append(choices, p.actor.Localize(stage.Name))
+	}
+	r.refuse("stage", errUnknownChoice.WithParameters(apperror.Parameters{"choices": strings.Join(choices, ", ")}))
+	return uuid.Nil
+}
+
+// matchRowsWithoutCode pairs each such row with an active batch of its product and, when the row names one, its location.
+// Rows whose quantity is unchanged choose first, so that reordering a file changes nothing.
+func matchRowsWithoutCode(rows []*batchRow, batches []crop.Batch) {
+	formatKey := func(productID, locationID uuid.UUID, quantity int) string {
+		return fmt.Sprint(productID, locationID, quantity)
+	}
+	const anyQuantity = -1
+	candidates := newPool[crop.Batch]()
+	for index, batch := range batches {
+		if batch.Quantity > 0 {
+			candidates.add(&batches[index], formatKey(batch.ProductID, batch.LocationID, batch.Quantity), formatKey(batch.ProductID, batch.LocationID, anyQuantity),
+				formatKey(batch.ProductID, uuid.Nil, batch.Quantity), formatKey(batch.ProductID, uuid.Nil, anyQuantity))
+		}
+	}
+	for _, row := range rows {
+		candidates.isTaken[row.stored] = true
+	}
+	for _, pass := range []struct{ isExact, hasLocation bool }{{true, true}, {true, false}, {false, true}, {false, false}} {
+		for _, row := range rows {
+			if row.stored != nil || row.input.Code != "" || pass.hasLocation != (row.input.LocationID != uuid.Nil) {
+				continue
+			}
+			quantity := anyQuantity
+			if pass.isExact {
+				quantity = row.input.Quantity
+			}
+			row.stored = candidates.take(formatKey(row.input.ProductID, row.input.LocationID, quantity))
+		}
+	}
+}
+
+func (p *plan) applyBatchDefaults(row *batchRow, stages []crop.GrowthStage) {
+	if row.input.LocationID == uuid.Nil {
+		p.summary.DefaultLocation = cmp.Or(strings.TrimSpace(p.options.DefaultLocation), FormatTitle(p.actor.DefaultLanguage, "defaultPlace"))
+		row.input.LocationID = p.ensureLocation(row.record, p.findLocation(row.record, p.summary.DefaultLocation, ""), &p.summary.NewLocations).ID
+	}
+	if row.input.ReadyWeek == nil {
+		p.summary.NeedsReadyWeek = true
+		if p.options.DefaultReadyWeek != "" {
+			row.input.ReadyWeek, row.change.Week = &p.options.DefaultReadyWeek, &p.options.DefaultReadyWeek
+		}
+	}
+	if row.input.Stage == uuid.Nil {
+		row.input.Stage = stages[0].ID
+		if row.input.ReadyWeek != nil && *row.input.ReadyWeek <= p.parser.currentWeek {
+			row.input.Stage = stages[len(stages)-1].ID
+		}
+	}
+}
+
+// addBatchUpdate records each difference in the batch's history, as the screens would.
+func (p *plan) addBatchUpdate(row *batchRow) {
+	stored, input := *row.stored, row.input
+	var events []crop.BatchEventInput
+	if input.Quantity != stored.Quantity {
+		events = append(events, crop.BatchEventInput{Kind: crop.AdjustEvent, Qty: &input.Quantity, Reason: FormatTitle(p.actor.DefaultLanguage, "importReason")})
+		row.change.PreviousQty = &stored.Quantity
+	}
+	if input.LocationID != uuid.Nil && input.LocationID != stored.LocationID {
+		events = append(events, crop.BatchEventInput{Kind: crop.MoveEvent, ToLocationID: &input.LocationID})
+	}
+	if stage := cmp.Or(input.Stage, stored.Stage); stage != stored.Stage || isReplaced(stored.ReadyWeek, input.ReadyWeek) {
+		events = append(events, crop.BatchEventInput{Kind: crop.GrowthEvent, Stage: &stage, ReadyWeek: input.ReadyWeek})
+	}
+	hasNewDates := isReplaced(stored.SownOn, input.SownOn) || isReplaced(stored.PottedOn, input.PottedOn)
+	if len(events) == 0 && !hasNewDates {
+		p.summary.UnchangedCount++
+		return
+	}
+	row.change.Detail = stored.Code
+	p.summary.Changed.add(row.change)
+	p.steps = append(p.steps, func(ctx context.Context) error {
+		for _, event := range events {
+			event.ClientID, event.BaseUpdatedAt = uuid.New(), formatVersion(stored)
+			result, err := p.crop.RecordEvent(ctx, p.actor, stored.ID, event)
+			if err != nil {
+				return err
+			}
+			stored = result.Batch
+		}
+		if !hasNewDates {
+			return nil
+		}
+		_, err := p.crop.UpdateBatch(ctx, p.actor, stored.ID, crop.UpdateBatchInput{
+			BaseUpdatedAt: formatVersion(stored), Code: stored.Code, SownOn: cmp.Or(input.SownOn, stored.SownOn), PottedOn: cmp.Or(input.PottedOn, stored.PottedOn),
+		})
+		return err
+	})
+}
+
+func formatVersion(batch crop.Batch) string { return batch.UpdatedAt.Format(time.RFC3339Nano) }
+
+// isReplaced reports whether a cell holds a value other than the stored one.
+func isReplaced[Value calendar.Week | calendar.Date](stored, cell *Value) bool {
+	return cell != nil && (stored == nil || *stored != *cell)
+}

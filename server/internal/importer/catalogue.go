@@ -1,0 +1,62 @@
+package importer
+
+import (
+	"cmp"
+	"context"
+	"reflect"
+
+	"github.com/google/uuid"
+
+	"growbench/server/internal/crop"
+)
+
+// planProducts creates and updates products. An empty cell keeps the stored value, as it does in every kind.
+func (p *plan) planProducts(_ context.Context, records []*record) error {
+	for _, r := range records {
+		stored := p.readProduct(r)
+		product := stored
+		product.BotanicalName = cmp.Or(r.readText("botanicalName", 120), stored.BotanicalName)
+		product.UnitsPerTray = cmp.Or(r.readInteger("unitsPerTray", 1, 10_000), stored.UnitsPerTray)
+		product.IconName = cmp.Or(r.readText("picture", 40), stored.IconName)
+		product.SKU = cmp.Or(stored.SKU, r.readText("sku", 60))
+		if name, size := cmp.Or(r.readName("product"), stored.Name), r.readText("size", 40); normalizeName(name, size) != normalizeName(stored.Name, stored.Size) {
+			product.Name, product.Size = name, cmp.Or(size, stored.Size)
+		}
+		if r.refusal != nil {
+			continue
+		}
+		product = p.ensureProduct(r, product, &p.summary.Created)
+		if r.claim("product", product.ID.String()) && stored.ID != uuid.Nil {
+			change := ImportChange{Row: r.row.Number, Label: product.FormatName(), Detail: product.SKU}
+			addUpdate(p, !reflect.DeepEqual(product, stored), change, p.crop.UpdateProduct, product.ID, crop.UpdateProductInput{ProductInput: toProductInput(product)})
+		}
+	}
+	return nil
+}
+
+func (p *plan) planLocations(_ context.Context, records []*record) error {
+	for _, r := range records {
+		name, code, areaName := r.readName("location"), r.readText("locationCode", 60), r.readText("area", 80)
+		if name == "" && code == "" {
+			requireValue[string](r, "location", nil)
+		}
+		stored := p.findLocation(r, name, code)
+		if r.refusal != nil || (stored.ID != uuid.Nil && !r.claim("location", stored.ID.String())) {
+			continue
+		}
+		location := stored
+		if areaName != "" {
+			location.AreaID = p.ensureArea(r, areaName)
+		}
+		if stored.ID == uuid.Nil {
+			r.claim("location", p.ensureLocation(r, location, &p.summary.Created).ID.String())
+			continue
+		}
+		if code != "" {
+			location.Name = cmp.Or(name, stored.Name)
+		}
+		change := ImportChange{Row: r.row.Number, Label: location.Name, Detail: location.Code}
+		addUpdate(p, location != stored, change, p.crop.UpdateLocation, location.ID, crop.UpdateLocationInput{LocationInput: toLocationInput(location)})
+	}
+	return nil
+}

@@ -1,0 +1,182 @@
+package importer
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"growbench/server/internal/crop"
+	"growbench/server/internal/organization"
+)
+
+// directory finds the areas, products and locations that rows name, those that the plan will create included.
+type directory struct {
+	areaIDsByName   map[string]uuid.UUID
+	productsByID    map[uuid.UUID]*crop.Product
+	productsBySKU   map[string]*crop.Product
+	productsByName  map[string][]*crop.Product
+	locationsByCode map[string]*crop.Location
+	locationsByName map[string][]*crop.Location
+}
+
+// nameNormalizer makes "Lavender 'Hidcote' 2L" and "Lavender ‘Hidcote’ 2 L" the same name.
+var nameNormalizer = strings.NewReplacer(" ", "", "'", "", "‘", "", "’", "", `"`, "", "“", "", "”", "", ",", ".")
+
+func normalizeName(parts ...string) string {
+	return nameNormalizer.Replace(crop.NormalizeSearchText(strings.Join(parts, "")))
+}
+
+func (p *plan) loadDirectory(ctx context.Context) error {
+	p.directory = directory{
+		areaIDsByName: map[string]uuid.UUID{}, productsByID: map[uuid.UUID]*crop.Product{},
+		productsBySKU: map[string]*crop.Product{}, productsByName: map[string][]*crop.Product{},
+		locationsByCode: map[string]*crop.Location{}, locationsByName: map[string][]*crop.Location{},
+	}
+	areas, err := p.organizations.ListAreas(ctx, p.actor)
+	if err != nil {
+		return err
+	}
+	for _, area := range areas {
+		if area.ArchivedAt == nil {
+			p.areaIDsByName[normalizeName(area.Name)] = area.ID
+		}
+	}
+	products, err := p.crop.ListProducts(ctx, p.actor)
+	if err != nil {
+		return err
+	}
+	for index := range products {
+		p.indexProduct(&products[index])
+	}
+	locations, err := p.crop.ListLocations(ctx, p.actor)
+	for index := range locations {
+		p.indexLocation(&locations[index])
+	}
+	return err
+}
+
+func (d directory) indexProduct(product *crop.Product) {
+	d.productsByID[product.ID] = product
+	if product.SKU != "" {
+		d.productsBySKU[strings.ToLower(product.SKU)] = product
+	}
+	if product.ArchivedAt == nil {
+		name := normalizeName(product.Name, product.Size)
+		d.productsByName[name] = append(d.productsByName[name], product)
+	}
+}
+
+func (d directory) indexLocation(location *crop.Location) {
+	d.locationsByCode[strings.ToLower(location.Code)] = location
+	if location.ArchivedAt == nil {
+		name := normalizeName(location.Name)
+		d.locationsByName[name] = append(d.locationsByName[name], location)
+	}
+}
+
+// ensureArea returns the id of the area with this name, and plans to create it when there is none.
+func (p *plan) ensureArea(r *record, name string) uuid.UUID {
+	key := normalizeName(name)
+	if p.areaIDsByName[key] == uuid.Nil {
+		p.areaIDsByName[key] = uuid.New()
+		p.summary.NewAreas.add(ImportChange{Row: r.row.Number, Label: name})
+		addCall(p, p.organizations.CreateArea, organization.CreateAreaInput{ClientID: p.areaIDsByName[key], Name: name})
+	}
+	return p.areaIDsByName[key]
+}
+
+// readProduct returns the stored product that the row names, or a new one without an id, for ensureProduct.
+func (p *plan) readProduct(r *record) crop.Product {
+	named := crop.Product{Name: r.readName("product"), Size: r.readText("size", 40), SKU: r.readText("sku", 60)}
+	if stored := p.productsBySKU[strings.ToLower(named.SKU)]; stored != nil {
+		if stored.ArchivedAt != nil {
+			r.refuse("sku", errArchivedRecord)
+		}
+		return *stored
+	}
+	if named.Name == "" && named.SKU != "" {
+		r.refuse("sku", errUnknownSKU)
+	} else if named.Name == "" {
+		requireValue[string](r, "product", nil)
+	}
+	// A product with another SKU is another product, whatever its name.
+	candidates := slices.DeleteFunc(slices.Clone(p.productsByName[normalizeName(named.Name, named.Size)]), func(product *crop.Product) bool {
+		return named.SKU != "" && product.SKU != ""
+	})
+	if len(candidates) > 1 {
+		r.refuse("product", errAmbiguousRecord)
+	}
+	if len(candidates) > 0 {
+		return *candidates[0]
+	}
+	return named
+}
+
+// ensureProduct plans to create a product that has no id yet, and lists it in created.
+func (p *plan) ensureProduct(r *record, product crop.Product, created *ImportChangeList) crop.Product {
+	if product.ID == uuid.Nil {
+		product.ID = uuid.New()
+		p.indexProduct(&product)
+		created.add(ImportChange{Row: r.row.Number, Label: product.FormatName(), Detail: product.SKU})
+		addCall(p, p.crop.CreateProduct, crop.CreateProductInput{ClientID: product.ID, ProductInput: toProductInput(product)})
+	}
+	return product
+}
+
+func toProductInput(product crop.Product) crop.ProductInput {
+	return crop.ProductInput{
+		Name: product.Name, SKU: product.SKU, Size: product.Size, BotanicalName: product.BotanicalName, UnitsPerTray: product.UnitsPerTray, IconName: product.IconName,
+	}
+}
+
+// findLocation returns the stored location with this code or name, or a new one without an id, for ensureLocation.
+func (p *plan) findLocation(r *record, name, code string) crop.Location {
+	candidates := p.locationsByName[normalizeName(name)]
+	if stored := p.locationsByCode[strings.ToLower(cmp.Or(code, name))]; stored != nil {
+		candidates = []*crop.Location{stored}
+	} else if code != "" || len(candidates) == 0 {
+		return crop.Location{Name: cmp.Or(name, code), Code: code}
+	}
+	if len(candidates) > 1 {
+		r.refuse("location", errAmbiguousRecord)
+	} else if candidates[0].ArchivedAt != nil {
+		r.refuse("location", errArchivedRecord)
+	}
+	return *candidates[0]
+}
+
+// ensureLocation plans to create a location that has no id yet, and lists it in created.
+func (p *plan) ensureLocation(r *record, location crop.Location, created *ImportChangeList) crop.Location {
+	if location.ID != uuid.Nil {
+		return location
+	}
+	location.ID = uuid.New()
+	for number := len(p.locationsByCode) + 1; location.Code == "" || p.locationsByCode[strings.ToLower(location.Code)] != nil; number++ {
+		location.Code = fmt.Sprintf("L-%d", number)
+	}
+	if location.AreaID == uuid.Nil {
+		location.AreaID = p.ensureDefaultArea(r)
+	}
+	p.indexLocation(&location)
+	created.add(ImportChange{Row: r.row.Number, Label: location.Name, Detail: location.Code})
+	addCall(p, p.crop.CreateLocation, crop.CreateLocationInput{ClientID: location.ID, LocationInput: toLocationInput(location)})
+	return location
+}
+
+func toLocationInput(location crop.Location) crop.LocationInput {
+	return crop.LocationInput{AreaID: location.AreaID, Code: location.Code, Name: location.Name}
+}
+
+// ensureDefaultArea returns the only area, or else one named "Nursery".
+func (p *plan) ensureDefaultArea(r *record) uuid.UUID {
+	if len(p.areaIDsByName) == 1 {
+		for _, id := range p.areaIDsByName {
+			return id
+		}
+	}
+	return p.ensureArea(r, FormatTitle(p.actor.DefaultLanguage, "defaultPlace"))
+}
