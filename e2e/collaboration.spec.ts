@@ -221,6 +221,8 @@ test("a printed label's QR code opens its batch", async ({ nursery, openApp }) =
   const label = (await openDocument(page, 'Print')).locator('.label');
   await expect(label).toHaveText(/Rosemary <b>&\s+2 L\s+B-2/);
 
+  // Three times the screen's 96 dpi is about a label printer's resolution.
+  await label.page().addStyleTag({ content: 'body { zoom: 3; }' });
   const { data, width, height } = PNG.sync.read(await label.screenshot());
   const scannedText = jsQR(new Uint8ClampedArray(data), width, height)?.data ?? '';
   await page.reload();

@@ -64,7 +64,7 @@ export function Composer({ context, onSent }: { context: ThreadContext; onSent: 
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={1.6}
           maxLength={MAX_TEXT_LENGTH}
-          className={`min-w-0 flex-1 rounded-3xl bg-field px-3.5 py-3 font-regular text-[16px] leading-[22px] text-ink outline-none ${text === '' ? 'h-12' : 'max-h-32 min-h-12'}`}
+          className={`min-w-0 flex-1 rounded-3xl bg-field px-3.5 py-3 font-regular text-[16px] leading-[22px] text-ink outline-none placeholder:text-muted ${text === '' ? 'h-12' : 'max-h-32 min-h-12'}`}
           value={text}
           onChangeText={(changedText) => change({ text: changedText })}
         />

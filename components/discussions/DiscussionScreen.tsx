@@ -1,4 +1,4 @@
-import speechBalloon from '@iconify-icons/fluent-emoji-flat/speech-balloon';
+import speechBubble from '@iconify-icons/fluent-emoji-flat/left-speech-bubble';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -122,7 +122,7 @@ export function DiscussionScreen({ route }: RouteProps<ThreadContext>) {
               messages?.length === 0 && (
                 <View className="absolute inset-0 overflow-hidden">
                   <EmptyState
-                    picture={speechBalloon}
+                    picture={speechBubble}
                     title={t('discussions.noMessages')}
                     message={t('discussions.noMessagesHint')}
                     action={{

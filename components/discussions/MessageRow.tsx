@@ -32,13 +32,15 @@ export function MessageRow({ currentMessage, previousMessage, position }: Messag
       )}
       <View className={`flex-row gap-2 ${isOwn ? 'justify-end pl-12' : 'pr-6'}`}>
         {!isOwn && <View className="w-8">{showsAuthor && <Avatar name={user.name ?? ''} size={32} />}</View>}
-        <View className={`shrink gap-1 rounded-2xl px-3 py-2 ${isOwn ? 'bg-success-soft' : 'bg-field'}`}>
+        <View
+          className={`shrink gap-1 rounded-2xl px-3 py-2 ${photoKeys.length > 0 ? 'max-w-[220px]' : ''} ${isOwn ? 'bg-success-soft' : 'bg-field'}`}
+        >
           {showsAuthor && (
             <Text variant="captionStrong" color="success">
               {user.name}
             </Text>
           )}
-          <PhotoStrip photoKeys={photoKeys} size={photoKeys.length === 1 ? 180 : 92} />
+          <PhotoStrip photoKeys={photoKeys} size={photoKeys.length === 1 ? 196 : 94} />
           {text ? <Text selectable>{text}</Text> : null}
           <Text variant="tab" color="muted" className="self-end">
             {formatTime(createdAt)}

@@ -1,4 +1,4 @@
-import speechBalloon from '@iconify-icons/fluent-emoji-flat/speech-balloon';
+import speechBubble from '@iconify-icons/fluent-emoji-flat/left-speech-bubble';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -49,7 +49,7 @@ export function ThreadList() {
       getKey={(thread) => thread.id}
       renderItem={(thread) => <ThreadCard thread={thread} />}
       empty={{
-        picture: speechBalloon,
+        picture: speechBubble,
         title: t('discussions.noThreads'),
         message: t('discussions.noThreadsHint'),
         action: { label: t('discussions.findBatch'), onPress: () => navigation.navigate('Home', { screen: 'Crop' }) },

@@ -39,7 +39,7 @@ function SegmentTab({ segment, unreadCount, isSelected, onPress }: SegmentTabPro
     >
       <View>
         <Icon name={segmentIcons[segment]} size={22} color={isSelected ? 'success' : 'muted'} />
-        <CountBadge count={unreadCount} className="absolute -top-1 left-4" />
+        <CountBadge count={unreadCount} className="absolute -top-0.5 left-6" />
       </View>
       <Text variant={isSelected ? 'captionStrong' : 'caption'} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}

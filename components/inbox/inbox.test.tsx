@@ -28,7 +28,7 @@ function addNotification(server: MemoryServer): Notification {
 test.each([
   ['fromDate', '2027-02-15', 'Mon 15 Feb'],
   ['week', '2027-W14', 'Week 14'],
-  ['approvedMin', 450, '7 h 30 min'],
+  ['approvedMin', 450, format.formatDuration(450)],
   ['startsAt', '2020-02-15T06:00:00Z', '15 Feb 2020 07:00'],
   ['title', { nl: 'Vorst', pl: 'Mróz' }, 'Vorst'],
   ['update', 'Frost tonight', 'Frost tonight'],

@@ -31,7 +31,7 @@ export function PhotoThumbnail({ photoKey, uri, size = 72, isRound, fallback }: 
   return (
     <View
       aria-hidden
-      className={`items-center justify-center overflow-hidden bg-field ${isRound ? 'rounded-full' : 'rounded-xl'}`}
+      className={`items-center justify-center overflow-hidden bg-border ${isRound ? 'rounded-full' : 'rounded-xl'}`}
       style={{ width: size, height: size }}
     >
       {fallback ?? <Icon name="image-outline" color="muted" />}

@@ -50,7 +50,7 @@ async function openNote() {
   await renderApp({ server });
   await openTab('Crop');
   await pressButton(/B-1001/);
-  await pressButton('Note or photo');
+  await pressButton(/Note or photo/);
   return server;
 }
 

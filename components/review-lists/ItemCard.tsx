@@ -64,7 +64,7 @@ export function ItemCard({ item, onPress, onMark }: ItemCardProps) {
             <Text variant="heading" className="flex-1">
               {item.productName}
             </Text>
-            <Text variant="header" isTabular>
+            <Text variant="header" isTabular className="shrink-0">
               {formatNumber(quantity)}
             </Text>
           </View>

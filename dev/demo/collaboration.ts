@@ -109,6 +109,16 @@ async function loadReviewList({ admin, today, getInstant }: Demo, plan: ListPlan
   }
 }
 
+/** Leaves only the last few days' notifications unread. */
+async function readOldNotifications({ admin, people, getInstant }: Demo) {
+  const readUntil = Date.parse(getInstant(-3, '23:59'));
+  for (const person of [admin, ...Object.values(people)]) {
+    const { items } = await person.call('listNotifications', { limit: 200 });
+    const id = items.find(({ createdAt }) => Date.parse(createdAt) < readUntil)?.id;
+    if (id) await person.call('markNotificationsRead', { readNotificationsInput: { id, includesEarlier: true } });
+  }
+}
+
 export async function loadCollaboration(demo: Demo): Promise<void> {
   const { sanne, joost, marta, ion, oksana, luis, carmen, lotte } = demo.people;
   const plans: ListPlan[] = [
@@ -151,4 +161,5 @@ export async function loadCollaboration(demo: Demo): Promise<void> {
   ];
   for (const plan of plans) await loadReviewList(demo, plan);
   await loadDiscussions(demo);
+  await readOldNotifications(demo);
 }

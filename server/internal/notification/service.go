@@ -35,7 +35,12 @@ type UnreadNotifications struct {
 // ReadNotificationsInput is the request to mark notifications as read.
 type ReadNotificationsInput struct {
 	ID              int64 `json:"id"`
-	IncludesEarlier bool  `json:"includesEarlier,omitempty" doc:"Also marks every notification with a lower id."`
+	IncludesEarlier bool  `json:"includesEarlier,omitempty" doc:"Also marks every notification that is listed below it."`
+}
+
+type sortKey struct {
+	CreatedAt time.Time
+	ID        int64
 }
 
 // Service implements the package's use cases.
@@ -63,19 +68,19 @@ func (s *Service) RegisterRoutes(router *endpoint.Router) {
 // ListNotifications returns the member's notifications, newest first.
 func (s *Service) ListNotifications(ctx context.Context, actor *access.Principal, request *database.PageRequest) (page database.Page[Notification], err error) {
 	query := s.selectOwn(ctx, actor)
-	var lastID int64
-	hasCursor, err := request.DecodeCursor(&lastID)
+	var last sortKey
+	hasCursor, err := request.DecodeCursor(&last)
 	if err != nil {
 		return page, err
 	}
 	if hasCursor {
-		query = query.Where("id < ?", lastID)
+		query = query.Where("(created_at, id) < (?, ?)", last.CreatedAt, last.ID)
 	}
 	var notifications []Notification
-	if err := query.Order("id DESC").Limit(request.Limit + 1).Find(&notifications).Error; err != nil {
+	if err := query.Order("created_at DESC, id DESC").Limit(request.Limit + 1).Find(&notifications).Error; err != nil {
 		return page, err
 	}
-	return database.NewPage(*request, notifications, func(notification Notification) int64 { return notification.ID })
+	return database.NewPage(*request, notifications, func(notification Notification) sortKey { return sortKey{notification.CreatedAt, notification.ID} })
 }
 
 // CountUnread counts the member's unread notifications, up to maxUnreadCount.
@@ -89,7 +94,7 @@ func (s *Service) CountUnread(ctx context.Context, actor *access.Principal) (unr
 func (s *Service) MarkRead(ctx context.Context, actor *access.Principal, input ReadNotificationsInput) error {
 	condition := "id = ?"
 	if input.IncludesEarlier {
-		condition = "id <= ?"
+		condition = "(created_at, id) <= (SELECT created_at, id FROM notifications WHERE id = ?)"
 	}
 	result := s.selectOwn(ctx, actor).Where("read_at IS NULL").Where(condition, input.ID).Update("read_at", actor.Now)
 	if result.Error != nil || result.RowsAffected == 0 {
