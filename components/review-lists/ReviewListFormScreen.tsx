@@ -19,12 +19,14 @@ import {
   type RouteProps,
 } from '@/components/common';
 import { toLocationOption, useLocations } from '@/components/crop';
-import { useCreateReviewListMutation } from '@/services/api';
+import { useCreateReviewListMutation, type CreateReviewListInput } from '@/services/api';
 import { useProfile } from '@/store';
 import { addDays } from '@/utils/dates';
 
 const MAX_BATCH_COUNT = 500;
 const DEFAULT_DUE_DAY_COUNT = 7;
+
+type FormValues = Omit<CreateReviewListInput, 'clientId' | 'batchIds'> & { memberIds: string[] };
 
 const batchSchema = yup.object({ name: requiredText(80) });
 const locationSchema = batchSchema.shape({ locationIds: requiredList() });
@@ -42,13 +44,13 @@ export function ReviewListFormScreen({ route }: RouteProps<{ batchIds?: string[]
     ({ id, roles, startDate }) => id !== member.id && startDate <= today && roles.some((role) => role !== 'sales'),
   );
   const [createList] = useCreateReviewListMutation();
-  const form = useForm({
+  const form = useForm<FormValues>({
     initialValues: {
       name: t('reviewLists.defaultName', {
         subject: getLocation(locationId)?.name ?? formatDate(today),
       }).slice(0, 80),
-      dueOn: addDays(today, DEFAULT_DUE_DAY_COUNT) as string | undefined,
-      memberIds: [] as string[],
+      dueOn: addDays(today, DEFAULT_DUE_DAY_COUNT),
+      memberIds: [],
       ...(!batchIds && { locationIds: locationId ? [locationId] : [] }),
     },
     schema: batchIds ? batchSchema : locationSchema,
