@@ -5252,7 +5252,7 @@ components:
           format: int64
           type: integer
         includesEarlier:
-          description: Also marks every notification with a lower id.
+          description: Also marks every notification that is listed below it.
           type: boolean
       required:
         - id

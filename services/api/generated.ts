@@ -4887,7 +4887,7 @@ export type PageNotification = {
 };
 export type ReadNotificationsInput = {
   id: number;
-  /** Also marks every notification with a lower id. */
+  /** Also marks every notification that is listed below it. */
   includesEarlier?: boolean;
 };
 export type UnreadNotifications = {
