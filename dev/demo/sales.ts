@@ -1,5 +1,5 @@
 import type { Commitment, CommitmentLineInput, ProductAvailability } from '@/services/api';
-import { addWeeks, getWeekOfDate } from '@/utils/dates';
+import { addDays, addWeeks, getWeekOfDate } from '@/utils/dates';
 
 import type { ApiClient } from '../apiClient';
 import { FEATURED_BATCH_CODE } from './crop';
@@ -63,7 +63,7 @@ function setForecasts(demo: Demo, productId: string, quantitiesByOffset: Record<
 async function loadFeaturedProduct(demo: Demo): Promise<string> {
   const client = demo.people.tom.at(demo.getInstant(-6, '10:20'));
   const { items } = await client.call('searchBatches', { q: FEATURED_BATCH_CODE });
-  const { id: batchId, productId } = items.find(({ code }) => code === FEATURED_BATCH_CODE)!;
+  const { id: batchId, productId, locationId } = items.find(({ code }) => code === FEATURED_BATCH_CODE)!;
   const sell = (customerIndex: number, weekOffset: number, type: Sale['type'], qty: number) =>
     createSale(demo, client, {
       customerName: CUSTOMERS[customerIndex]!,
@@ -72,6 +72,20 @@ async function loadFeaturedProduct(demo: Demo): Promise<string> {
       lines: [{ productId, qty }],
     });
 
+  const { stages } = await client.call('listCropTerms', undefined);
+  for (const [weekOffset, quantity] of [200, 480].entries()) {
+    await demo.people.joost.at(demo.getInstant(-60, '08:40')).call('createBatch', {
+      createBatchInput: {
+        ...{ productId, locationId, quantity },
+        clientId: crypto.randomUUID(),
+        code: `B-${2391 + weekOffset}`,
+        stage: stages.at(-1 - weekOffset)!.id,
+        sownOn: addDays(demo.today, -150),
+        readyWeek: getWeek(demo, weekOffset),
+        isInForecast: false,
+      },
+    });
+  }
   await setForecasts(demo, productId, { 2: 100, 4: 200, 9: 1200, 11: 900 });
   const week = getWeek(demo, 0);
   const [row] = await demo.people.tom.call('getAvailability', { productId, fromWeek: week, toWeek: week });

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { Card, Tag, Text, type Tone } from '@/components/common';
 import { ProductPicture, useProducts } from '@/components/crop';
 import type { Commitment, CommitmentSummary } from '@/services/api';
-import { joinParts } from '@/utils/text';
 
 import { Figure } from '../Figure';
 
@@ -29,26 +28,27 @@ function ProgressTag({ commitment }: { commitment: CommitmentSummary }) {
   return <Tag tone="success" icon="check" label={t('sales.assigned')} />;
 }
 
-export function CommitmentTags({ commitment }: { commitment: CommitmentSummary }) {
+export function CommitmentTags({ commitment, caption }: { commitment: CommitmentSummary; caption?: string }) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <View className="shrink flex-row flex-wrap items-center gap-1.5">
       <Tag tone={typeTones[commitment.type]} label={t(`sales.types.${commitment.type}`)} />
       <ProgressTag commitment={commitment} />
+      {caption ? <Text variant="caption">{caption}</Text> : null}
     </View>
   );
 }
 
 interface CommitmentCardProps {
   commitment: CommitmentSummary;
-  /** False where the screen already names the customer. */
+  /** These two are false where the screen already names the customer or the reference. */
   showsCustomer?: boolean;
+  showsReference?: boolean;
 }
 
-export function CommitmentCard({ commitment, showsCustomer = true }: CommitmentCardProps) {
+export function CommitmentCard({ commitment, showsCustomer = true, showsReference = true }: CommitmentCardProps) {
   const navigation = useNavigation();
   const productName = useProducts().getProductName(commitment.productId);
-  const detail = joinParts(showsCustomer && productName, commitment.reference);
   return (
     <Card
       className="flex-row items-center gap-3"
@@ -59,11 +59,11 @@ export function CommitmentCard({ commitment, showsCustomer = true }: CommitmentC
         <View className="flex-row gap-2">
           <View className="flex-1">
             <Text variant="heading">{showsCustomer ? commitment.customerName : productName}</Text>
-            {detail ? <Text variant="detail">{detail}</Text> : null}
+            {showsCustomer && <Text variant="detail">{productName}</Text>}
           </View>
           <Figure value={commitment.qty} />
         </View>
-        <CommitmentTags commitment={commitment} />
+        <CommitmentTags commitment={commitment} caption={showsReference ? commitment.reference : undefined} />
       </View>
     </Card>
   );

@@ -71,6 +71,7 @@ export function ProposalCard({ detail: { commitment, batches, changes }, onSaved
         <Button
           label={t('sales.shortage.dismiss')}
           variant="text"
+          className="-mb-2"
           isLoading={dismissal.isRunning}
           onPress={dismissal.run}
         />

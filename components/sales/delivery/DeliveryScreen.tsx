@@ -88,7 +88,7 @@ function DeliveryContent({ delivery, terms }: { delivery: Delivery; terms: Commi
         </View>
       </View>
       {delivery.commitments.map((commitment) => (
-        <CommitmentCard key={commitment.id} commitment={{ ...commitment, reference: '' }} showsCustomer={false} />
+        <CommitmentCard key={commitment.id} commitment={commitment} showsCustomer={false} showsReference={false} />
       ))}
       <AssignAllButton commitments={delivery.commitments} />
       {delivery.pickingLines.length > 0 && (

@@ -86,9 +86,27 @@ func (s *Service) SetAllocations(ctx context.Context, actor *access.Principal, c
 			}
 			changes.setAllocation(key, previousQty, qty)
 		}
-		if timelyQty >= summary.AllocatedQty-summary.LateQty+summary.ShortQty {
+		isResolved, err := s.isShortageResolved(ctx, actor, summary, timelyQty)
+		if isResolved {
 			changes.resolvedIDs = append(changes.resolvedIDs, commitmentID)
 		}
-		return nil
+		return err
 	})
+}
+
+// isShortageResolved reports whether timelyQty allocated plants end a commitment's alert. Replacing the lost quantity
+// is enough only while the week has stock for the unallocated rest.
+func (s *Service) isShortageResolved(ctx context.Context, actor *access.Principal, summary CommitmentSummary, timelyQty int) (bool, error) {
+	if summary.ShortQty == 0 || timelyQty == summary.GetOpenQty() {
+		return true, nil
+	}
+	if timelyQty < summary.AllocatedQty-summary.LateQty+summary.ShortQty {
+		return false, nil
+	}
+	position, err := s.loadPosition(ctx, actor, summary.ProductID)
+	if err != nil {
+		return false, err
+	}
+	currentWeek := actor.Today().Week()
+	return CalculateAvailability(position, currentWeek, []calendar.Week{summary.getDueWeek(currentWeek)})[0].Available >= 0, nil
 }

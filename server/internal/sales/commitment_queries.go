@@ -2,7 +2,6 @@ package sales
 
 import (
 	"context"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -138,24 +137,28 @@ func (s *Service) listAssignableBatches(ctx context.Context, actor *access.Princ
 	if err != nil {
 		return nil, err
 	}
-	var allocations []Allocation
-	if err := s.db.Use(ctx).Where("commitment_id = ?", commitment.ID).Find(&allocations).Error; err != nil {
+	commitments, err := s.loadOpenCommitments(ctx, actor, commitment.ProductID)
+	if err != nil {
 		return nil, err
 	}
-	allocatedQuantities := map[uuid.UUID]int{}
-	for _, allocation := range allocations {
-		allocatedQuantities[allocation.BatchID] = allocation.Qty
-	}
 	currentWeek := actor.Today().Week()
+	dueWeek := commitment.getDueWeek(currentWeek)
+	allocatedQuantities, heldQty := map[uuid.UUID]int{}, 0
+	for index, stockDemand := range listStockDemand(position, commitments, currentWeek, dueWeek) {
+		if commitments[index].ID == commitment.ID {
+			for _, allocation := range commitments[index].allocations {
+				allocatedQuantities[allocation.batchID] = allocation.qty
+			}
+			break
+		}
+		heldQty += stockDemand
+	}
 	var batches []AssignableBatch
 	for _, batch := range stock {
 		if allocatedQty := allocatedQuantities[batch.ID]; allocatedQty > 0 || batch.FreeQty > 0 {
-			batches = append(batches, AssignableBatch{StockBatch: batch, IsLate: !isReadyBy(batch.ReadyWeek, commitment.getDueWeek(currentWeek)), AllocatedQty: allocatedQty})
+			batches = append(batches, AssignableBatch{StockBatch: batch, IsLate: !isReadyBy(batch.ReadyWeek, dueWeek), AllocatedQty: allocatedQty})
 		}
 	}
-	previousWeek := commitment.Week.AddWeeks(-1)
-	weeks := position.listWeeks(previousWeek)
-	heldQty := position.calculateBalances(currentWeek, weeks)[slices.Index(weeks, previousWeek)].stockDemand
 	ProposeAllocations(batches, commitment.GetOpenQty(), heldQty)
 	return batches, nil
 }

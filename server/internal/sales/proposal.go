@@ -17,8 +17,8 @@ type AssignableBatch struct {
 // ProposeAllocations sets ProposedQty on batches, which must be ordered oldest first.
 //
 // It keeps the timely allocations and fills openQty from batches that are ready in time: the earliest ready week first,
-// and within a week from the fewest locations. It leaves the oldest heldQty free plants to earlier weeks' unallocated
-// demand. Late allocations stay only as far as nothing timely replaces them.
+// and within a week from the fewest locations. It leaves the oldest heldQty free plants to the unallocated demand
+// that stock serves first. Late allocations stay only as far as nothing timely replaces them.
 func ProposeAllocations(batches []AssignableBatch, openQty, heldQty int) {
 	remainingQty := openQty
 	spareQuantities := make([]int, len(batches))

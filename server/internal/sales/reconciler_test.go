@@ -126,6 +126,19 @@ func TestAssigningTheReplacementEndsTheAlert(t *testing.T) {
 	assert.Empty(t, f.listCommitmentIDs("isShort=true"))
 }
 
+func TestAssigningWhatAnOrderLeavesDoesNotEndAReservationsAlert(t *testing.T) {
+	f := newFixture(t)
+	batch := f.createStock(500)
+	reservation := f.CreateCommitment(f.productID, 150, body{"type": "reservation"})
+	f.CreateCommitment(f.productID, 300)
+	f.Admin.RecordLoss(batch.ID, 90)
+	require.Equal(t, []int{110}, listProposed(f.GetCommitment(reservation.ID).Batches))
+
+	f.SendAllocation(reservation.ID, batch.ID, 110).RequireOK()
+
+	assert.Equal(t, 40, f.getSummary(reservation).ShortQty)
+}
+
 func TestDismissingEndsTheAlert(t *testing.T) {
 	f := newFixture(t)
 	batch := f.createStock(200)
