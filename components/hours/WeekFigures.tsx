@@ -9,9 +9,7 @@ const NO_VALUE = '–';
 
 export function WeekFigures({ sheet }: { sheet: Timesheet }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  // In a narrow column a number must wrap together with its unit.
-  const formatDuration = (minutes: number) => format.formatDuration(minutes).replace(/(\d) /g, '$1\u00A0');
+  const { formatDuration } = useFormat();
   const hasPlanning = useProfile().organization.modules.includes('planning');
   return (
     <View className="flex-row gap-2">
