@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, Notice, SegmentedControl, showSuccess, useFormat, type RouteProps } from '@/components/common';
+import {
+  FormScreen,
+  Notice,
+  SegmentedControl,
+  showSuccess,
+  useFormat,
+  useToday,
+  type RouteProps,
+} from '@/components/common';
 import { useGetScheduleQuery } from '@/services/api';
 import { useProfile } from '@/store';
 
@@ -25,6 +33,7 @@ export function ActivityLogScreen({ route: { params } }: RouteProps<{ assignment
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { timeZone } = useFormat();
+  const today = useToday();
   const { member } = useProfile();
   const assignments = useGetScheduleQuery(undefined, CACHED).data?.assignments ?? [];
   const assignment = assignments.find(({ id }) => id === params.assignmentId);
@@ -86,7 +95,7 @@ export function ActivityLogScreen({ route: { params } }: RouteProps<{ assignment
         />
       )}
       {isBusy && <RunningCard running={running} />}
-      {!assignment && <WorkFields form={form} assignments={assignments} />}
+      {!assignment && <WorkFields form={form} assignments={assignments} date={isStarting ? today : form.values.date} />}
       {safety.isRequired && (
         <Notice icon="shield-alert" message={t('activity.safetyFirst')} onPress={() => safety.openItems()} />
       )}

@@ -6,7 +6,7 @@ import { useLocations } from '@/components/crop';
 import { useSafetyStatus } from '@/components/knowledge';
 import { describeCrop, useActivityTypes, WorkHeading } from '@/components/planner';
 import type { AssignmentDetail } from '@/services/api';
-import { joinParts } from '@/utils/text';
+import { getFirstName, joinParts } from '@/utils/text';
 
 import { getPlannedPeriod } from './periods';
 import { useLoggedWork } from './useLoggedWork';
@@ -74,7 +74,11 @@ export function AssignmentCard({ assignment, isExpanded, onPress }: AssignmentCa
       )}
       {isExpanded && (
         <Text variant="detail">
-          {joinParts(describeCrop(assignment) && duration, assignment.crewName, names.length > 1 && names.join(', '))}
+          {joinParts(
+            assignment.crewName,
+            names.length > 1 && names.map(getFirstName).join(', '),
+            describeCrop(assignment) && duration,
+          )}
         </Text>
       )}
     </Card>

@@ -54,6 +54,7 @@ export function CrewActivityScreen({ route: { params } }: RouteProps<{ memberIds
       <PeopleField {...form.getField('memberIds')} />
       <WorkFields
         form={form}
+        date={form.values.date}
         assignments={teamAssignments.filter((assignment) => assignment.memberIds.some((id) => memberIds.includes(id)))}
       />
       {needsBriefing && (

@@ -23,10 +23,18 @@ import { MINUTE_MS, toPeriod } from './periods';
 import { toWork, type EntryForm } from './useEntryForm';
 
 /** What was done: one of the day's assignments, or any activity type. */
-export function WorkFields({ form, assignments }: { form: EntryForm; assignments: AssignmentDetail[] }) {
+export function WorkFields({
+  form,
+  assignments,
+  date,
+}: {
+  form: EntryForm;
+  assignments: AssignmentDetail[];
+  date: string;
+}) {
   const { t } = useTranslation();
   const { listOptions, getTypeName } = useActivityTypes();
-  const { activityTypeId, assignmentId, date } = form.values;
+  const { activityTypeId, assignmentId } = form.values;
   const choices = assignments.filter((assignment) => assignment.date === date || assignment.id === assignmentId);
 
   function toggleAssignment(assignment: AssignmentDetail) {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
 
 import { Button, Notice, Sheet, useFormat, useToday } from '@/components/common';
 import { useActivityTypes, WorkHeading } from '@/components/planner';
@@ -36,12 +37,13 @@ export function PlanChangedBanner({ changes }: { changes: PlanChange[] }) {
   const otherCount = currentChanges.length - 1;
   return (
     <>
-      <Notice
-        icon="calendar-alert"
-        title={t('activity.planChanged')}
-        message={describeChange(latest) + (otherCount > 0 ? ` (+${otherCount})` : '')}
-        onPress={() => setIsOpen(true)}
-      />
+      <Pressable role="button" className="active:opacity-70" onPress={() => setIsOpen(true)}>
+        <Notice
+          icon="calendar-alert"
+          title={t('activity.planChanged')}
+          message={describeChange(latest) + (otherCount > 0 ? ` (+${otherCount})` : '')}
+        />
+      </Pressable>
       {isOpen && (
         <Sheet
           title={t('activity.planChanged')}

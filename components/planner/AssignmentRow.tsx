@@ -33,9 +33,9 @@ export function AssignmentRow({ assignment, onPress }: { assignment: PlannedAssi
           titleSuffix={assignment.crewName}
           subtitle={describeCrop(assignment) || assignment.note}
         />
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <AvatarStack names={assignment.memberIds.map(getName).sort()} />
-          <Text variant="caption" className="flex-1 text-right">
+          <Text variant="caption" className="shrink">
             {hasProgress ? t('planner.progress', { done: formatNumber(doneQty), target }) : joinParts(target, duration)}
           </Text>
         </View>

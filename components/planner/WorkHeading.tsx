@@ -7,9 +7,9 @@ import { joinParts } from '@/utils/text';
 
 import { useActivityTypes } from './useActivityTypes';
 
-/** "Lavender 2 L · Tunnel 4". */
+/** "Lavender 2 L · Tunnel 4". The location moves to the next line as a whole. */
 export function describeCrop({ productName, locationName }: Pick<AssignmentDetail, 'productName' | 'locationName'>) {
-  return joinParts(productName, locationName);
+  return joinParts(productName, locationName?.replaceAll(' ', '\u00a0'));
 }
 
 interface WorkHeadingProps {

@@ -52,7 +52,10 @@ test("a worker's plan and history", async ({ openApp }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Work done');
   await capture(page, 'activity-history');
-  await pressButton(page, /^Potting/);
+  await page
+    .getByRole('button', { name: /^Potting/ })
+    .first()
+    .click();
   await pressButton(page, 'Void entry');
   await capture(page, 'activity-void');
 });
