@@ -14,8 +14,8 @@ export function RunningCard({ running, onFinish }: { running: RunningActivity; o
   return (
     <View className="gap-3 rounded-2xl bg-success-soft p-3.5">
       <WorkHeading activityTypeId={running.activityTypeId} subtitle={running.cropLabel} />
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-3">
+        <View className="grow">
           <Text variant="title" color="success" isTabular>
             {minutes === 0 ? t('common.duration.minutes', { minutes }) : formatDuration(minutes)}
           </Text>

@@ -29,7 +29,7 @@ export function WorkHeading({ activityTypeId, titleSuffix, subtitle, trailing }:
       <View className="flex-1">
         <Text variant="heading">{joinParts(getTypeName(activityTypeId), titleSuffix)}</Text>
         {subtitle ? (
-          <Text variant="detail" numberOfLines={3}>
+          <Text variant="detail" numberOfLines={4}>
             {subtitle}
           </Text>
         ) : null}

@@ -121,6 +121,7 @@ test('planner', async ({ openApp }) => {
   await pressButton(page, /^Potting/);
   await capture(page, 'planner-assignment');
   await pressButton(page, 'People:');
+  await expect(page.getByRole('checkbox', { name: 'Bram Jansen' })).toBeChecked();
   await capture(page, 'planner-people');
   await pressButton(page, 'Done');
   await pressButton(page, 'Back');
