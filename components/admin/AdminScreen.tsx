@@ -6,6 +6,7 @@ import type { Permission } from '@/store';
 
 const sectionNames = ['organization', 'time', 'work', 'crop'] as const;
 const sectionsByPermission: Partial<Record<Permission, (typeof sectionNames)[number]>> = {
+  'updates.send': 'work',
   'time.administer': 'time',
   'leave.administer': 'time',
   'planning.administer': 'work',

@@ -59,7 +59,7 @@ function WorkingWeekField({ value, onChange, ...frame }: FieldProps<(number | un
         {WEEKDAYS_FROM_MONDAY.map((weekday, index) => (
           <HoursField
             key={weekday}
-            className="w-[31%] min-w-[116px]"
+            className="w-[31%]"
             label={getWeekdayName(weekday, language, 'ddd')}
             value={value[index]}
             onChange={(minutes) => onChange(value.map((other, otherIndex) => (otherIndex === index ? minutes : other)))}

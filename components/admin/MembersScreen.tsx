@@ -1,4 +1,4 @@
-import bustsInSilhouette from '@iconify-icons/fluent-emoji-flat/busts-in-silhouette';
+import farmer from '@iconify-icons/fluent-emoji-flat/farmer';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -65,7 +65,7 @@ export function MembersScreen() {
             />
           )
         }
-        empty={{ picture: bustsInSilhouette, title: t('common.noMatches'), action: addAction }}
+        empty={{ picture: farmer, title: t('common.noMatches'), action: addAction }}
         renderItem={(member) => (
           <ListRow
             title={member.displayName}

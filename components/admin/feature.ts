@@ -1,4 +1,4 @@
-import bustsInSilhouette from '@iconify-icons/fluent-emoji-flat/busts-in-silhouette';
+import farmer from '@iconify-icons/fluent-emoji-flat/farmer';
 import gear from '@iconify-icons/fluent-emoji-flat/gear';
 import houseWithGarden from '@iconify-icons/fluent-emoji-flat/house-with-garden';
 import worldMap from '@iconify-icons/fluent-emoji-flat/world-map';
@@ -34,7 +34,7 @@ export const adminFeature: Feature = {
     },
     {
       permission,
-      picture: bustsInSilhouette,
+      picture: farmer,
       getLabel: (t) => t('admin.members.title'),
       open: (navigation) => navigation.navigate('Members'),
     },
