@@ -18,6 +18,7 @@ import type { BatchEvent } from '@/services/api';
 import { usePermission } from '@/store';
 
 import { eventSheets, type EventSheetName } from '../events/eventSheets';
+import { BatchLabelSheet } from '../labelSheets';
 import { RestrictionNotice } from '../RestrictionNotice';
 import { ActionTiles } from './ActionTiles';
 import { BatchHeading, BatchSummary } from './BatchSummary';
@@ -26,6 +27,7 @@ import { QuantityChart } from './QuantityChart';
 import { RelatedBatches } from './RelatedBatches';
 import { isReversible, ReversalSheet } from './ReversalSheet';
 import { useBatchDetail } from './useBatchDetail';
+import { useDiscussionAction } from './useDiscussionAction';
 
 export function BatchDetailScreen({ route }: RouteProps<{ batchId: string }>) {
   const { batchId } = route.params;
@@ -35,6 +37,8 @@ export function BatchDetailScreen({ route }: RouteProps<{ batchId: string }>) {
   const canManage = usePermission('crop.manage');
   const { batchQuery, historyQuery, isOnServer, ...detail } = useBatchDetail(batchId);
   const [sheetName, setSheetName] = useState<EventSheetName>();
+  const discussionAction = useDiscussionAction({ contextType: 'batch', contextId: batchId });
+  const [isPrinting, setIsPrinting] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [reversedEvent, setReversedEvent] = useState<BatchEvent>();
   const fallback = useQueryFallback(batchQuery, { skeleton: 'detail' });
@@ -69,6 +73,7 @@ export function BatchDetailScreen({ route }: RouteProps<{ batchId: string }>) {
           canTakePlants && buildAction('move', t('crop.move.title'), 'swap-horizontal'),
           canTakePlants && buildAction('growth', t('crop.growth.title'), 'sprout-outline'),
           canRecord && buildAction('note', t('crop.note.title'), 'camera-outline'),
+isOnServer && discussionAction,
         ]}
       />
       <RelatedBatches batch={batch} relatives={detail.relatedBatches} />
@@ -110,11 +115,13 @@ export function BatchDetailScreen({ route }: RouteProps<{ batchId: string }>) {
       />
       {EventSheet && <EventSheet batch={batch} onClose={() => setSheetName(undefined)} />}
       {reversedEvent && <ReversalSheet event={reversedEvent} onClose={() => setReversedEvent(undefined)} />}
-      {isMenuOpen && (
+      {isPrinting && <BatchLabelSheet batches={[batch]} onClose={() => setIsPrinting(false)} />}
+{isMenuOpen && (
         <MenuSheet
           title={batch.code}
           actions={[
             canTakePlants && buildAction('potOn', t('crop.potOn.title'), 'pot-outline'),
+isOnServer && { label: t('crop.printLabel'), icon: 'printer-outline', onPress: () => setIsPrinting(true) },
             canManage &&
               isOnServer && {
                 label: t('crop.batchForm.edit'),

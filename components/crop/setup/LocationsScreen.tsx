@@ -3,12 +3,13 @@ import roundPushpin from '@iconify-icons/fluent-emoji-flat/round-pushpin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, List, Screen, SearchField } from '@/components/common';
+import { Button, IconButton, List, Screen, SearchField } from '@/components/common';
 import { useListLocationsQuery } from '@/services/api';
 import { usePermission } from '@/store';
 import { filterBySearch } from '@/utils/text';
 
 import { useLocations } from '../directory';
+import { LocationLabelSheet } from '../labelSheets';
 import { LocationRow } from '../LocationRow';
 import { LocationSheet } from './LocationSheet';
 
@@ -17,12 +18,13 @@ export function LocationsScreen() {
   const canManage = usePermission('crop.manage');
   const query = useListLocationsQuery();
   const [search, setSearch] = useState('');
-  const [sheetName, setSheetName] = useState<'editor'>();
+  const [sheetName, setSheetName] = useState<'editor' | 'labels'>();
   const closeSheet = () => setSheetName(undefined);
   const locations = filterBySearch(useLocations().locations, search, ({ name, code }) => `${name} ${code}`);
-  const addAction = { label: t('crop.locations.add'), icon: 'plus', onPress: () => setSheetName('editor') } as const;
+  const activeLocations = locations.filter(({ archivedAt }) => !archivedAt);
+const addAction = { label: t('crop.locations.add'), icon: 'plus', onPress: () => setSheetName('editor') } as const;
   return (
-    <Screen title={t('crop.locations.title')} actions={canManage && <IconButton {...addAction} />} isScrollable={false}>
+    <Screen title={t('crop.locations.title')} actions={canManage && <IconButton {...addAction} />} isScrollable={false} footer={activeLocations.length > 0 && <Button label={t('crop.locations.print')} icon="printer-outline" variant="outline" onPress={() => setSheetName('labels')} />}>
       <SearchField placeholder={t('common.search')} onSearch={setSearch} />
       <List
         query={query}
@@ -42,6 +44,7 @@ export function LocationsScreen() {
         renderItem={(location) => <LocationRow location={location} />}
       />
       {sheetName === 'editor' && <LocationSheet onClose={closeSheet} />}
-    </Screen>
+    {sheetName === 'labels' && <LocationLabelSheet locations={activeLocations} onClose={closeSheet} />}
+</Screen>
   );
 }
