@@ -85,9 +85,18 @@ for (const [serverName, connect] of Object.entries(servers)) {
     test("accepts an edit of a split's child that is based on the split", async () => {
       const { client, areaId, batch } = await setUpBatch();
       const { id: toLocationId } = await createLocation(client, areaId, 'Bed 7');
-      const split = await recordEvent(client, batch, { kind: 'split', qty: 200, toLocationId, childBatchId: crypto.randomUUID() });
+      const split = await recordEvent(client, batch, {
+        kind: 'split',
+        qty: 200,
+        toLocationId,
+        childBatchId: crypto.randomUUID(),
+      });
 
-      const loss = await recordEvent(client, split.relatedBatch!, { kind: 'loss', qty: 5, baseUpdatedAt: split.event.batchUpdatedAt });
+      const loss = await recordEvent(client, split.relatedBatch!, {
+        kind: 'loss',
+        qty: 5,
+        baseUpdatedAt: split.event.batchUpdatedAt,
+      });
 
       expect(loss.batch.quantity).toBe(195);
     });

@@ -3,7 +3,16 @@ import type { Page } from '@playwright/test';
 import { formatLabelPayload } from '@/components/crop/labelCodes';
 import { addWeeks, getWeekNumber, getWeekOfDate } from '@/utils/dates';
 
-import { fillField, findText, goOffline, goOnline, openTab, pressButton, scanCode, selectOption } from './support/actions';
+import {
+  fillField,
+  findText,
+  goOffline,
+  goOnline,
+  openTab,
+  pressButton,
+  scanCode,
+  selectOption,
+} from './support/actions';
 import { createBatch, createLocation, createProduct, getQuantity, recordEvent } from './support/crop';
 import { expect, test } from './support/fixtures';
 
@@ -37,7 +46,10 @@ async function openBatchOffline(page: Page) {
   await openBatch(page);
 }
 
-test('acceptance check 8: a loss needs a reason, lowers the quantity and shows in the history', async ({ nursery, openApp }) => {
+test('acceptance check 8: a loss needs a reason, lowers the quantity and shows in the history', async ({
+  nursery,
+  openApp,
+}) => {
   const batch = await createBatch(nursery.admin, nursery.areaId);
   const page = await openApp(await nursery.createMember('worker', 'Marta Kowalska'));
   await openBatch(page);
@@ -123,7 +135,12 @@ test("a queued count of 990 is carried forward by a colleague's move of 200", as
   await openBatchOffline(page);
   await recordCount(page, 990);
   const childBatchId = crypto.randomUUID();
-  await recordEvent(admin, batch, { kind: 'split', qty: 200, childBatchId, toLocationId: (await createLocation(admin, areaId, 'Bed 7')).id });
+  await recordEvent(admin, batch, {
+    kind: 'split',
+    qty: 200,
+    childBatchId,
+    toLocationId: (await createLocation(admin, areaId, 'Bed 7')).id,
+  });
 
   await goOnline(page);
   await pressButton(page, /Couldn't send · Counted 990/);
@@ -141,7 +158,23 @@ test('a queued count of 480 is carried forward by a dispatch of 200', async ({ n
   const page = await openApp(await nursery.createMember('worker', 'Marta Kowalska'));
   await openBatchOffline(page);
   await recordCount(page, 480);
-  //DISPATCH
+  const order = {
+    clientId: crypto.randomUUID(),
+    customerName: 'Green & Co',
+    type: 'order',
+    week: getWeekOfDate(new Date().toISOString()),
+  } as const;
+  const { commitments } = await admin.call('createCommitments', {
+    createCommitmentsInput: { ...order, lines: [{ productId: batch.productId, qty: 200 }] },
+  });
+  const commitmentId = commitments[0]!.id;
+  await admin.call('setAllocations', {
+    commitmentId,
+    allocationsInput: { allocations: [{ batchId: batch.id, qty: 200 }] },
+  });
+  await admin.call('createDispatch', {
+    createDispatchInput: { clientId: crypto.randomUUID(), lines: [{ commitmentId, batchId: batch.id, qty: 200 }] },
+  });
 
   await goOnline(page);
   await pressButton(page, /Couldn't send · Counted 480/);
@@ -168,7 +201,9 @@ test('a split made offline can be edited before it is sent', async ({ nursery, o
   await goOnline(page);
 
   await expect(findText(page, 'B-1001-2')).toBeVisible();
-  await expect.poll(async () => (await admin.call('searchBatches', {})).items.map(({ quantity }) => quantity)).toEqual([300, 195]);
+  await expect
+    .poll(async () => (await admin.call('searchBatches', {})).items.map(({ quantity }) => quantity))
+    .toEqual([300, 195]);
 });
 
 test('potting on shows the forecast that results, and lowers it', async ({ nursery, openApp }) => {
@@ -176,7 +211,7 @@ test('potting on shows the forecast that results, and lowers it', async ({ nurse
   await createBatch(admin, areaId, 6000);
   const { id: productId } = await createProduct(admin, 'Lavender', '5 L');
   const week = addWeeks(getWeekOfDate(new Date().toISOString()), 3);
-  //FORECAST
+  await admin.call('setForecasts', { productId, forecastsInput: { weeks: [{ week, qty: 2500 }] } });
   const page = await openApp(await nursery.createMember('worker', 'Marta Kowalska'));
   await openBatch(page);
 
@@ -204,7 +239,10 @@ test('a supervisor reverses a mistaken loss', async ({ nursery, openApp }) => {
   await expect(findText(page, 'Entry reversed · Wrong batch')).toBeVisible();
 });
 
-test("an entry restriction set offline shows on the location's batches, and reaches colleagues", async ({ nursery, openApp }) => {
+test("an entry restriction set offline shows on the location's batches, and reaches colleagues", async ({
+  nursery,
+  openApp,
+}) => {
   await createBatch(nursery.admin, nursery.areaId);
   const colleaguePage = await openApp(nursery.admin);
   await openBatch(colleaguePage);

@@ -35,19 +35,19 @@ export function CropScreen() {
   const navigation = useNavigation();
   const canManage = usePermission('crop.manage');
   const canRecord = usePermission('crop.record');
-const { activeLocations } = useLocations();
+  const { activeLocations } = useLocations();
   const [q, setQ] = useState('');
   const [filter, setFilter] = useState<BatchFilter>({});
   const [showsEmpty, setShowsEmpty] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isPrinting, setIsPrinting] = useState(false);
-const activeSearch = useBatchSearch({ ...filter, q });
+  const activeSearch = useBatchSearch({ ...filter, q });
   const emptySearch = batchPages.usePages({ ...filter, q, status: 'empty' }, { skip: !showsEmpty });
   const search = showsEmpty ? emptySearch : activeSearch;
   const batches = search.currentData;
 
   const hasActiveBatches = !showsEmpty && Boolean(batches?.length);
-const hasFilter = showsEmpty || Object.values(filter).some(Boolean);
+  const hasFilter = showsEmpty || Object.values(filter).some(Boolean);
   const locationMatches = q.trim() ? filterBySearch(activeLocations, q, ({ name, code }) => `${name} ${code}`) : [];
   const addAction = {
     label: t('crop.batchForm.add'),
@@ -78,7 +78,22 @@ const hasFilter = showsEmpty || Object.values(filter).some(Boolean);
   const countTitle = batches && !showsEmpty ? t('crop.batchCount', { count: batches.length }) : t('crop.batches');
 
   return (
-    <Screen title={t('crop.title')} isScrollable={false} actions={<>{canRecord && <IconButton label={t('crop.reviewLists')} icon="clipboard-check-outline" onPress={() => navigation.navigate('ReviewLists')} />}{canManage && <IconButton {...addAction} />}</>}>
+    <Screen
+      title={t('crop.title')}
+      isScrollable={false}
+      actions={
+        <>
+          {canRecord && (
+            <IconButton
+              label={t('crop.reviewLists')}
+              icon="clipboard-check-outline"
+              onPress={() => navigation.navigate('ReviewLists')}
+            />
+          )}
+          {canManage && <IconButton {...addAction} />}
+        </>
+      }
+    >
       <View className="flex-row gap-2.5">
         <SearchField placeholder={t('crop.searchPlaceholder')} className="flex-1" onSearch={setQ} />
         <IconButton
@@ -122,12 +137,22 @@ const hasFilter = showsEmpty || Object.values(filter).some(Boolean);
         )}
       />
       {isPrinting && <BatchLabelSheet batches={batches} onClose={() => setIsPrinting(false)} />}
-{isMenuOpen && (
+      {isMenuOpen && (
         <MenuSheet
           title={countTitle}
           actions={[
-hasActiveBatches && { label: t('crop.printBatchLabels'), icon: 'printer-outline', onPress: () => setIsPrinting(true) },
-hasActiveBatches && canManage && { label: t('crop.createReviewList'), icon: 'clipboard-check-outline', onPress: () => navigation.navigate('ReviewListForm', { batchIds: listStoredBatches(batches).map(({ id }) => id) }) },
+            hasActiveBatches && {
+              label: t('crop.printBatchLabels'),
+              icon: 'printer-outline',
+              onPress: () => setIsPrinting(true),
+            },
+            hasActiveBatches &&
+              canManage && {
+                label: t('crop.createReviewList'),
+                icon: 'clipboard-check-outline',
+                onPress: () =>
+                  navigation.navigate('ReviewListForm', { batchIds: listStoredBatches(batches).map(({ id }) => id) }),
+              },
             {
               label: t('crop.locations.title'),
               icon: 'map-marker-outline',

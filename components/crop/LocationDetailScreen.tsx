@@ -43,7 +43,9 @@ export function LocationDetailScreen({ route }: RouteProps<{ locationId: string;
   const location = useLocations().getLocation(locationId);
   const search = useBatchSearch({ locationId });
   const draft = useFailedEntry(entryRestrictionKind, failedClientId)?.payload.entryRestrictionInput;
-  const [sheetName, setSheetName] = useState<'restriction' | 'editor' | 'label' | 'batchLabels' | undefined>(draft && 'restriction');
+  const [sheetName, setSheetName] = useState<'restriction' | 'editor' | 'label' | 'batchLabels' | undefined>(
+    draft && 'restriction',
+  );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const discussionAction = useDiscussionAction({ contextType: 'location', contextId: locationId });
   const closeSheet = () => setSheetName(undefined);
@@ -89,7 +91,7 @@ export function LocationDetailScreen({ route }: RouteProps<{ locationId: string;
             icon: 'hand-back-right-outline',
             onPress: () => setSheetName('restriction'),
           },
-discussionAction,
+          discussionAction,
         ]}
       />
       <SectionHeader title={t('crop.batches')} detail={joinParts(location.code, getAreaName(location.areaId))} />
@@ -120,15 +122,24 @@ discussionAction,
       {sheetName === 'restriction' && <RestrictionSheet location={location} draft={draft} onClose={closeSheet} />}
       {sheetName === 'editor' && <LocationSheet location={location} onClose={closeSheet} />}
       {sheetName === 'label' && <LocationLabelSheet locations={[location]} onClose={closeSheet} />}
-{sheetName === 'batchLabels' && <BatchLabelSheet batches={batches} onClose={closeSheet} />}
-{isMenuOpen && (
+      {sheetName === 'batchLabels' && <BatchLabelSheet batches={batches} onClose={closeSheet} />}
+      {isMenuOpen && (
         <MenuSheet
           title={location.name}
           actions={[
             canAddBatch && addAction,
-{ label: t('crop.printLabel'), icon: 'printer-outline', onPress: () => setSheetName('label') },
-batches.length > 0 && { label: t('crop.printBatchLabels'), icon: 'label-multiple-outline', onPress: () => setSheetName('batchLabels') },
-canManage && batches.length > 0 && { label: t('crop.createReviewList'), icon: 'clipboard-check-outline', onPress: () => navigation.navigate('ReviewListForm', { locationId }) },
+            { label: t('crop.printLabel'), icon: 'printer-outline', onPress: () => setSheetName('label') },
+            batches.length > 0 && {
+              label: t('crop.printBatchLabels'),
+              icon: 'label-multiple-outline',
+              onPress: () => setSheetName('batchLabels'),
+            },
+            canManage &&
+              batches.length > 0 && {
+                label: t('crop.createReviewList'),
+                icon: 'clipboard-check-outline',
+                onPress: () => navigation.navigate('ReviewListForm', { locationId }),
+              },
             canManage && {
               label: t('crop.locations.edit'),
               icon: 'pencil-outline',

@@ -21,8 +21,12 @@ export function BatchLabelSheet({ batches, onClose }: { batches?: readonly Batch
 
 export function LocationLabelSheet({ locations, onClose }: { locations: readonly Location[]; onClose: () => void }) {
   const { getAreaName } = useAreas();
-  const labels = locations.map(
-    ({ id, code, name, areaId }): Label => ({ type: 'location', id, code, title: name, detail: getAreaName(areaId) }),
-  );
+  const labels = locations.map(({ id, code, name, areaId }): Label => ({
+    type: 'location',
+    id,
+    code,
+    title: name,
+    detail: getAreaName(areaId),
+  }));
   return <LabelSheet labels={labels} onClose={onClose} />;
 }

@@ -2,7 +2,16 @@ import type { Page } from '@playwright/test';
 
 import { FEATURED_BATCH_CODE, RESTRICTED_LOCATION_CODE } from '@/dev/demo/crop';
 
-import { fillField, findText, goOffline, goOnline, openTab, pressButton, scanCode, selectOption } from '../support/actions';
+import {
+  fillField,
+  findText,
+  goOffline,
+  goOnline,
+  openTab,
+  pressButton,
+  scanCode,
+  selectOption,
+} from '../support/actions';
 import { capture, captureQueryStates, signInToDemo } from '../support/capture';
 import { createBatch, createLocation, recordEvent } from '../support/crop';
 import { expect, test } from '../support/fixtures';
@@ -43,7 +52,9 @@ test('crop list states', async ({ openApp, nursery }) => {
   const page = await openApp(nursery.admin);
   await openTab(page, 'Crop');
   await capture(page, 'crop-list-empty');
-  await captureQueryStates(page, 'crop-list', '/batches', () => page.getByRole('checkbox', { name: 'Empty batches' }).click());
+  await captureQueryStates(page, 'crop-list', '/batches', () =>
+    page.getByRole('checkbox', { name: 'Empty batches' }).click(),
+  );
 });
 
 test('batch detail and its sheets', async ({ openApp }) => {
@@ -154,7 +165,12 @@ test('a queued count and its conflict', async ({ openApp, nursery: { admin, area
   await expect(findText(page, '990 plants')).toBeVisible();
   await capture(page, 'crop-offline-pending');
 
-  const split = await recordEvent(admin, batch, { kind: 'split', qty: 200, toLocationId, childBatchId: crypto.randomUUID() });
+  const split = await recordEvent(admin, batch, {
+    kind: 'split',
+    qty: 200,
+    toLocationId,
+    childBatchId: crypto.randomUUID(),
+  });
   await goOnline(page);
   await expect(findText(page, /Couldn't send · Counted/)).toBeVisible();
   await capture(page, 'crop-offline-refused');

@@ -2,11 +2,15 @@ import type { ApiClient } from '@/dev/apiClient';
 import type { Batch, BatchEventInput } from '@/services/api';
 
 export function createLocation(client: ApiClient, areaId: string, name: string) {
-  return client.call('createLocation', { createLocationInput: { clientId: crypto.randomUUID(), areaId, name, code: name } });
+  return client.call('createLocation', {
+    createLocationInput: { clientId: crypto.randomUUID(), areaId, name, code: name },
+  });
 }
 
 export function createProduct(client: ApiClient, name: string, size: string) {
-  return client.call('createProduct', { createProductInput: { clientId: crypto.randomUUID(), name, size, unitsPerTray: 24 } });
+  return client.call('createProduct', {
+    createProductInput: { clientId: crypto.randomUUID(), name, size, unitsPerTray: 24 },
+  });
 }
 
 /** Creates batch B-1001 of Lavender 2 L in Tunnel 4. */
@@ -29,7 +33,11 @@ export async function createBatch(client: ApiClient, areaId: string, quantity = 
 }
 
 /** Records an event that is based on `batch`. */
-export function recordEvent(client: ApiClient, batch: Batch, event: Partial<BatchEventInput> & Pick<BatchEventInput, 'kind'>) {
+export function recordEvent(
+  client: ApiClient,
+  batch: Batch,
+  event: Partial<BatchEventInput> & Pick<BatchEventInput, 'kind'>,
+) {
   const batchEventInput = { clientId: crypto.randomUUID(), baseUpdatedAt: batch.updatedAt, reason: 'Frost', ...event };
   return client.call('recordBatchEvent', { batchId: batch.id, batchEventInput });
 }

@@ -73,7 +73,7 @@ export function BatchDetailScreen({ route }: RouteProps<{ batchId: string }>) {
           canTakePlants && buildAction('move', t('crop.move.title'), 'swap-horizontal'),
           canTakePlants && buildAction('growth', t('crop.growth.title'), 'sprout-outline'),
           canRecord && buildAction('note', t('crop.note.title'), 'camera-outline'),
-isOnServer && discussionAction,
+          isOnServer && discussionAction,
         ]}
       />
       <RelatedBatches batch={batch} relatives={detail.relatedBatches} />
@@ -116,12 +116,12 @@ isOnServer && discussionAction,
       {EventSheet && <EventSheet batch={batch} onClose={() => setSheetName(undefined)} />}
       {reversedEvent && <ReversalSheet event={reversedEvent} onClose={() => setReversedEvent(undefined)} />}
       {isPrinting && <BatchLabelSheet batches={[batch]} onClose={() => setIsPrinting(false)} />}
-{isMenuOpen && (
+      {isMenuOpen && (
         <MenuSheet
           title={batch.code}
           actions={[
             canTakePlants && buildAction('potOn', t('crop.potOn.title'), 'pot-outline'),
-isOnServer && { label: t('crop.printLabel'), icon: 'printer-outline', onPress: () => setIsPrinting(true) },
+            isOnServer && { label: t('crop.printLabel'), icon: 'printer-outline', onPress: () => setIsPrinting(true) },
             canManage &&
               isOnServer && {
                 label: t('crop.batchForm.edit'),

@@ -22,9 +22,23 @@ export function LocationsScreen() {
   const closeSheet = () => setSheetName(undefined);
   const locations = filterBySearch(useLocations().locations, search, ({ name, code }) => `${name} ${code}`);
   const activeLocations = locations.filter(({ archivedAt }) => !archivedAt);
-const addAction = { label: t('crop.locations.add'), icon: 'plus', onPress: () => setSheetName('editor') } as const;
+  const addAction = { label: t('crop.locations.add'), icon: 'plus', onPress: () => setSheetName('editor') } as const;
   return (
-    <Screen title={t('crop.locations.title')} actions={canManage && <IconButton {...addAction} />} isScrollable={false} footer={activeLocations.length > 0 && <Button label={t('crop.locations.print')} icon="printer-outline" variant="outline" onPress={() => setSheetName('labels')} />}>
+    <Screen
+      title={t('crop.locations.title')}
+      actions={canManage && <IconButton {...addAction} />}
+      isScrollable={false}
+      footer={
+        activeLocations.length > 0 && (
+          <Button
+            label={t('crop.locations.print')}
+            icon="printer-outline"
+            variant="outline"
+            onPress={() => setSheetName('labels')}
+          />
+        )
+      }
+    >
       <SearchField placeholder={t('common.search')} onSearch={setSearch} />
       <List
         query={query}
@@ -44,7 +58,7 @@ const addAction = { label: t('crop.locations.add'), icon: 'plus', onPress: () =>
         renderItem={(location) => <LocationRow location={location} />}
       />
       {sheetName === 'editor' && <LocationSheet onClose={closeSheet} />}
-    {sheetName === 'labels' && <LocationLabelSheet locations={activeLocations} onClose={closeSheet} />}
-</Screen>
+      {sheetName === 'labels' && <LocationLabelSheet locations={activeLocations} onClose={closeSheet} />}
+    </Screen>
   );
 }
