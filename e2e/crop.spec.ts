@@ -251,7 +251,7 @@ test("an entry restriction set offline shows on the location's batches, and reac
 
   await pressButton(page, 'Lavender');
   await pressButton(page, /Restrict entry/);
-  await pressButton(page, '12 h');
+  await pressButton(page, /^12\sh/);
   await pressButton(page, 'Save');
   await expect(findText(page, /^Do not enter$/)).toBeVisible();
   await goOnline(page);

@@ -13,6 +13,7 @@ import {
   type Option,
 } from '@/components/common';
 import { addDays } from '@/utils/dates';
+import { joinParts } from '@/utils/text';
 
 import type { BatchFilter } from './catalogue/search';
 import { useCropTerms, useLocations, useProducts } from './directory';
@@ -68,15 +69,14 @@ function SownChip({ filter: { sownFrom, sownTo }, onChange }: FilterProps) {
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const isSet = Boolean(sownFrom ?? sownTo);
-  const range = [sownFrom, sownTo].map((date) => (date ? formatDate(date) : '…')).join(' – ');
+  const label = joinParts(
+    t('crop.sown'),
+    sownFrom && `${t('common.from')} ${formatDate(sownFrom)}`,
+    sownTo && `${t('common.to')} ${formatDate(sownTo)}`,
+  );
   return (
     <>
-      <Chip
-        label={isSet ? `${t('crop.sown')} ${range}` : t('crop.sown')}
-        isSelected={isSet}
-        trailingIcon="chevron-down"
-        onPress={() => setIsOpen(true)}
-      />
+      <Chip label={label} isSelected={isSet} trailingIcon="chevron-down" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet
           title={t('crop.sown')}

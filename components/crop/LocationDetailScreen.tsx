@@ -2,18 +2,17 @@ import pottedPlant from '@iconify-icons/fluent-emoji-flat/potted-plant';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
+  Card,
   IconButton,
   List,
   MenuSheet,
   QueryView,
   Screen,
   SectionHeader,
-  StatTile,
+  Text,
   useAreas,
-  useFormat,
   type RouteProps,
 } from '@/components/common';
 import { useListLocationsQuery } from '@/services/api';
@@ -23,6 +22,7 @@ import { joinParts } from '@/utils/text';
 import { BatchCard } from './BatchCard';
 import { useBatchSearch } from './catalogue/hooks';
 import { ActionTiles } from './detail/ActionTiles';
+import { PlantCount } from './detail/BatchSummary';
 import { useDiscussionAction } from './detail/useDiscussionAction';
 import { useLocations } from './directory';
 import { entryRestrictionKind } from './events/outboxKinds';
@@ -35,7 +35,6 @@ export function LocationDetailScreen({ route }: RouteProps<{ locationId: string;
   const { locationId, failedClientId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatNumber } = useFormat();
   const { getAreaName } = useAreas();
   const canRecord = usePermission('crop.record');
   const canManage = usePermission('crop.manage');
@@ -71,18 +70,12 @@ export function LocationDetailScreen({ route }: RouteProps<{ locationId: string;
     <>
       <RestrictionNotice locationId={locationId} />
       {search.currentData && (
-        <View className="flex-row gap-2.5">
-          <StatTile
-            value={formatNumber(plantCount)}
-            label={t('crop.plantUnit', { count: plantCount })}
-            tone="success"
-          />
-          <StatTile
-            value={formatNumber(batches.length)}
-            label={t('crop.batchUnit', { count: batches.length })}
-            tone="info"
-          />
-        </View>
+        <Card className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <PlantCount count={plantCount} />
+          <Text variant="label" color="success">
+            {t('crop.batchCount', { count: batches.length })}
+          </Text>
+        </Card>
       )}
       <ActionTiles
         actions={[

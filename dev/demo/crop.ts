@@ -131,7 +131,7 @@ async function loadBatch({ demo, products, locations, stages, reasons }: Nursery
       code: `B-${2401 + index}`,
       productId: product.id,
       locationId: location.id,
-      stage: stages[Math.max(0, stageIndex - 1)]!.id,
+      stage: stages[Math.max(isPlug || product.size === '9 cm' ? 0 : 1, stageIndex - 1)]!.id,
       quantity: traySize * drawInteger(40, isPlug ? 70 : 180),
       sownOn: addDays(today, -ageInDays - 21 * stageIndex),
       pottedOn: isPlug || stageIndex === 0 ? undefined : addDays(today, -ageInDays),

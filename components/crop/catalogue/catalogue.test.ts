@@ -78,6 +78,11 @@ describe('filtering', () => {
     expect(filterBatches(batches, { q })).toEqual([batches[0]]);
   });
 
+  test('a short word matches only the start of a word', () => {
+    expect(filterBatches(batches, { q: '2' })).toEqual([]);
+    expect(filterBatches(batches, { q: 'b- he 4' })).toEqual([batches[1]]);
+  });
+
   test('a sow-date range includes its ends and leaves out batches without a date', () => {
     expect(filterBatches(batches, { sownFrom: '2027-01-04', sownTo: '2027-01-04' })).toEqual([batches[0]]);
   });

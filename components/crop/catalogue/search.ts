@@ -6,10 +6,14 @@ export type BatchFilter = Pick<SearchBatchesApiArg, 'q' | 'productId' | 'locatio
 /** The server stores plain apostrophes, and phone keyboards type either kind. */
 const replaceApostrophes = (text: string) => text.replaceAll('’', "'");
 
+/** As on the server, a shorter word matches only the start of a word: the 4 of "tunnel 4" does not find B-2416. */
+const MIN_INFIX_LENGTH = 3;
+
 /** One pass over strings that the server has already normalized. */
 export function filterBatches(batches: readonly Batch[], filter: BatchFilter): Batch[] {
   const { productId, locationId, stage, sownFrom, sownTo } = filter;
   const words = splitSearchWords(replaceApostrophes(filter.q ?? ''));
+  const patterns = words.map((word) => (word.length < MIN_INFIX_LENGTH ? ` ${word}` : word));
   return batches.filter((batch) => {
     if (productId && batch.productId !== productId) return false;
     if (locationId && batch.locationId !== locationId) return false;
@@ -17,7 +21,9 @@ export function filterBatches(batches: readonly Batch[], filter: BatchFilter): B
     if (sownFrom && !(batch.sownOn && batch.sownOn >= sownFrom)) return false;
     if (sownTo && !(batch.sownOn && batch.sownOn <= sownTo)) return false;
     // An index loop allocates no iterator per batch.
-    for (let index = 0; index < words.length; index++) if (!batch.searchText.includes(words[index]!)) return false;
+    for (let index = 0; index < words.length; index++) {
+      if (!batch.searchText.includes(patterns[index]!) && !batch.searchText.startsWith(words[index]!)) return false;
+    }
     return true;
   });
 }

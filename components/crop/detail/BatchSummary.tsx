@@ -69,17 +69,25 @@ function StageProgress({ stageId }: { stageId: string }) {
   );
 }
 
+export function PlantCount({ count }: { count: number }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  return (
+    <Text variant="figure">
+      {formatNumber(count)}
+      <Text variant="detail" style={{ letterSpacing: 0 }}>{` ${t('crop.plantUnit', { count })}`}</Text>
+    </Text>
+  );
+}
+
 export function BatchSummary({ batch }: { batch: Batch }) {
   const { t } = useTranslation();
-  const { formatNumber, formatDate, formatWeek } = useFormat();
+  const { formatDate, formatWeek } = useFormat();
   const { quantity, allocatedQty, sownOn, pottedOn, readyWeek } = batch;
   return (
     <Card className="gap-2.5">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <Text variant="figure">
-          {formatNumber(quantity)}
-          <Text variant="detail" style={{ letterSpacing: 0 }}>{` ${t('crop.plantUnit', { count: quantity })}`}</Text>
-        </Text>
+        <PlantCount count={quantity} />
         {allocatedQty ? (
           <Text variant="caption">
             {`${t('crop.assigned', { qty: allocatedQty })} · `}

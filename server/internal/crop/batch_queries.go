@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 	"time"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -23,6 +24,8 @@ const (
 		EXISTS (SELECT FROM batch_events AS reversals WHERE reversals.reversed_event_id = batch_events.id) AS is_reversed`
 	maxRelatedBatches = 200
 	maxChartPoints    = 100
+	// A shorter search word matches only the start of a word, so that the 4 of "tunnel 4" does not find B-2416.
+	minInfixLength = 3
 )
 
 var likeEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
@@ -80,7 +83,12 @@ func (s *Service) lockBatch(ctx context.Context, orgID, batchID uuid.UUID) (batc
 // Apply adds the filter's conditions to a query on the batches table.
 func (f BatchFilter) Apply(query *gorm.DB) *gorm.DB {
 	for word := range strings.FieldsSeq(buildSearchText(f.Query)) {
-		query = query.Where("batches.search_text LIKE ?", "%"+likeEscaper.Replace(word)+"%")
+		pattern := likeEscaper.Replace(word) + "%"
+		if utf8.RuneCountInString(word) < minInfixLength {
+			query = query.Where("' ' || batches.search_text LIKE ?", "% "+pattern)
+		} else {
+			query = query.Where("batches.search_text LIKE ?", "%"+pattern)
+		}
 	}
 	for _, condition := range []struct {
 		isSet bool

@@ -63,6 +63,14 @@ func TestSearchIgnoresCaseAccentsAndWordOrder(t *testing.T) {
 	}
 }
 
+func TestAShortSearchWordMatchesOnlyTheStartOfAWord(t *testing.T) {
+	f := newFixture(t, body{"code": "7-A"})
+	f.CreateBatch(body{"code": "B-2471", "locationId": f.CreateLocation(body{"code": "T1"}).ID})
+
+	assert.Equal(t, []string{"7-A"}, f.searchCodes("q=tunnel+7"))
+	assert.Equal(t, []string{"B-2471"}, f.searchCodes("q=t1+471"))
+}
+
 func TestSearchTreatsWildcardsAsText(t *testing.T) {
 	f := newFixture(t)
 
