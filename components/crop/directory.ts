@@ -84,7 +84,7 @@ const selectTerms = createSelector([(state: AppState) => selectTermQuery(state).
     activeReasons: reasons.filter(isActive),
     getStage: createLookup(stages),
     getReason: createLookup(reasons),
-    getStageTone(stageId: string): Tone {
+    getStageTone: (stageId: string): Tone => {
       const index = activeStages.findIndex(({ id }) => id === stageId);
       if (index === activeStages.length - 1) return 'success';
       if (index <= 0) return 'neutral';

@@ -65,7 +65,7 @@ export function useBatchCatalogue(fetchedBatch?: Batch) {
       getStoredBatch,
       getBatch: (batchId: string | undefined) => pendingBatches.get(batchId ?? '') ?? getStoredBatch(batchId),
       isPending: (batchId: string) => pendingBatches.has(batchId),
-      listActiveBatches() {
+      listActiveBatches: () => {
         const batches = [...batchesById.values()].map((batch) => pendingBatches.get(batch.id) ?? batch);
         const newBatches = [...pendingBatches.values()].filter(({ id }) => !batchesById.has(id));
         const allBatches = newBatches.length > 0 ? [...batches, ...newBatches].sort(compareByCode) : batches;

@@ -14,7 +14,7 @@ export function PotOnSheet(props: EventSheetProps) {
   const { recordEvent, subtitle } = useRecordEvent(props);
   const form = useForm({
     initialValues: {
-      qty: (draft?.qty ?? batch.quantity) as number | undefined,
+      qty: draft?.qty ?? batch.quantity,
       potCount: draft?.pottingOn?.potCount,
       productId: draft?.pottingOn?.productId,
       readyWeek: draft?.readyWeek,
