@@ -167,7 +167,8 @@ test('a refused loss between two clock events holds back neither', async ({ nurs
   await goOnline(page);
 
   await expect.poll(async () => (await worker.call('getClockState', undefined)).events).toHaveLength(2);
-  await pressButton(page, /1 entry couldn't be sent/);
+  await expect(findText(page, "1 entry couldn't be sent")).toBeVisible();
+  await pressButton(page, 'View');
   await expect(findText(page, 'Loss · Root rot · −20')).toBeVisible();
 });
 
@@ -177,6 +178,7 @@ test('no batch crosses when an account switches organization', async ({ nursery,
   const { code } = await otherAdmin.call('inviteMember', { memberId: otherAdmin.memberId, invitationInput: {} });
   await nursery.admin.call('acceptInvitation', { invitationCode: { code } });
   const page = await openApp(nursery.admin);
+  await pressButton(page, 'Test nursery');
   await openBatch(page);
   await pressButton(page, 'Back');
 
