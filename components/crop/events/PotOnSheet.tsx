@@ -8,11 +8,21 @@ import { RestrictionNotice } from '../RestrictionNotice';
 import { buildTakenQuantitySchema } from './parts';
 import { useRecordEvent, type EventSheetProps } from './useRecordEvent';
 
+interface PottingValues {
+  qty?: number;
+  potCount?: number;
+  productId?: string;
+  readyWeek?: string;
+  toLocationId: string;
+  stage: string;
+  isInForecast: boolean;
+}
+
 export function PotOnSheet(props: EventSheetProps) {
   const { batch, draft, onClose } = props;
   const { t } = useTranslation();
   const { recordEvent, subtitle } = useRecordEvent(props);
-  const form = useForm({
+  const form = useForm<PottingValues>({
     initialValues: {
       qty: draft?.qty ?? batch.quantity,
       potCount: draft?.pottingOn?.potCount,
