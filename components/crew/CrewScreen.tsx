@@ -68,7 +68,7 @@ export function CrewScreen() {
       <Chip
         key={id}
         role="checkbox"
-        label={`${name} ${groupIds.length}`}
+        label={`${name} (${groupIds.length})`}
         isSelected={isSelected}
         onPress={() => setSelectedIds(isSelected ? otherIds : [...otherIds, ...groupIds])}
       />

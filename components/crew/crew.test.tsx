@@ -28,7 +28,7 @@ async function renderCrew({ minutesClockedIn }: { minutesClockedIn?: number } = 
   return server;
 }
 
-const selectCrew = () => fireEvent.press(screen.getByRole('checkbox', { name: 'Crew A 2' }));
+const selectCrew = () => fireEvent.press(screen.getByRole('checkbox', { name: 'Crew A (2)' }));
 
 test('clocking a crew in skips those who are in already', async () => {
   const server = await renderCrew({ minutesClockedIn: 0 });
