@@ -5063,6 +5063,7 @@ components:
             - transfer.ambiguous_record
             - transfer.archived_record
             - transfer.broken_quotes
+            - transfer.different_name
             - transfer.different_product
             - transfer.empty_file
             - transfer.extra_cells

@@ -66,7 +66,6 @@ export function BatchDefaults({ summary, options, onChange }: BatchDefaultsProps
       {summary.needsReadyWeek && (
         <WeekField
           label={t('transfer.fields.readyWeek')}
-          placeholder={t('common.notSet')}
           value={options.defaultReadyWeek}
           onChange={(defaultReadyWeek) => onChange({ defaultReadyWeek })}
           onClear={() => onChange({ defaultReadyWeek: undefined })}

@@ -3034,6 +3034,7 @@ export type Problem = {
     | "transfer.ambiguous_record"
     | "transfer.archived_record"
     | "transfer.broken_quotes"
+    | "transfer.different_name"
     | "transfer.different_product"
     | "transfer.empty_file"
     | "transfer.extra_cells"

@@ -55,8 +55,7 @@ func (p *plan) planBatches(ctx context.Context, records []*record) error {
 			p.addBatchUpdate(row)
 		} else if row.input.Quantity == 0 {
 			p.summary.UnchangedCount++
-		} else {
-			p.applyBatchDefaults(row, stages)
+		} else if p.applyBatchDefaults(row, stages); row.refusal == nil {
 			p.summary.Created.add(row.change)
 			inputs = append(inputs, row.input)
 		}
@@ -75,14 +74,12 @@ func (p *plan) planBatches(ctx context.Context, records []*record) error {
 func (p *plan) readBatch(r *record, stages []crop.GrowthStage, batchesByCode map[string]*crop.Batch) *batchRow {
 	product := p.readProduct(r)
 	row := &batchRow{record: r, input: crop.CreateBatchInput{
-		ClientID: uuid.New(), Code: r.readText("batchCode", 60), Quantity: r.readRequiredInteger("quantity", 0, crop.MaxQuantity),
+		ClientID: uuid.New(), Code: r.readText("batchCode"), Quantity: r.readRequiredInteger("quantity", 0, crop.MaxQuantity),
 		Stage: p.readStage(r, stages), SownOn: r.readDate("sownOn"), PottedOn: r.readDate("pottedOn"), ReadyWeek: r.readWeek("readyWeek"),
 	}}
-	if row.input.SownOn != nil && row.input.PottedOn != nil && *row.input.PottedOn < *row.input.SownOn {
-		r.refuse("pottedOn", crop.ErrPottedTooEarly)
-	}
+	r.checkDateOrder(row.input.SownOn, row.input.PottedOn)
 	var location crop.Location
-	if name, code := r.readText("location", 120), r.readText("locationCode", 60); name != "" || code != "" {
+	if name, code := r.readText("location"), r.readText("locationCode"); name != "" || code != "" {
 		location = p.findLocation(r, name, code)
 	}
 	if code := crop.NormalizeSearchText(row.input.Code); code != "" {
@@ -104,8 +101,16 @@ func (p *plan) readBatch(r *record, stages []crop.GrowthStage, batchesByCode map
 	return row
 }
 
+// checkDateOrder reports whether the row is still accepted.
+func (r *record) checkDateOrder(sownOn, pottedOn *calendar.Date) bool {
+	if sownOn != nil && pottedOn != nil && *pottedOn < *sownOn {
+		r.refuse("pottedOn", crop.ErrPottedTooEarly)
+	}
+	return r.refusal == nil
+}
+
 func (p *plan) readStage(r *record, stages []crop.GrowthStage) uuid.UUID {
-	text := normalizeName(r.readText("stage", 120))
+	text := normalizeName(r.readText("stage"))
 	if text == "" {
 		return uuid.Nil
 	}
@@ -155,8 +160,8 @@ func matchRowsWithoutCode(rows []*batchRow, batches []crop.Batch) {
 
 func (p *plan) applyBatchDefaults(row *batchRow, stages []crop.GrowthStage) {
 	if row.input.LocationID == uuid.Nil {
-		p.summary.DefaultLocation = cmp.Or(strings.TrimSpace(p.options.DefaultLocation), FormatTitle(p.actor.DefaultLanguage, "defaultPlace"))
-		row.input.LocationID = p.ensureLocation(row.record, p.findLocation(row.record, p.summary.DefaultLocation, ""), &p.summary.NewLocations).ID
+		location := p.findLocation(row.record, cmp.Or(strings.TrimSpace(p.options.DefaultLocation), FormatTitle(p.actor.DefaultLanguage, "defaultPlace")), "")
+		p.summary.DefaultLocation, row.input.LocationID = location.Name, p.ensureLocation(row.record, location, &p.summary.NewLocations).ID
 	}
 	if row.input.ReadyWeek == nil {
 		p.summary.NeedsReadyWeek = true
@@ -175,6 +180,10 @@ func (p *plan) applyBatchDefaults(row *batchRow, stages []crop.GrowthStage) {
 // addBatchUpdate records each difference in the batch's history, as the screens would.
 func (p *plan) addBatchUpdate(row *batchRow) {
 	stored, input := *row.stored, row.input
+	sownOn, pottedOn := cmp.Or(input.SownOn, stored.SownOn), cmp.Or(input.PottedOn, stored.PottedOn)
+	if !row.checkDateOrder(sownOn, pottedOn) {
+		return
+	}
 	var events []crop.BatchEventInput
 	if input.Quantity != stored.Quantity {
 		events = append(events, crop.BatchEventInput{Kind: crop.AdjustEvent, Qty: &input.Quantity, Reason: FormatTitle(p.actor.DefaultLanguage, "importReason")})
@@ -206,7 +215,7 @@ func (p *plan) addBatchUpdate(row *batchRow) {
 			return nil
 		}
 		_, err := p.crop.UpdateBatch(ctx, p.actor, stored.ID, crop.UpdateBatchInput{
-			BaseUpdatedAt: formatVersion(stored), Code: stored.Code, SownOn: cmp.Or(input.SownOn, stored.SownOn), PottedOn: cmp.Or(input.PottedOn, stored.PottedOn),
+			BaseUpdatedAt: formatVersion(stored), Code: stored.Code, SownOn: sownOn, PottedOn: pottedOn,
 		})
 		return err
 	})

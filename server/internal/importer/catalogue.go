@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"reflect"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -15,12 +16,15 @@ func (p *plan) planProducts(_ context.Context, records []*record) error {
 	for _, r := range records {
 		stored := p.readProduct(r)
 		product := stored
-		product.BotanicalName = cmp.Or(r.readText("botanicalName", 120), stored.BotanicalName)
-		product.UnitsPerTray = cmp.Or(r.readInteger("unitsPerTray", 1, 10_000), stored.UnitsPerTray)
-		product.IconName = cmp.Or(r.readText("picture", 40), stored.IconName)
-		product.SKU = cmp.Or(stored.SKU, r.readText("sku", 60))
-		if name, size := cmp.Or(r.readName("product"), stored.Name), r.readText("size", 40); normalizeName(name, size) != normalizeName(stored.Name, stored.Size) {
+		product.BotanicalName = cmp.Or(r.readText("botanicalName"), stored.BotanicalName)
+		product.UnitsPerTray = cmp.Or(r.readInteger("unitsPerTray", 1, maxUnitsPerTray), stored.UnitsPerTray)
+		product.IconName = cmp.Or(r.readText("picture"), stored.IconName)
+		product.SKU = cmp.Or(stored.SKU, r.readText("sku"))
+		if name, size := cmp.Or(r.readName("product"), stored.Name), r.readText("size"); normalizeName(name, size) != normalizeName(stored.Name, stored.Size) {
 			product.Name, product.Size = name, cmp.Or(size, stored.Size)
+		}
+		if product.SKU != "" {
+			r.claim("sku", "sku:"+strings.ToLower(product.SKU))
 		}
 		if r.refusal != nil {
 			continue
@@ -36,10 +40,11 @@ func (p *plan) planProducts(_ context.Context, records []*record) error {
 
 func (p *plan) planLocations(_ context.Context, records []*record) error {
 	for _, r := range records {
-		name, code, areaName := r.readName("location"), r.readText("locationCode", 60), r.readText("area", 80)
+		name, code, areaName := r.readName("location"), r.readText("locationCode"), r.readText("area")
 		if name == "" && code == "" {
 			requireValue[string](r, "location", nil)
 		}
+		r.checkLength("area", areaName, maxAreaNameLength)
 		stored := p.findLocation(r, name, code)
 		if r.refusal != nil || (stored.ID != uuid.Nil && !r.claim("location", stored.ID.String())) {
 			continue

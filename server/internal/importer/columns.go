@@ -37,17 +37,24 @@ func (p *valueParser) proposeFields(kind Kind, header spreadsheet.Row) []Field {
 	return fields
 }
 
-// findHeader returns the index of the row with the most known headers, or else of the first of the widest rows.
-func (p *valueParser) findHeader(kind Kind, rows []spreadsheet.Row) (headerIndex int) {
-	bestCount, bestWidth := 0, 0
+// findHeader returns the index of the first row with the most known headers, or else of the first of the widest rows.
+func (p *valueParser) findHeader(kind Kind, rows []spreadsheet.Row) int {
+	bestIndex, bestCount, widestIndex := 0, 0, 0
 	for index, row := range rows[:min(len(rows), spreadsheet.MaxHeaderRowIndex+1)] {
 		// Week columns do not count: a row of small quantities looks the same.
 		count := len(slices.DeleteFunc(p.proposeFields(kind, row), func(field Field) bool { return field == ignoredField || field == weekColumnField }))
-		if count > bestCount || (count == bestCount && len(row.Cells) > bestWidth) {
-			headerIndex, bestCount, bestWidth = index, count, len(row.Cells)
+		// A title such as "Stock" is also a known header, so a row of one cell loses a tie.
+		if count > bestCount || (count == bestCount && len(rows[bestIndex].Cells) == 1) {
+			bestIndex, bestCount = index, count
+		}
+		if len(row.Cells) > len(rows[widestIndex].Cells) {
+			widestIndex = index
 		}
 	}
-	return headerIndex
+	if best := rows[bestIndex]; bestCount == 0 || (len(best.Cells) == 1 && len(listMissingFields(kind, p.proposeFields(kind, best))) > 0) {
+		return widestIndex
+	}
+	return bestIndex
 }
 
 func listMissingFields(kind Kind, fields []Field) []Field {

@@ -9,8 +9,10 @@ import (
 
 	"github.com/google/uuid"
 
+	"growbench/server/internal/apperror"
 	"growbench/server/internal/crop"
 	"growbench/server/internal/organization"
+	"growbench/server/internal/spreadsheet"
 )
 
 // directory finds the areas, products and locations that rows name, those that the plan will create included.
@@ -21,6 +23,10 @@ type directory struct {
 	productsByName  map[string][]*crop.Product
 	locationsByCode map[string]*crop.Location
 	locationsByName map[string][]*crop.Location
+	// firstProductsBySKU holds each SKU's product as the file first spelled it.
+	firstProductsBySKU map[string]crop.Product
+	// reservedLocationCodes are those that some row may name, which a generated code must not take.
+	reservedLocationCodes map[string]bool
 }
 
 // nameNormalizer makes "Lavender 'Hidcote' 2L" and "Lavender ‘Hidcote’ 2 L" the same name.
@@ -30,11 +36,18 @@ func normalizeName(parts ...string) string {
 	return nameNormalizer.Replace(crop.NormalizeSearchText(strings.Join(parts, "")))
 }
 
-func (p *plan) loadDirectory(ctx context.Context) error {
+func (p *plan) loadDirectory(ctx context.Context, rows []spreadsheet.Row) error {
 	p.directory = directory{
 		areaIDsByName: map[string]uuid.UUID{}, productsByID: map[uuid.UUID]*crop.Product{},
 		productsBySKU: map[string]*crop.Product{}, productsByName: map[string][]*crop.Product{},
 		locationsByCode: map[string]*crop.Location{}, locationsByName: map[string][]*crop.Location{},
+		firstProductsBySKU: map[string]crop.Product{}, reservedLocationCodes: map[string]bool{strings.ToLower(p.options.DefaultLocation): true},
+	}
+	for _, field := range []Field{"location", "locationCode"} {
+		index := slices.Index(p.fields, field)
+		for _, row := range rows {
+			p.reservedLocationCodes[strings.ToLower(row.GetCell(index).Text)] = true
+		}
 	}
 	areas, err := p.organizations.ListAreas(ctx, p.actor)
 	if err != nil {
@@ -91,7 +104,8 @@ func (p *plan) ensureArea(r *record, name string) uuid.UUID {
 
 // readProduct returns the stored product that the row names, or a new one without an id, for ensureProduct.
 func (p *plan) readProduct(r *record) crop.Product {
-	named := crop.Product{Name: r.readName("product"), Size: r.readText("size", 40), SKU: r.readText("sku", 60)}
+	named := crop.Product{Name: r.readName("product"), Size: r.readText("size"), SKU: r.readText("sku")}
+	p.checkSKU(r, named)
 	if stored := p.productsBySKU[strings.ToLower(named.SKU)]; stored != nil {
 		if stored.ArchivedAt != nil {
 			r.refuse("sku", errArchivedRecord)
@@ -114,6 +128,19 @@ func (p *plan) readProduct(r *record) crop.Product {
 		return *candidates[0]
 	}
 	return named
+}
+
+// checkSKU refuses a row that gives an earlier row's SKU to another plant, which would be read as the first one.
+func (p *plan) checkSKU(r *record, named crop.Product) {
+	if named.SKU == "" || named.Name == "" {
+		return
+	}
+	first, isRepeated := p.firstProductsBySKU[strings.ToLower(named.SKU)]
+	if !isRepeated {
+		p.firstProductsBySKU[strings.ToLower(named.SKU)] = named
+	} else if normalizeName(first.Name, first.Size) != normalizeName(named.Name, cmp.Or(named.Size, first.Size)) {
+		r.refuse("sku", errDifferentName.WithParameters(apperror.Parameters{"name": first.FormatName()}))
+	}
 }
 
 // ensureProduct plans to create a product that has no id yet, and lists it in created.
@@ -155,8 +182,10 @@ func (p *plan) ensureLocation(r *record, location crop.Location, created *Import
 		return location
 	}
 	location.ID = uuid.New()
-	for number := len(p.locationsByCode) + 1; location.Code == "" || p.locationsByCode[strings.ToLower(location.Code)] != nil; number++ {
-		location.Code = fmt.Sprintf("L-%d", number)
+	for number := len(p.locationsByCode) + 1; location.Code == ""; number++ {
+		if code := fmt.Sprintf("l-%d", number); p.locationsByCode[code] == nil && !p.reservedLocationCodes[code] {
+			location.Code = strings.ToUpper(code)
+		}
 	}
 	if location.AreaID == uuid.Nil {
 		location.AreaID = p.ensureDefaultArea(r)

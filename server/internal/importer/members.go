@@ -6,7 +6,6 @@ import (
 	"reflect"
 	"slices"
 	"strings"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 
@@ -15,8 +14,6 @@ import (
 	"growbench/server/internal/organization"
 	"growbench/server/internal/translation"
 )
-
-const maxAreaNameLength = 80
 
 func (p *plan) planMembers(ctx context.Context, records []*record) error {
 	var members []organization.Member
@@ -32,10 +29,11 @@ func (p *plan) planMembers(ctx context.Context, records []*record) error {
 		}
 	}
 	for _, r := range records {
-		name, number := strings.TrimSpace(r.readName("name")+" "+r.readText("lastName", 60)), r.readText("payrollNumber", 40)
+		name, number := strings.TrimSpace(r.readName("name")+" "+r.readText("lastName")), r.readText("payrollNumber")
 		if name == "" {
 			r.refuse("name", apperror.ErrRequired)
 		}
+		r.checkLength("name", name, maxLengthsByField["name"])
 		candidates := membersByNumber[number]
 		if len(candidates) == 0 {
 			// A namesake with another payroll number is another person.
@@ -81,7 +79,7 @@ func (p *plan) readMember(r *record, stored organization.Member) organization.Me
 		if strings.Contains(contractCell.Text, ":") {
 			value = contractCell.Text
 		}
-		return p.parser.parseMinutes(value, 7*24)
+		return p.parser.parseMinutes(value, maxContractHours)
 	})
 	if contractMin != nil {
 		if input.ContractMin = contractMin; *contractMin == 0 {
@@ -115,12 +113,12 @@ func (p *valueParser) parseWorkingWeek(text string) (workingMinutes []int32, err
 
 func (p *plan) readAreaNames(r *record) []string {
 	// The name of a stored area may itself contain a comma.
-	if text := r.readText("area", 2000); p.areaIDsByName[normalizeName(text)] != uuid.Nil {
+	if text := r.readText("area"); p.areaIDsByName[normalizeName(text)] != uuid.Nil {
 		return []string{text}
 	}
 	names := r.readList("area")
-	if slices.ContainsFunc(names, func(name string) bool { return utf8.RuneCountInString(name) > maxAreaNameLength }) {
-		r.refuse("area", apperror.ErrTooLong.WithParameters(apperror.Parameters{"limit": maxAreaNameLength}))
+	for _, name := range names {
+		r.checkLength("area", name, maxAreaNameLength)
 	}
 	return names
 }

@@ -28,6 +28,7 @@ var (
 	errAmbiguousRecord  = defineProblem("transfer.ambiguous_record", "Several stored records match the cell")
 	errArchivedRecord   = defineProblem("transfer.archived_record", "The cell names an archived record")
 	errDifferentProduct = defineProblem("transfer.different_product", "The stored batch with this code holds another product")
+	errDifferentName    = defineProblem("transfer.different_name", "An earlier row gives this SKU to the product in name")
 	errOwnAdminRole     = defineProblem("transfer.own_admin_role", "The row would end the importing admin's access")
 )
 

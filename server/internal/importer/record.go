@@ -1,6 +1,7 @@
 package importer
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 	"unicode/utf8"
@@ -40,17 +41,21 @@ func (r *record) refuseColumn(index int, err error) {
 // refuse does nothing when err is nil.
 func (r *record) refuse(field Field, err error) { r.refuseColumn(r.findColumn(field), err) }
 
-func (r *record) readText(field Field, maxLength int) string {
-	text := r.row.GetCell(r.findColumn(field)).Text
+func (r *record) checkLength(field Field, text string, maxLength int) {
 	if utf8.RuneCountInString(text) > maxLength {
 		r.refuse(field, apperror.ErrTooLong.WithParameters(apperror.Parameters{"limit": maxLength}))
 	}
+}
+
+func (r *record) readText(field Field) string {
+	text := r.row.GetCell(r.findColumn(field)).Text
+	r.checkLength(field, text, cmp.Or(maxLengthsByField[field], defaultMaxLength))
 	return text
 }
 
 // readName is readText for the cell that names a record, which a total or a repeated header must not become.
 func (r *record) readName(field Field) string {
-	name := r.readText(field, 120)
+	name := r.readText(field)
 	if _, isTotal := matchKey(name, "total"); isTotal || (name != "" && name == r.plan.header.GetCell(r.findColumn(field)).Text) {
 		r.refuse(field, errSummaryRow)
 	}
@@ -59,7 +64,7 @@ func (r *record) readName(field Field) string {
 
 // readList splits a cell such as "Tunnels, Dispatch".
 func (r *record) readList(field Field) (items []string) {
-	for item := range strings.FieldsFuncSeq(r.readText(field, 2000), func(character rune) bool { return character == ',' || character == ';' }) {
+	for item := range strings.FieldsFuncSeq(r.readText(field), func(character rune) bool { return character == ',' || character == ';' }) {
 		if item = strings.TrimSpace(item); item != "" {
 			items = append(items, item)
 		}
@@ -119,12 +124,17 @@ func readChoices[Key ~string](r *record, field Field, keys []Key) (chosen []Key)
 	return chosen
 }
 
-// claim refuses the row when an earlier one named the same record. It reports whether the row is still accepted.
-func (r *record) claim(field Field, key string) bool {
-	if firstRow, isClaimed := r.plan.rowsByKey[key]; isClaimed {
-		r.refuse(field, errRepeatedRow.WithParameters(apperror.Parameters{"firstRow": firstRow}))
-	} else if r.refusal == nil {
-		r.plan.rowsByKey[key] = r.row.Number
+// claim refuses the row when an earlier one had any of the keys. It reports whether the row is still accepted.
+func (r *record) claim(field Field, keys ...string) bool {
+	for _, key := range keys {
+		if firstRow, isClaimed := r.plan.rowsByKey[key]; isClaimed {
+			r.refuse(field, errRepeatedRow.WithParameters(apperror.Parameters{"firstRow": firstRow}))
+		}
+	}
+	if r.refusal == nil {
+		for _, key := range keys {
+			r.plan.rowsByKey[key] = r.row.Number
+		}
 	}
 	return r.refusal == nil
 }

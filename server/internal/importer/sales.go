@@ -66,6 +66,9 @@ func (p *plan) readForecasts(r *record) (forecasts []sales.Forecast) {
 		if qty := readValue(r, index, func(text string) (int, error) { return p.parser.parseInteger(text, 0, crop.MaxQuantity) }); qty != nil {
 			week, err := p.parser.parseWeek(p.header.GetCell(index).Value)
 			r.refuseColumn(index, err)
+			if slices.ContainsFunc(forecasts, func(forecast sales.Forecast) bool { return forecast.Week == week }) {
+				r.refuseColumn(index, errRepeatedRow.WithParameters(apperror.Parameters{"firstRow": r.row.Number}))
+			}
 			forecasts = append(forecasts, sales.Forecast{Week: week, Qty: *qty})
 		}
 	}
@@ -80,8 +83,13 @@ func (p *plan) planForecasts(ctx context.Context, records []*record) error {
 		if r.refusal != nil {
 			continue
 		}
+		// No earlier row can have claimed a product that this row creates.
 		product = p.ensureProduct(r, product, &p.summary.NewProducts)
-		if slices.ContainsFunc(forecasts, func(forecast sales.Forecast) bool { return !r.claim("product", fmt.Sprint(product.ID, forecast.Week)) }) {
+		keys := make([]string, len(forecasts))
+		for index, forecast := range forecasts {
+			keys[index] = fmt.Sprint(product.ID, forecast.Week)
+		}
+		if !r.claim("product", keys...) {
 			continue
 		}
 		for _, forecast := range forecasts {
@@ -109,6 +117,7 @@ func (p *plan) planForecasts(ctx context.Context, records []*record) error {
 // commitmentRow is an accepted row. Its type is empty when the cell is.
 type commitmentRow struct {
 	sales.NewCommitment
+	source *record
 	change ImportChange
 	key    string
 	stored *sales.Commitment
@@ -123,7 +132,7 @@ func (p *plan) readCommitment(r *record) (row commitmentRow) {
 		r.refuse("customer", apperror.ErrRequired)
 	}
 	product := p.readProduct(r)
-	row.ID, row.Reference = uuid.New(), r.readText("reference", 60)
+	row.source, row.ID, row.Reference = r, uuid.New(), r.readText("reference")
 	row.Week, row.Qty = requireValue(r, "week", r.readWeek("week")), r.readRequiredInteger("quantity", 1, crop.MaxQuantity)
 	if types := readChoices(r, "type", commitmentTypes); len(types) > 0 {
 		row.Type = types[0]
@@ -165,6 +174,10 @@ func (p *plan) planCommitments(ctx context.Context, records []*record) error {
 		if stored := row.stored; stored != nil {
 			row.Type, row.change.PreviousQty = cmp.Or(row.Type, stored.Type), &stored.Qty
 			isChanged := stored.Status == sales.StatusOpen && (row.Qty != stored.Qty || row.Type != stored.Type)
+			if isChanged && row.Qty < stored.DispatchedQty {
+				row.source.refuse("quantity", sales.ErrBelowDispatched.WithParameters(apperror.Parameters{"dispatchedQty": stored.DispatchedQty}))
+				continue
+			}
 			addUpdate(p, isChanged, row.change, p.sales.UpdateCommitment, stored.ID, sales.UpdateCommitmentInput{CommitmentTerms: row.CommitmentTerms, Qty: row.Qty})
 			continue
 		}

@@ -121,7 +121,7 @@ func (s *Service) buildPlan(ctx context.Context, actor *access.Principal, upload
 	if err != nil || len(p.summary.MissingFields) > 0 {
 		return p, err
 	}
-	if err := p.loadDirectory(ctx); err != nil {
+	if err := p.loadDirectory(ctx, rows); err != nil {
 		return p, err
 	}
 	records := make([]*record, len(rows))

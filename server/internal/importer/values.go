@@ -17,7 +17,8 @@ const (
 	// A week without a year is the first with its number from this many weeks ago.
 	pastWeekCount = 13
 	// maxYearDistance keeps a year such as 2027 from being read as week 27 of 2020.
-	maxYearDistance = 5
+	maxYearDistance  = 5
+	minYear, maxYear = 1900, 2199
 )
 
 var (
@@ -35,7 +36,9 @@ var (
 	namedMonthLayouts = []string{"2 Jan 2006", "2 January 2006", "Jan 2, 2006", "January 2, 2006", "2-Jan-06", "2-Jan-2006", "20060102"}
 
 	weekWordPattern = regexp.MustCompile(`(?i)week|wk|semana|sem|tydzie[nń]|tydz|s[aă]pt(?:[aă]m[aâ]na)?|тиждень|тижд|kw|[wstт]`)
-	digitsPattern   = regexp.MustCompile(`^[ .]*(\d{1,6})(?:[-/., ]+(\d{1,4}))?$`)
+	// A workbook stores both 2027.1 and 2027.10 as the first.
+	truncatedWeekPattern = regexp.MustCompile(`^\d{4}\.[1-5]$`)
+	digitsPattern        = regexp.MustCompile(`^[ .]*(\d{1,6})(?:[-/., ]+(\d{1,4}))?$`)
 )
 
 // ImportAmbiguity is a value that could be read in another way, and how it was read.
@@ -142,7 +145,7 @@ func (p *valueParser) parseDate(text string) (calendar.Date, error) {
 		day, month = month, day
 	}
 	date, err := parseLayout(day+"-"+month+"-"+parts[3], "2-1-2006", "2-1-06")
-	if swapped, swapErr := parseLayout(month+"-"+day+"-"+parts[3], "2-1-2006", "2-1-06"); swapErr == nil && swapped != date {
+	if swapped, swapErr := parseLayout(month+"-"+day+"-"+parts[3], "2-1-2006", "2-1-06"); err == nil && swapErr == nil && swapped != date {
 		noteAmbiguity(&p.ambiguities.Date, text, date)
 	}
 	return date, err
@@ -150,7 +153,7 @@ func (p *valueParser) parseDate(text string) (calendar.Date, error) {
 
 func parseLayout(text string, layouts ...string) (calendar.Date, error) {
 	for _, layout := range layouts {
-		if instant, err := time.Parse(layout, text); err == nil && instant.Year() >= 1900 && instant.Year() < 2200 {
+		if instant, err := time.Parse(layout, text); err == nil && instant.Year() >= minYear && instant.Year() <= maxYear {
 			return calendar.DateOf(instant, time.UTC), nil
 		}
 	}
@@ -168,8 +171,9 @@ func (p *valueParser) parseWeek(text string) (calendar.Week, error) {
 	if date, err := p.parseDate(text); err == nil {
 		return date.Week(), nil
 	}
-	parts := digitsPattern.FindStringSubmatch(strings.TrimSuffix(weekWordPattern.ReplaceAllString(text, " "), ".0"))
-	if parts == nil {
+	parts := digitsPattern.FindStringSubmatch(strings.TrimSuffix(strings.TrimRight(weekWordPattern.ReplaceAllString(text, " "), " ."), ".0"))
+	// "14 weeks" is a duration.
+	if parts == nil || strings.HasSuffix(strings.ToLower(text), "s") || (p.isWorkbook && truncatedWeekPattern.MatchString(text)) {
 		return "", errNotAWeek
 	}
 	first, second := parts[1], parts[2]
@@ -183,13 +187,16 @@ func (p *valueParser) parseWeek(text string) (calendar.Week, error) {
 		return "", errNotAWeek
 	case len(first) == 4 || len(first) == 6:
 		week = calendar.NewWeek(2000+parseDigits(strings.TrimPrefix(first[:len(first)-2], "20")), parseDigits(first[len(first)-2:]))
+		if yearDistance := getYear(week) - getYear(p.currentWeek); max(yearDistance, -yearDistance) > maxYearDistance {
+			return "", errNotAWeek
+		}
 	default:
 		week = p.completeWeek(parseDigits(first))
 		if week.IsValid() {
 			noteAmbiguity(&p.ambiguities.Week, text, week)
 		}
 	}
-	if yearDistance := parseDigits(string(week[:4])) - parseDigits(string(p.currentWeek[:4])); !week.IsValid() || max(yearDistance, -yearDistance) > maxYearDistance {
+	if getYear(week) < minYear || getYear(week) > maxYear || !week.IsValid() {
 		return "", errNotAWeek
 	}
 	return week, nil
@@ -200,12 +207,14 @@ func (p *valueParser) completeWeek(number int) calendar.Week {
 		return calendar.NewWeek(p.weekYear, number)
 	}
 	earliest := p.currentWeek.AddWeeks(-pastWeekCount)
-	year := parseDigits(string(earliest[:4]))
+	year := getYear(earliest)
 	if week := calendar.NewWeek(year, number); week >= earliest {
 		return week
 	}
 	return calendar.NewWeek(year+1, number)
 }
+
+func getYear(week calendar.Week) int { return parseDigits(string(week[:4])) }
 
 // parseDigits takes text that a pattern has limited to a few digits.
 func parseDigits(text string) int {

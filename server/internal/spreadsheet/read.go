@@ -58,6 +58,8 @@ type Table struct {
 	SheetName     string
 	SheetNames    []string
 	UsesEpoch1904 bool
+
+	textByteCount int
 }
 
 // ReadOptions say how to read a file.
@@ -89,12 +91,9 @@ func cleanText(text string) string {
 
 // appendRow adds the row unless it is empty. texts and values have the same length.
 func (t *Table) appendRow(number int, texts, values []string) error {
-	cells := make([]Cell, len(texts))
-	length := 0
-	for index, text := range texts {
-		if cells[index] = (Cell{Text: cleanText(text), Value: cleanText(values[index])}); cells[index].Text != "" {
-			length = index + 1
-		}
+	length := len(texts)
+	for length > 0 && cleanText(texts[length-1]) == "" {
+		length--
 	}
 	if length > maxColumnCount {
 		return ErrTooManyColumns.WithParameters(apperror.Parameters{"limit": maxColumnCount})
@@ -102,8 +101,19 @@ func (t *Table) appendRow(number int, texts, values []string) error {
 	if len(t.Rows) > MaxRowCount+MaxHeaderRowIndex {
 		return ErrTooManyRows.WithParameters(apperror.Parameters{"limit": MaxRowCount})
 	}
+	// A workbook stores a text once, however many cells hold it, so its unpacked size does not bound the table's.
+	for _, text := range texts {
+		t.textByteCount += len(text)
+	}
+	if t.textByteCount > maxUnpackedMegabytes<<20 {
+		return ErrUnpacksTooLarge.WithParameters(apperror.Parameters{"limitMb": maxUnpackedMegabytes})
+	}
+	cells := make([]Cell, length)
+	for index := range cells {
+		cells[index] = Cell{Text: cleanText(texts[index]), Value: cleanText(values[index])}
+	}
 	if length > 0 {
-		t.Rows = append(t.Rows, Row{Number: number, Cells: slices.Clone(cells[:length])})
+		t.Rows = append(t.Rows, Row{Number: number, Cells: cells})
 	}
 	return nil
 }

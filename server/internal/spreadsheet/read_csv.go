@@ -34,21 +34,28 @@ func readCSV(content []byte, encodingName string) (table Table, err error) {
 	if err != nil || strings.ContainsRune(text, utf8.RuneError) || strings.ContainsRune(text, 0) {
 		return table, ErrInvalidEncoding.WithField("encoding")
 	}
-	reader := newCSVReader(text, chooseDelimiter(text))
+	delimiter := chooseDelimiter(text)
+	reader, strictReader := newCSVReader(text, delimiter), newCSVReader(text, delimiter)
+	reader.LazyQuotes = true
 	for {
 		record, err := reader.Read()
 		if errors.Is(err, io.EOF) {
 			return table, nil
 		}
-		if parseError, isParseError := errors.AsType[*csv.ParseError](err); isParseError {
-			return table, ErrBrokenQuotes.WithParameters(apperror.Parameters{"line": parseError.StartLine})
+		if err != nil {
+			return table, err
+		}
+		line, _ := reader.FieldPos(0)
+		// A quote inside a cell, as in 4" pot, is text. Any other misplaced quote would join cells or rows.
+		_, strictErr := strictReader.Read()
+		if errors.Is(strictErr, csv.ErrQuote) || reader.InputOffset() != strictReader.InputOffset() {
+			return table, ErrBrokenQuotes.WithParameters(apperror.Parameters{"line": line})
 		}
 		for index, field := range record {
 			if strings.HasPrefix(field, "=") {
 				record[index] = textFormulaPattern.ReplaceAllString(field, "$1")
 			}
 		}
-		line, _ := reader.FieldPos(0)
 		if err := table.appendRow(line, record, record); err != nil {
 			return table, err
 		}

@@ -32,7 +32,8 @@ func readXLSX(content []byte, isPreferredSheet func(string) bool) (table Table, 
 	}
 	table.UsesEpoch1904 = properties.Date1904 != nil && *properties.Date1904
 	table.SheetName = table.SheetNames[max(0, slices.IndexFunc(table.SheetNames, isPreferredSheet))]
-	return table, readSheet(workbook, &table)
+	err = readSheet(workbook, &table)
+	return table, err
 }
 
 // checkUnpackedSize trusts the declared sizes, because archive/zip refuses to read past them.
