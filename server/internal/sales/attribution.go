@@ -31,6 +31,13 @@ func (c Commitment) getDueWeek(currentWeek calendar.Week) calendar.Week {
 	return max(c.Week, currentWeek)
 }
 
+func (c openCommitment) sumAllocations() (total int) {
+	for _, allocation := range c.allocations {
+		total += allocation.qty
+	}
+	return total
+}
+
 func (c openCommitment) sumAllocationsReadyBy(week calendar.Week) (total int) {
 	for _, allocation := range c.allocations {
 		if isReadyBy(allocation.readyWeek, week) {

@@ -40,7 +40,9 @@ func (s *Service) ReconcileStock(ctx context.Context, actor *access.Principal, c
 		commitment := commitments[index]
 		dueWeek := commitment.getDueWeek(currentWeek)
 		lostQty := previousCommitments[index].sumAllocationsReadyBy(dueWeek) - commitment.sumAllocationsReadyBy(dueWeek)
-		if qty := max(lostQty, shortfall-previousShortfalls[index]); qty > 0 {
+		// lostQty leaves out a release from a batch that is not ready by dueWeek.
+		releasedQty := previousCommitments[index].sumAllocations() - commitment.sumAllocations()
+		if qty := max(lostQty, releasedQty, shortfall-previousShortfalls[index]); qty > 0 {
 			shortCommitments = append(shortCommitments, CommitmentShare{commitment.Commitment, qty})
 			changes.recordChange(commitment.ID, CommitmentChange{Kind: ShortageChange, Qty: qty, BatchID: &change.After.ID, Cause: getCause(change), IsUnresolved: true})
 		}

@@ -113,6 +113,20 @@ func TestALaterReadyWeekAlertsOnceItPassesTheDeliveryWeek(t *testing.T) {
 	assert.Len(t, f.seller.ListNotifications(), 1)
 }
 
+func TestReleasingALateAllocationAlertsSales(t *testing.T) {
+	f := newFixture(t)
+	for _, readyWeek := range []any{week16, nil} {
+		batch := f.createStock(200, body{"readyWeek": readyWeek})
+		order := f.createAllocatedOrder(batch, 200)
+
+		f.Admin.RecordLoss(batch.ID, 50)
+
+		summary := f.getSummary(order)
+		assert.Equal(t, []int{150, 50}, []int{summary.AllocatedQty, summary.ShortQty}, "readyWeek %v", readyWeek)
+	}
+	assert.Len(t, f.seller.ListNotifications(), 2)
+}
+
 func TestAssigningTheReplacementEndsTheAlert(t *testing.T) {
 	f := newFixture(t)
 	batch, replacement := f.createStock(200), f.createStock(300, body{"readyWeek": week14})
