@@ -10,7 +10,7 @@ import { formatLabelPayload } from './labelCodes';
 
 const formatBatchLabel = ({ id }: Batch, orgId = ORG_ID) => formatLabelPayload({ orgId, kind: 'batch', id });
 
-function createServerWithBatch(role: 'worker' | 'sales' = 'worker') {
+function createServerWithBatch(role: 'worker' | 'supervisor' | 'sales' = 'worker') {
   const server = createMemoryServer(buildProfile(role));
   return { server, batch: addBatch(server) };
 }
@@ -69,6 +69,29 @@ test('a label whose plants were split asks which location', async () => {
   expect(await screen.findByText('200 plants')).toBeOnTheScreen();
 });
 
+test("the nursery's own barcode asks which location while a split is still queued", async () => {
+  const { server, batch } = createServerWithBatch();
+  addLocation(server, { code: 'B7', name: 'Bed 7' });
+  setCameraPermission('granted');
+  await openBatch(server);
+  server.isReachable = false;
+  await pressButton(/Move$/);
+  await fireEvent.press(screen.getByRole('tab', { name: 'Part of it' }));
+  await fillField('Plants to move', '200');
+  await pressButton(/^Move to/);
+  await fireEvent.press(await screen.findByText('Bed 7'));
+  await pressButton('Move 200');
+  await screen.findByText('300 plants');
+  await pressButton('Back');
+  await pressButton('Scan a label');
+
+  await scanCode(batch.code);
+  await screen.findByText('Which location?');
+  await pressButton(/^Tunnel 4/);
+
+  expect(await screen.findByText('300 plants')).toBeOnTheScreen();
+});
+
 test("another organization's label is refused", async () => {
   const { server, batch } = createServerWithBatch();
   await openScanner(server);
@@ -92,6 +115,15 @@ test('sales reads a batch but cannot change it', async () => {
   await openBatch(createServerWithBatch('sales').server);
 
   expect(screen.queryByText('Record loss')).toBeNull();
+});
+
+test('a supervisor sees the labour per plant on the batch', async () => {
+  const { server } = createServerWithBatch('supervisor');
+  server.handle('getBatchLabour', () => ({ minutes: 750, minutesPerPlant: 1.5 }));
+
+  await openBatch(server);
+
+  expect(await screen.findByText('1.5 min of labour a plant')).toBeOnTheScreen();
 });
 
 test('a count in trays records trays × units plus loose plants', async () => {

@@ -7,6 +7,7 @@ import { normalizeSearchText } from '@/utils/text';
 
 import { useBatchCatalogue } from './catalogue/hooks';
 import { useLocations } from './directory';
+import { PENDING_UPDATED_AT } from './events/outboxKinds';
 import { parseLabelPayload } from './labelCodes';
 
 /** `batches` has more than one when the label's plants now stand in several locations. */
@@ -29,6 +30,15 @@ export function useResolveScan(): (text: string) => Promise<ScanResult> {
   const catalogue = useBatchCatalogue();
   const { locations } = useLocations();
 
+  function findByCode(activeBatches: Batch[], code: string): Batch | undefined {
+    const batch = activeBatches.find(
+      (candidate) => candidate.searchText.startsWith(code) && normalizeSearchText(candidate.code) === code,
+    );
+    if (batch?.updatedAt !== PENDING_UPDATED_AT) return batch;
+    // The child of a queued split shows the code of its nearest stored ancestor, which is the labelled batch.
+    return catalogue.getBatch(batch.ancestorIds?.findLast((id) => catalogue.getStoredBatch(id))) ?? batch;
+  }
+
   async function fetchBatch(batchId: string | undefined, code: string): Promise<Batch | undefined> {
     const options = { subscribe: false, forceRefetch: true };
     if (batchId) return (await dispatch(api.endpoints.getBatch.initiate({ batchId }, options)).unwrap()).batch;
@@ -43,11 +53,7 @@ export function useResolveScan(): (text: string) => Promise<ScanResult> {
     if (code === '') return unknown;
 
     const activeBatches = catalogue.listActiveBatches();
-    const batch = payload
-      ? catalogue.getBatch(payload.id)
-      : activeBatches.find(
-          (candidate) => candidate.searchText.startsWith(code) && normalizeSearchText(candidate.code) === code,
-        );
+    const batch = payload ? catalogue.getBatch(payload.id) : findByCode(activeBatches, code);
     if (batch) return { batches: listLabelledBatches(batch, activeBatches) };
     const location = locations.find((candidate) =>
       payload ? candidate.id === payload.id : normalizeSearchText(candidate.code) === code,

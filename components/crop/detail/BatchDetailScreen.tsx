@@ -14,6 +14,7 @@ import {
   type IconName,
   type RouteProps,
 } from '@/components/common';
+import { BatchLabourCard } from '@/components/reports';
 import type { BatchEvent } from '@/services/api';
 import { usePermission } from '@/store';
 
@@ -76,6 +77,7 @@ export function BatchDetailScreen({ route }: RouteProps<{ batchId: string }>) {
           isOnServer && discussionAction,
         ]}
       />
+      {isOnServer && <BatchLabourCard batchId={batchId} />}
       <RelatedBatches batch={batch} relatives={detail.relatedBatches} />
       <SectionHeader title={t('crop.detail.history')} />
       <QuantityChart points={detail.quantityPoints} />
