@@ -5,6 +5,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"github.com/xuri/excelize/v2"
@@ -19,8 +20,12 @@ func (f fixture) exportFile(from, to, format string) []byte {
 	return apitest.Decode[endpoint.File](f.Admin.Post("/payroll/exports", apitest.Body{"from": from, "to": to, "format": format})).Content
 }
 
+func (f fixture) exportLines(from, to, format string) []string {
+	return strings.Split(strings.Trim(string(f.exportFile(from, to, format)), "\uFEFF\r\n"), "\r\n")
+}
+
 func (f fixture) exportFebruaryLines(format string) []string {
-	return strings.Split(strings.Trim(string(f.exportFile("2027-02-01", "2027-02-28", format)), "\uFEFF\r\n"), "\r\n")
+	return f.exportLines("2027-02-01", "2027-02-28", format)
 }
 
 func (f fixture) createNegativeAdjustment() {
@@ -51,6 +56,34 @@ func TestDayFileShowsShiftsOnTheDateThatTheyBegan(t *testing.T) {
 	f.approveWeek("2027-02-22", 330)
 
 	assert.Equal(t, []string{`,Marta,2027-02-28,Regular,"08:00-09:00, 22:00-02:30",5.5,0`}, f.exportFebruaryLines("days_csv")[1:])
+}
+
+func TestDayFileShowsTheShiftsOfAWeekApprovedAfterItsPeriodWasPaid(t *testing.T) {
+	f := newFixture(t, apitest.Body{"displayName": "Marta"})
+	f.worker.RecordShift("2027-02-02 07:00", "2027-02-02 15:00")
+	f.payFebruary()
+
+	f.approveWeek(firstWeek, 480)
+
+	assert.Equal(t, []string{",Marta,2027-02-02,Adjustment,07:00-15:00,8,0"}, f.exportLines("2027-03-01", "2027-03-31", "days_csv")[1:])
+}
+
+func TestDayFileShowsOnlyTheChangedDaysOfAnAdjustedWeek(t *testing.T) {
+	f := newFixture(t, apitest.Body{"displayName": "Marta"})
+	f.worker.RecordShift("2027-02-01 07:00", "2027-02-01 15:00")
+	f.worker.RecordShift("2027-02-02 07:00", "2027-02-02 12:00")
+	removedIn, removedOut := f.worker.RecordShift("2027-02-03 07:00", "2027-02-03 08:00")
+	f.approveWeek(firstWeek, 840)
+	f.payFebruary()
+
+	f.worker.RecordShift("2027-02-02 13:00", "2027-02-02 15:00")
+	f.Admin.CorrectClockEvents(f.worker.ID, []uuid.UUID{removedIn.ID, removedOut.ID}).RequireOK()
+	f.approveWeek(firstWeek, 900)
+
+	assert.Equal(t, []string{
+		`,Marta,2027-02-02,Adjustment,"07:00-12:00, 13:00-15:00",2,0`,
+		",Marta,2027-02-03,Adjustment,,-1,0",
+	}, f.exportLines("2027-03-01", "2027-03-31", "days_csv")[1:])
 }
 
 func TestPaidPeriodExportsTheSameFileAfterALaterChange(t *testing.T) {

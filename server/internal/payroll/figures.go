@@ -21,7 +21,7 @@ func (s *Service) computeFigures(ctx context.Context, actor *access.Principal, w
 	query := s.db.Use(ctx)
 	coveredRanges := append(slices.Clone(paidWeeks), weeks)
 	span := dateRange{coveredRanges[0].first, weeks.last}
-	paidFigures, err := sumPaidFigures(query, actor, span)
+	paidFigures, err := sumPaidFigures(query, actor, span, adjustableKinds...)
 	if err != nil {
 		return nil, err
 	}
@@ -33,7 +33,7 @@ func (s *Service) computeFigures(ctx context.Context, actor *access.Principal, w
 	if err != nil {
 		return nil, err
 	}
-	holidayFigures, err := listHolidayFigures(query, actor, span, paidFigures)
+	holidayFigures, err := listHolidayFigures(query, actor, span, leaveFigures, paidFigures)
 	if err != nil {
 		return nil, err
 	}
@@ -43,14 +43,18 @@ func (s *Service) computeFigures(ctx context.Context, actor *access.Principal, w
 		return !slices.ContainsFunc(coveredRanges, func(covered dateRange) bool { return covered.containsDate(item.Date) })
 	})
 	recordedFigures, err := listRecordedFigures(query, actor, weeks, sheetFigures)
-	return append(figures, recordedFigures...), err
+	if err != nil {
+		return nil, err
+	}
+	recordedAdjustments, err := listRecordedAdjustments(query, actor, weeks.first, figures)
+	return slices.Concat(figures, recordedFigures, recordedAdjustments), err
 }
 
 // sumPaidFigures returns what all periods together have paid for each member, date and kind, adjustments included.
-func sumPaidFigures(query *gorm.DB, actor *access.Principal, span dateRange) (figures []figure, err error) {
+func sumPaidFigures(query *gorm.DB, actor *access.Principal, span dateRange, kinds ...figureKind) (figures []figure, err error) {
 	err = query.Select("member_id, date, kind, leave_type_id, sum(minutes) AS minutes").
 		Where("period_id IN (?)", selectPaidPeriods(query, actor).Select("id")).
-		Where("kind IN ? AND date BETWEEN ? AND ?", adjustableKinds, span.first, span.last).
+		Where("kind IN ? AND date BETWEEN ? AND ?", kinds, span.first, span.last).
 		Group("member_id, date, kind, leave_type_id").Having("sum(minutes) <> 0").Find(&figures).Error
 	return figures, err
 }
@@ -112,15 +116,11 @@ func (s *Service) listLeaveFigures(ctx context.Context, actor *access.Principal,
 
 // listRecordedFigures returns the worked minutes per day of the weeks that have an approved figure.
 func listRecordedFigures(query *gorm.DB, actor *access.Principal, weeks dateRange, sheetFigures []figure) (figures []figure, err error) {
-	type memberDate struct {
-		memberID uuid.UUID
-		date     calendar.Date
-	}
 	isApproved := map[memberDate]bool{}
 	var memberIDs database.UUIDArray
 	for _, item := range sheetFigures {
 		if item.Kind == approvedFigure && weeks.containsDate(item.Date) {
-			isApproved[memberDate{item.MemberID, item.Date}], memberIDs = true, append(memberIDs, item.MemberID)
+			isApproved[item.getMemberDate()], memberIDs = true, append(memberIDs, item.MemberID)
 		}
 	}
 	shiftsByMember, err := timeclock.LoadShifts(query, actor, timeclock.ShiftFilter{MemberIDs: memberIDs.Unique(), From: weeks.first, To: weeks.last})
@@ -137,6 +137,37 @@ func listRecordedFigures(query *gorm.DB, actor *access.Principal, weeks dateRang
 		figures = append(figures, figure{MemberID: day.memberID, Date: day.date, Kind: recordedFigure, Minutes: timeclock.SumMinutes(shifts), ShiftTimes: formatShiftTimes(actor, shifts)})
 	}
 	return figures, err
+}
+
+// listRecordedAdjustments explains the adjusted approvals before firstDate: it returns each day whose worked minutes
+// differ from those that earlier periods recorded, with the difference and the day's current shifts.
+func listRecordedAdjustments(query *gorm.DB, actor *access.Principal, firstDate calendar.Date, figures []figure) ([]figure, error) {
+	span, isAdjusted := dateRange{first: firstDate}, map[memberDate]bool{}
+	for _, item := range figures {
+		if item.Kind == approvedFigure && item.Date < firstDate {
+			span = dateRange{min(span.first, item.Date), max(span.last, timesheet.GetWeekEnd(item.Date))}
+			isAdjusted[item.getMemberDate()] = true
+		}
+	}
+	if len(isAdjusted) == 0 {
+		return nil, nil
+	}
+	currentFigures, err := listRecordedFigures(query, actor, span, figures)
+	if err != nil {
+		return nil, err
+	}
+	paidFigures, err := sumPaidFigures(query, actor, span, recordedFigure)
+	differences := slices.DeleteFunc(subtractFigures(currentFigures, paidFigures), func(item figure) bool {
+		return item.Minutes == 0 || !isAdjusted[memberDate{item.MemberID, item.Date.StartOfWeek(actor.WeekStartsOn)}]
+	})
+	shiftTimesByDay := map[memberDate]string{}
+	for _, item := range currentFigures {
+		shiftTimesByDay[item.getMemberDate()] = item.ShiftTimes
+	}
+	for index, item := range differences {
+		differences[index].ShiftTimes = shiftTimesByDay[item.getMemberDate()]
+	}
+	return differences, err
 }
 
 // formatShiftTimes returns "07:00-12:00, 12:30-16:00".

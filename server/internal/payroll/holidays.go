@@ -12,24 +12,36 @@ import (
 
 // listHolidayFigures returns each employed member's working minutes on each holiday.
 // A holiday that has been paid keeps its paid figures, because a member's working week has no history.
-func listHolidayFigures(query *gorm.DB, actor *access.Principal, span dateRange, paidFigures []figure) (figures []figure, err error) {
+// It is recomputed only for a member whose leave on that date differs from the leave that was paid.
+func listHolidayFigures(query *gorm.DB, actor *access.Principal, span dateRange, leaveFigures, paidFigures []figure) (figures []figure, err error) {
 	var dates []calendar.Date
 	err = query.Table("holidays").Where("org_id = ? AND date BETWEEN ? AND ? AND archived_at IS NULL", actor.OrgID, span.first, span.last).Pluck("date", &dates).Error
 	if err != nil {
 		return nil, err
 	}
+	hasChangedLeave := map[memberDate]bool{}
+	var changedDates []calendar.Date
+	for _, item := range subtractFigures(leaveFigures, paidFigures) {
+		if item.Kind == leaveFigure && slices.Contains(dates, item.Date) {
+			hasChangedLeave[item.getMemberDate()], changedDates = true, append(changedDates, item.Date)
+		}
+	}
 	isPaid := map[calendar.Date]bool{}
 	for _, item := range paidFigures {
 		if item.Kind == holidayFigure && slices.Contains(dates, item.Date) {
-			figures, isPaid[item.Date] = append(figures, item), true
+			isPaid[item.Date] = true
+			if !hasChangedLeave[item.getMemberDate()] {
+				figures = append(figures, item)
+			}
 		}
 	}
-	unpaidDates := slices.DeleteFunc(dates, func(date calendar.Date) bool { return isPaid[date] })
-	if len(unpaidDates) == 0 {
+	computedDates := slices.DeleteFunc(dates, func(date calendar.Date) bool { return isPaid[date] && !slices.Contains(changedDates, date) })
+	if len(computedDates) == 0 {
 		return figures, nil
 	}
-	unpaidFigures, err := computeHolidayFigures(query, actor, unpaidDates)
-	return append(figures, unpaidFigures...), err
+	computedFigures, err := computeHolidayFigures(query, actor, computedDates)
+	computedFigures = slices.DeleteFunc(computedFigures, func(item figure) bool { return isPaid[item.Date] && !hasChangedLeave[item.getMemberDate()] })
+	return append(figures, computedFigures...), err
 }
 
 // computeHolidayFigures counts a member from their start date until the day before their deactivation.

@@ -42,6 +42,13 @@ type figure struct {
 
 func (figure) TableName() string { return "payroll_figures" }
 
+type memberDate struct {
+	memberID uuid.UUID
+	date     calendar.Date
+}
+
+func (f figure) getMemberDate() memberDate { return memberDate{f.MemberID, f.Date} }
+
 // PayrollPeriod is a period that was marked as paid.
 type PayrollPeriod struct {
 	ID         uuid.UUID     `json:"id"`

@@ -149,3 +149,30 @@ func TestOnlyTheLatestPaymentCanBeVoided(t *testing.T) {
 
 	assert.Equal(t, "hours.period_not_latest", f.voidPeriod(february).ProblemCode())
 }
+
+func TestLeaveCancelledOnAPaidHolidayBecomesHolidayHoursOnce(t *testing.T) {
+	f := newFixture(t)
+	request := f.worker.RecordLeave(apitest.SickLeave, "2027-02-02", "2027-02-02")
+	f.CreateHoliday("2027-02-02")
+	f.payFebruary()
+
+	f.Admin.Post("/leave-requests/"+request.ID.String()+"/cancellation", apitest.Body{"reason": "It was a holiday"}).RequireOK()
+
+	amounts := f.requireAdjustment()
+	assert.Equal(t, []int{-480, 480}, []int{amounts.LeaveMin[request.LeaveTypeID], amounts.HolidayMin})
+	f.payMarch()
+	assert.Empty(t, f.GetPayrollStatement("2027-04-01", "2027-04-30").Members)
+}
+
+func TestLeaveApprovedOnAPaidHolidayIsNotPaidOnTopOfIt(t *testing.T) {
+	f := newFixture(t)
+	request := f.worker.RequestLeave(apitest.SickLeave, "2027-02-02", "2027-02-02")
+	f.CreateHoliday("2027-02-02")
+	f.payFebruary()
+
+	f.Admin.Post("/leave-requests/"+request.ID.String()+"/approval", nil).RequireOK()
+
+	amounts := f.requireAdjustment()
+	assert.Equal(t, []int{480, -480}, []int{amounts.LeaveMin[request.LeaveTypeID], amounts.HolidayMin})
+	assert.Len(t, f.getMarch().Members, 1)
+}
