@@ -31,6 +31,15 @@ test('a start added to a lone early clock-out is on the day before', () => {
   expect(startAt).toBe(getInstant('22:00', '2027-02-01'));
 });
 
+test('a lone early clock-out keeps its date when its time is edited too', () => {
+  const shift = buildShift(undefined, getInstant('02:30'));
+
+  expect(resolveShiftTimes({ start: '22:00', finish: '03:00' }, DATE, TIME_ZONE, shift)).toEqual({
+    startAt: getInstant('22:00', '2027-02-01'),
+    finishAt: getInstant('03:00'),
+  });
+});
+
 test('a correction replaces only the time that was edited', () => {
   const shift = buildShift('2027-02-02T06:00:41.5Z', getInstant('07:05', '2027-02-03'));
 

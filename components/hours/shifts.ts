@@ -47,8 +47,10 @@ export function resolveShiftTimes(
   const keptFinishAt = getKeptInstant(shift?.out, finish);
   const spansMidnight = start !== undefined && finish !== undefined && finish < start;
   // `date` is the finish's own date when the shift is only a clock-out.
-  const startDate = spansMidnight && keptFinishAt && !shift?.in ? addDays(date, -1) : date;
-  const finishDate = spansMidnight ? addDays(date, 1) : date;
+  const loneOut = shift?.in ? undefined : shift?.out;
+  const startsOnPreviousDate = spansMidnight && loneOut !== undefined && getTimeInZone(loneOut.at, timeZone) < start;
+  const startDate = startsOnPreviousDate ? addDays(date, -1) : date;
+  const finishDate = spansMidnight ? addDays(startDate, 1) : date;
   return {
     startAt: getKeptInstant(shift?.in, start) ?? (start && combineDateAndTime(startDate, start, timeZone)),
     finishAt: keptFinishAt ?? (finish && combineDateAndTime(finishDate, finish, timeZone)),
