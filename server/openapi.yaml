@@ -977,7 +977,7 @@ components:
         flaggedEvents:
           description: Other members' unresolved events, newest first.
           items:
-            $ref: "#/components/schemas/ClockEvent"
+            $ref: "#/components/schemas/FlaggedClockEvent"
           type: array
         overdueReviewLists:
           items:
@@ -2550,6 +2550,82 @@ components:
         - fileName
         - contentType
         - content
+      type: object
+    FlaggedClockEvent:
+      additionalProperties: false
+      properties:
+        at:
+          format: date-time
+          type: string
+        enteredBy:
+          description: The supervisor who recorded the event for the member.
+          format: uuid
+          type: string
+        flags:
+          items:
+            enum:
+              - late
+              - skew
+              - typed_time
+              - retired_code
+              - unpaired
+            type: string
+          type: array
+        id:
+          format: uuid
+          type: string
+        kind:
+          enum:
+            - in
+            - out
+          type: string
+        manual:
+          description: Recorded without scanning a poster or badge.
+          type: boolean
+        memberId:
+          format: uuid
+          type: string
+        rawAt:
+          description: The time that the phone sent, when it differs from at.
+          format: date-time
+          type: string
+        reason:
+          description: Present when a correction added the event.
+          type: string
+        receivedAt:
+          format: date-time
+          type: string
+        resolvedAt:
+          description: When a supervisor accepted the event's flags.
+          format: date-time
+          type: string
+        resolvedBy:
+          format: uuid
+          type: string
+        shiftStartAt:
+          description: The time of its shift's first event, which decides the timesheet that holds it.
+          format: date-time
+          type: string
+        siteId:
+          format: uuid
+          type: string
+        voidReason:
+          type: string
+        voidedAt:
+          format: date-time
+          type: string
+        voidedBy:
+          format: uuid
+          type: string
+      required:
+        - shiftStartAt
+        - id
+        - memberId
+        - kind
+        - at
+        - receivedAt
+        - manual
+        - flags
       type: object
     Forecast:
       additionalProperties: false

@@ -12,7 +12,7 @@ import {
   useColleagues,
   useFormat,
 } from '@/components/common';
-import type { ClockEvent, OnSiteBoard } from '@/services/api';
+import type { FlaggedClockEvent, OnSiteBoard } from '@/services/api';
 import { joinParts } from '@/utils/text';
 
 import { FlagSheet, getMainFlag } from './FlagSheet';
@@ -27,7 +27,7 @@ export function AttentionList({ board: { overdueShifts, attention } }: { board: 
   const { getName } = useColleagues();
   const openTimesheet = useOpenTimesheet();
   const [isExpanded, setIsExpanded] = useState(false);
-  const [openEvent, setOpenEvent] = useState<ClockEvent>();
+  const [openEvent, setOpenEvent] = useState<FlaggedClockEvent>();
   const { pendingTimesheetCount, pendingLeaveCount } = attention;
   const approvalCount = pendingTimesheetCount + pendingLeaveCount;
 

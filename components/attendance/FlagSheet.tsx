@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Sheet, showSuccess, Text, useAction, useColleagues, useFormat } from '@/components/common';
-import { useResolveClockFlagsMutation, type ClockEvent } from '@/services/api';
+import { useResolveClockFlagsMutation, type FlaggedClockEvent } from '@/services/api';
 import { joinParts } from '@/utils/text';
 
 import { useOpenTimesheet } from './useOpenTimesheet';
 
 /** Returns the flag that put an event on the board. */
-export function getMainFlag({ flags }: ClockEvent) {
+export function getMainFlag({ flags }: FlaggedClockEvent) {
   return (['unpaired', 'typed_time'] as const).find((flag) => flags.includes(flag)) ?? 'retired_code';
 }
 
-export function FlagSheet({ event, onClose }: { event: ClockEvent; onClose: () => void }) {
+export function FlagSheet({ event, onClose }: { event: FlaggedClockEvent; onClose: () => void }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { getName } = useColleagues();
@@ -29,7 +29,7 @@ export function FlagSheet({ event, onClose }: { event: ClockEvent; onClose: () =
 
   function openCorrection() {
     onClose();
-    openTimesheet(event.memberId, event.at);
+    openTimesheet(event.memberId, event.shiftStartAt);
   }
 
   return (

@@ -3629,7 +3629,7 @@ export type BatchLabour = {
   /** Absent when the batch is empty. */
   minutesPerPlant?: number;
 };
-export type ClockEvent = {
+export type FlaggedClockEvent = {
   at: string;
   /** The supervisor who recorded the event for the member. */
   enteredBy?: string;
@@ -3647,6 +3647,8 @@ export type ClockEvent = {
   /** When a supervisor accepted the event's flags. */
   resolvedAt?: string;
   resolvedBy?: string;
+  /** The time of its shift's first event, which decides the timesheet that holds it. */
+  shiftStartAt: string;
   siteId?: string;
   voidReason?: string;
   voidedAt?: string;
@@ -3660,7 +3662,7 @@ export type OverdueReviewList = {
 };
 export type BoardAttention = {
   /** Other members' unresolved events, newest first. */
-  flaggedEvents: ClockEvent[];
+  flaggedEvents: FlaggedClockEvent[];
   overdueReviewLists: OverdueReviewList[];
   pendingLeaveCount: number;
   pendingTimesheetCount: number;
@@ -3707,6 +3709,29 @@ export type BriefingInput = {
   itemId: string;
   memberIds: string[];
   version: number;
+};
+export type ClockEvent = {
+  at: string;
+  /** The supervisor who recorded the event for the member. */
+  enteredBy?: string;
+  flags: ("late" | "skew" | "typed_time" | "retired_code" | "unpaired")[];
+  id: string;
+  kind: "in" | "out";
+  /** Recorded without scanning a poster or badge. */
+  manual: boolean;
+  memberId: string;
+  /** The time that the phone sent, when it differs from at. */
+  rawAt?: string;
+  /** Present when a correction added the event. */
+  reason?: string;
+  receivedAt: string;
+  /** When a supervisor accepted the event's flags. */
+  resolvedAt?: string;
+  resolvedBy?: string;
+  siteId?: string;
+  voidReason?: string;
+  voidedAt?: string;
+  voidedBy?: string;
 };
 export type ClockState = {
   /** This week's events and the one before them, in order. */

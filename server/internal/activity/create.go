@@ -18,6 +18,7 @@ import (
 	"growbench/server/internal/organization"
 	"growbench/server/internal/planning"
 	"growbench/server/internal/realtime"
+	"growbench/server/internal/timeclock"
 	"growbench/server/internal/translation"
 )
 
@@ -116,7 +117,7 @@ func storeEntries(query *gorm.DB, actor *access.Principal, members []organizatio
 	if err := query.Create(&entries).Error; err != nil {
 		return err
 	}
-	return publishChange(query, slices.Concat(input.MemberIDs, teammateIDs))
+	return publishChange(query, actor, input.AssignmentID, slices.Concat(input.MemberIDs, teammateIDs))
 }
 
 func canActFor(actor *access.Principal, member organization.Member) bool {
@@ -177,6 +178,12 @@ func calculateShare(qty float64, memberCount, memberIndex int) float64 {
 }
 
 // publishChange makes the phones of the members refetch their entries and progress.
-func publishChange(query *gorm.DB, memberIDs database.UUIDArray) error {
+// Open boards refetch too when assignmentID is nil, because they show unplanned work from its entry.
+func publishChange(query *gorm.DB, actor *access.Principal, assignmentID *uuid.UUID, memberIDs database.UUIDArray) error {
+	if assignmentID == nil {
+		if err := realtime.PublishChange(query, realtime.FormatRoom(timeclock.BoardRoom, actor.OrgID), "Board"); err != nil {
+			return err
+		}
+	}
 	return realtime.PublishToMembers(query, memberIDs.Unique(), "data:changed", map[string][]string{"tags": writeTags})
 }

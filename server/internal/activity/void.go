@@ -52,6 +52,6 @@ func (s *Service) VoidEntry(ctx context.Context, actor *access.Principal, entryI
 		for _, member := range members {
 			memberIDs = append(memberIDs, member.ID)
 		}
-		return publishChange(query, memberIDs)
+		return publishChange(query, actor, entry.AssignmentID, memberIDs)
 	})
 }

@@ -2,6 +2,7 @@ package attendance
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -17,11 +18,24 @@ const maxAttentionItemCount = 50
 
 // BoardAttention holds what waits for the supervisor.
 type BoardAttention struct {
-	FlaggedEvents         []timeclock.ClockEvent `json:"flaggedEvents" doc:"Other members' unresolved events, newest first."`
-	PendingTimesheetCount int                    `json:"pendingTimesheetCount"`
-	PendingLeaveCount     int                    `json:"pendingLeaveCount"`
-	OverdueReviewLists    []OverdueReviewList    `json:"overdueReviewLists"`
+	FlaggedEvents         []FlaggedClockEvent `json:"flaggedEvents" doc:"Other members' unresolved events, newest first."`
+	PendingTimesheetCount int                 `json:"pendingTimesheetCount"`
+	PendingLeaveCount     int                 `json:"pendingLeaveCount"`
+	OverdueReviewLists    []OverdueReviewList `json:"overdueReviewLists"`
 }
+
+// FlaggedClockEvent is an event that needs a supervisor.
+type FlaggedClockEvent struct {
+	timeclock.ClockEvent
+	ShiftStartAt time.Time `json:"shiftStartAt" doc:"The time of its shift's first event, which decides the timesheet that holds it."`
+}
+
+// shiftStartColumn relies on a paired "out" directly following its "in".
+const shiftStartColumn = `CASE WHEN kind = 'in' OR 'unpaired' = ANY(flags) THEN at ELSE (
+	SELECT earlier.at FROM clock_events earlier
+	WHERE earlier.member_id = clock_events.member_id AND earlier.voided_at IS NULL AND (earlier.at, earlier.sequence) < (clock_events.at, clock_events.sequence)
+	ORDER BY earlier.at DESC, earlier.sequence DESC LIMIT 1
+) END AS shift_start_at`
 
 // OverdueReviewList is an open review list whose due date has passed.
 type OverdueReviewList struct {
@@ -34,7 +48,8 @@ type OverdueReviewList struct {
 func (s *Service) loadAttention(ctx context.Context, actor *access.Principal) (attention BoardAttention, err error) {
 	query := s.db.Use(ctx)
 	supervisedIDs := query.Table("members").Select("id").Where("id <> ?", actor.MemberID)
-	err = query.Where("org_id = ? AND member_id IN (?)", actor.OrgID, organization.SupervisedBy(actor)(supervisedIDs)).
+	err = query.Table("clock_events").Select("*, "+shiftStartColumn).
+		Where("org_id = ? AND member_id IN (?)", actor.OrgID, organization.SupervisedBy(actor)(supervisedIDs)).
 		Where(timeclock.UnresolvedCondition).Order("at DESC").Limit(maxAttentionItemCount).Find(&attention.FlaggedEvents).Error
 	if err != nil {
 		return attention, err

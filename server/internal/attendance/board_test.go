@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"growbench/server/internal/access"
+	"growbench/server/internal/activity"
 	"growbench/server/internal/apitest"
 	"growbench/server/internal/attendance"
 	"growbench/server/internal/realtime"
@@ -86,6 +87,19 @@ func TestBoardShowsAssignmentThatBeganLast(t *testing.T) {
 	assert.Equal(t, "Work from 07:30", getBoard(supervisor).OnSite[0].Work.ActivityName["en"])
 }
 
+func TestNightAssignmentStaysOnTheBoardUntilItEnds(t *testing.T) {
+	supervisor, worker := createTeam(t)
+	worker.Organization.CreateAssignment(today, []uuid.UUID{worker.ID}, apitest.Body{"start": "22:00", "durationMin": 480})
+	worker.Organization.PublishPlan(today)
+	worker.RecordClockEvent(timeclock.KindIn, today+" 22:00")
+
+	worker.Server.SetNow(apitest.ParseLocalTime("2027-02-02 05:59"))
+	assert.NotNil(t, getBoard(supervisor).OnSite[0].Work)
+
+	worker.Server.SetNow(apitest.ParseLocalTime("2027-02-02 06:00"))
+	assert.Nil(t, getBoard(supervisor).OnSite[0].Work)
+}
+
 func TestMemberOnLeaveIsNotMissing(t *testing.T) {
 	supervisor, worker := createTeam(t)
 	planWork(worker, "07:00")
@@ -146,6 +160,17 @@ func TestTypedTimeNeedsAttentionUntilResolved(t *testing.T) {
 	assert.Empty(t, getBoard(supervisor).Attention.FlaggedEvents)
 }
 
+func TestFlaggedFinishAfterTheWeekEndNamesTheStartOfItsShift(t *testing.T) {
+	supervisor, worker := createTeam(t)
+	in := worker.RecordClockEvent(timeclock.KindIn, "2027-01-31 22:00")
+	worker.RecordClockEvent(timeclock.KindOut, "2027-02-01 02:30", apitest.Body{"isTyped": true})
+
+	flaggedEvents := getBoard(supervisor).Attention.FlaggedEvents
+
+	require.Len(t, flaggedEvents, 1)
+	assert.WithinDuration(t, in.At, flaggedEvents[0].ShiftStartAt, 0)
+}
+
 func TestBoardRoomHearsOfClockEvents(t *testing.T) {
 	supervisor, worker := createTeam(t)
 	socket := supervisor.ConnectSocket()
@@ -153,6 +178,19 @@ func TestBoardRoomHearsOfClockEvents(t *testing.T) {
 
 	worker.SendClockEvent(timeclock.KindIn).RequireOK()
 
+	assert.Contains(t, socket.WaitForEvent("data:changed")["tags"], "Board")
+}
+
+func TestBoardRoomHearsOfUnplannedWorkAndItsVoiding(t *testing.T) {
+	supervisor, worker := createTeam(t)
+	socket := supervisor.ConnectSocket()
+	body := worker.Organization.BuildActivityEntryBody()
+	require.True(t, socket.Join(realtime.FormatRoom(timeclock.BoardRoom, worker.Organization.ID)))
+
+	entry := apitest.Decode[[]activity.ActivityEntryDetail](worker.Post("/activity-entries", body))[0]
+	assert.Contains(t, socket.WaitForEvent("data:changed")["tags"], "Board")
+
+	worker.Post("/activity-entries/"+entry.ID.String()+"/void", apitest.Body{"reason": "Wrong job"}).RequireOK()
 	assert.Contains(t, socket.WaitForEvent("data:changed")["tags"], "Board")
 }
 

@@ -24,6 +24,7 @@ type BoardWork struct {
 }
 
 // loadWork returns, by member id, today's assignment or logged entry that began last, or else the first one to come.
+// Yesterday's assignment counts until its planned end.
 func loadWork(query *gorm.DB, actor *access.Principal) (map[uuid.UUID]*BoardWork, error) {
 	workByMember := map[uuid.UUID]*BoardWork{}
 	if !actor.HasModule(access.PlanningModule) {
@@ -34,7 +35,8 @@ func loadWork(query *gorm.DB, actor *access.Principal) (map[uuid.UUID]*BoardWork
 		FROM (
 			SELECT unnest(member_ids) AS member_id, area_id, (date + start) AT TIME ZONE @zone AS start_at,
 				to_char(start, 'HH24:MI') AS planned_start, activity_type_id, batch_id, location_id
-			FROM published_assignments WHERE org_id = @orgID AND date = @today
+			FROM published_assignments WHERE org_id = @orgID AND date BETWEEN @yesterday AND @today
+				AND (date = @today OR (date + start) AT TIME ZONE @zone + duration_min * interval '1 minute' > @now)
 			UNION ALL
 			SELECT member_id, NULL, start_at, '', activity_type_id, batch_id, location_id
 			FROM activity_entries WHERE org_id = @orgID AND date = @today AND voided_at IS NULL AND assignment_id IS NULL AND end_at > @recent
@@ -44,7 +46,7 @@ func loadWork(query *gorm.DB, actor *access.Principal) (map[uuid.UUID]*BoardWork
 		LEFT JOIN locations ON locations.id = coalesce(work.location_id, batches.location_id) AND @showsLocations
 		ORDER BY work.start_at`,
 		map[string]any{
-			"orgID": actor.OrgID, "today": actor.Today(), "zone": actor.Zone.String(),
+			"orgID": actor.OrgID, "today": actor.Today(), "yesterday": actor.Today().AddDays(-1), "now": actor.Now, "zone": actor.Zone.String(),
 			"recent": actor.Now.Add(-recentEntryAge), "showsLocations": actor.HasModule(access.CropModule),
 		}).Scan(&rows).Error
 	for index, row := range rows {
