@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { useAction } from './feedback';
 import { IconDisc } from './Icon';
 import { ListRow } from './ListRow';
 import { Notice } from './Notice';
+import { SheetModal } from './SheetModal';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -26,14 +27,7 @@ export function Sheet({ title, subtitle, footer, isScrollable = true, onClose, c
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetModal label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 bg-black/45" style={{ paddingTop: insets.top }}>
           <Pressable
@@ -64,7 +58,7 @@ export function Sheet({ title, subtitle, footer, isScrollable = true, onClose, c
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }
 

@@ -58,7 +58,7 @@ export interface PickedDocument {
   formPart: Blob;
 }
 
-/** In points. The default is A4. */
+/** In points, without margins. The default is A4 with 15 mm margins. */
 export interface PageSize {
   width: number;
   height: number;

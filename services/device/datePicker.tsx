@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useMemo } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import { DATE_FORMAT, moment, TIME_FORMAT } from '@/utils/dates';
@@ -11,8 +11,16 @@ const isDialog = Platform.OS === 'android';
 // The native picker works in the phone's zone, so values are parsed and formatted in it and never pass through UTC.
 function NativeDatePicker({ mode, value, language, minimumDate, maximumDate, onChange, onDismiss }: DatePickerProps) {
   const format = mode === 'date' ? DATE_FORMAT : TIME_FORMAT;
-  // Android reopens its dialog when `value` is a new object.
-  const date = useMemo(() => moment(value, format).toDate(), [value, format]);
+  // Android reopens its dialog at `value` whenever a callback changes identity, which discards the user's selection.
+  const callbacks = useRef({ onChange, onDismiss });
+  useLayoutEffect(() => {
+    callbacks.current = { onChange, onDismiss };
+  });
+  const handleValueChange = useCallback(
+    (_event: unknown, picked: Date) => callbacks.current.onChange(moment(picked).format(format)),
+    [format],
+  );
+  const handleDismiss = useCallback(() => callbacks.current.onDismiss(), []);
   const iosDisplay = mode === 'date' ? 'inline' : 'spinner';
   return (
     <DateTimePicker
@@ -20,13 +28,14 @@ function NativeDatePicker({ mode, value, language, minimumDate, maximumDate, onC
       mode={mode}
       display={isDialog ? 'default' : iosDisplay}
       is24Hour
-      locale={language}
+      // iOS ignores is24Hour and follows the locale, and plain "en" has a 12-hour clock.
+      locale={language === 'en' ? 'en-GB' : language}
       themeVariant="light"
-      value={date}
+      value={moment(value, format).toDate()}
       minimumDate={minimumDate ? moment(minimumDate).toDate() : undefined}
       maximumDate={maximumDate ? moment(maximumDate).endOf('day').toDate() : undefined}
-      onValueChange={(_event, picked) => onChange(moment(picked).format(format))}
-      onDismiss={onDismiss}
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
     />
   );
 }

@@ -5,22 +5,28 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Documents } from './adapters';
 
-const A4_POINTS = { width: 595, height: 842 };
+const MARGIN_POINTS = 42;
+// iOS takes page margins from this option, and Android from the document's @page rule.
+const A4_PAGE = {
+  width: 595,
+  height: 842,
+  margins: { top: MARGIN_POINTS, right: MARGIN_POINTS, bottom: MARGIN_POINTS, left: MARGIN_POINTS },
+};
 
 function createCacheFile(fileName: string): File {
-  const file = new File(Paths.cache, fileName.replace(/[\\/:*?"<>|%#]/g, '-'));
+  const file = new File(Paths.cache, fileName.replace(/[\\/:*?"<>|%#[\]{}^`]/g, '-'));
   if (file.exists) file.delete();
   return file;
 }
 
 export const documents: Documents = {
-  async print(document, pageSize = A4_POINTS) {
+  async print(document, pageSize = A4_PAGE) {
     // iOS rejects when the user closes the print dialog.
     await printAsync({ html: document.markup, ...pageSize }).catch((error: { code?: string }) => {
       if (error.code !== 'ERR_PRINT_INCOMPLETE') throw new Error('Printing failed', { cause: error });
     });
   },
-  async sharePdf(document, fileName, pageSize = A4_POINTS) {
+  async sharePdf(document, fileName, pageSize = A4_PAGE) {
     const { uri } = await printToFileAsync({ html: document.markup, ...pageSize });
     const file = createCacheFile(fileName);
     await new File(uri).move(file);

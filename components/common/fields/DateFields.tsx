@@ -25,11 +25,17 @@ interface DatePickerSheetProps extends DateLimits {
   onClose: () => void;
 }
 
+function clampDate(date: string, { minimumDate, maximumDate }: DateLimits): string {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  return maximumDate && date > maximumDate ? maximumDate : date;
+}
+
 /** The platform's date or time picker, open while it is rendered. */
 export function DatePickerSheet({ title, initialValue, onPick, onClose, ...pickerProps }: DatePickerSheetProps) {
   const { t, i18n } = useTranslation();
   const { datePicker } = useServices().adapters;
-  const [value, setValue] = useState(initialValue);
+  // iOS shows the nearest allowed date without reporting it, so "Done" would confirm another one.
+  const [value, setValue] = useState(clampDate(initialValue, pickerProps));
   const confirmValue = (picked: string) => {
     onClose();
     onPick(picked);
@@ -72,7 +78,6 @@ function PickerInput({
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const isDate = mode === 'date';
-  const defaultDate = minimumDate && minimumDate > today ? minimumDate : today;
   return (
     <Field label={label} {...frame}>
       <FieldButton
@@ -90,7 +95,7 @@ function PickerInput({
         <DatePickerSheet
           {...{ mode, minimumDate, maximumDate }}
           title={label}
-          initialValue={value || (isDate ? defaultDate : '07:00')}
+          initialValue={value || (isDate ? today : '07:00')}
           onPick={onChange}
           onClose={() => setIsOpen(false)}
         />
