@@ -77,7 +77,7 @@ export function Stepper({ step = 1, maximum = MAX_QUANTITY, caption, ...props }:
           selectTextOnFocus
           inputMode={inputMode}
           maxLength={12}
-          className={`h-16 min-w-0 flex-1 p-0 text-center font-bold text-ink outline-none placeholder:text-muted ${text.length > 5 ? 'text-[28px]' : 'text-[48px]'}`}
+          className={`h-16 min-w-0 flex-1 p-0 text-center font-bold text-ink outline-none ${text.length > 5 ? 'text-[28px]' : 'text-[48px]'}`}
           value={text}
           onChangeText={setText}
         />

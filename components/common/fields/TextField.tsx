@@ -7,7 +7,7 @@ import { Icon } from '../Icon';
 import { colors } from '../theme';
 import { Field, getPillClasses, type FieldProps } from './Field';
 
-const INPUT_CLASSES = 'min-w-0 flex-1 bg-field font-regular text-[16px] text-ink outline-none placeholder:text-muted';
+const INPUT_CLASSES = 'min-w-0 flex-1 font-regular text-[16px] text-ink outline-none';
 const SEARCH_DELAY_MS = 200;
 
 export type TextFieldProps = FieldProps<string | undefined, string> &
