@@ -14,7 +14,8 @@ import (
 type DeactivationListener func(ctx context.Context, actor *access.Principal, memberID uuid.UUID) error
 
 // CalendarListener runs inside the transaction that changes an organization's time zone or first weekday.
-type CalendarListener func(ctx context.Context, updated Organization) error
+// actor still holds the previous settings.
+type CalendarListener func(ctx context.Context, actor *access.Principal, updated Organization) error
 
 // Service implements the organization's use cases.
 type Service struct {

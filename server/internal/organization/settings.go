@@ -80,7 +80,7 @@ func (s *Service) UpdateSettings(ctx context.Context, actor *access.Principal, i
 		}
 		if isCalendarChanged {
 			for _, listener := range s.calendarListeners {
-				if err := listener(ctx, updated); err != nil {
+				if err := listener(ctx, actor, updated); err != nil {
 					return err
 				}
 			}

@@ -89,8 +89,11 @@ func (s *Service) HandleClockChange(ctx context.Context, actor *access.Principal
 
 // RegroupWeeks gives every week with a shift or a report its sheet after weekStartsOn or timeZone has changed.
 // No approved sheet is replaced, because the first approval locks weekStartsOn.
-func (s *Service) RegroupWeeks(ctx context.Context, updated organization.Organization) error {
+func (s *Service) RegroupWeeks(ctx context.Context, actor *access.Principal, updated organization.Organization) error {
 	query := s.db.Use(ctx)
+	if err := reopenWeeksOfMovedShifts(query, actor, updated); err != nil {
+		return err
+	}
 	err := query.Where("org_id = ? AND extract(dow FROM week_start) <> ?", updated.ID, updated.WeekStartsOn).Delete(&Record{}).Error
 	if err != nil {
 		return err
@@ -103,4 +106,26 @@ func (s *Service) RegroupWeeks(ctx context.Context, updated organization.Organiz
 			SELECT org_id, member_id, date, 1 FROM time_reports WHERE org_id = ? AND resolved_at IS NULL
 		) dates GROUP BY 1, 2, 3
 		ON CONFLICT (member_id, week_start) DO NOTHING`, updated.WeekStartsOn, updated.TimeZone, updated.ID, updated.ID).Error
+}
+
+// reopenWeeksOfMovedShifts returns to submitted each approved week that a shift leaves or joins when actor.Zone
+// is replaced by updated.TimeZone. Otherwise the shift would be approved in both weeks, or in neither.
+func reopenWeeksOfMovedShifts(query *gorm.DB, actor *access.Principal, updated organization.Organization) error {
+	return query.Exec(`WITH moved AS (
+			SELECT member_id, array_agg(week_start) AS week_starts
+			FROM clock_events, unnest(ARRAY[CAST(at AT TIME ZONE @previousZone AS date), CAST(at AT TIME ZONE @zone AS date)]) AS date,
+				LATERAL (SELECT date - (CAST(extract(dow FROM date) AS integer) + 7 - @weekStartsOn) % 7 AS week_start) weeks
+			WHERE org_id = @orgID AND voided_at IS NULL AND kind = 'in'
+			GROUP BY clock_events.id HAVING min(week_start) <> max(week_start)
+		), changed AS (
+			UPDATE timesheets SET status = 'submitted', is_changed = true
+			WHERE status = 'approved' AND (member_id, week_start) IN (SELECT member_id, unnest(week_starts) FROM moved)
+			RETURNING org_id, member_id, week_start
+		)
+		INSERT INTO timesheet_events (org_id, member_id, week_start, kind, actor_id, at)
+		SELECT org_id, member_id, week_start, 'changed', @actorID, @now FROM changed`,
+		map[string]any{
+			"orgID": updated.ID, "previousZone": actor.Zone.String(), "zone": updated.TimeZone, "weekStartsOn": updated.WeekStartsOn,
+			"actorID": actor.MemberID, "now": actor.Now,
+		}).Error
 }

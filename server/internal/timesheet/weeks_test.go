@@ -163,3 +163,21 @@ func TestChangingTheWeekStartRegroupsSheetsAndReports(t *testing.T) {
 	assert.Equal(t, []any{calendar.Date("2027-01-31"), 300, 0}, []any{sheets[0].WeekStart, sheets[0].RecordedMin, len(sheets[0].Issues)})
 	assert.Equal(t, []any{calendar.Date("2027-02-07"), 120, 1}, []any{sheets[1].WeekStart, sheets[1].RecordedMin, len(sheets[1].Issues)})
 }
+
+func TestTimeZoneChangeReturnsOnlyTheWeeksThatAShiftMovesBetween(t *testing.T) {
+	f := newFixture(t)
+	const thirdWeek calendar.Date = "2027-02-15"
+	f.worker.RecordShift("2027-02-07 23:30", "2027-02-08 05:30")
+	f.worker.RecordShift("2027-02-09 07:00", "2027-02-09 15:00")
+	f.worker.RecordShift("2027-02-16 23:30", "2027-02-17 05:30")
+	for _, weekStart := range []calendar.Date{firstWeek, secondWeek, thirdWeek} {
+		f.supervisor.ApproveTimesheet(f.worker, weekStart).RequireOK()
+	}
+
+	f.UpdateSettings(apitest.Body{"timeZone": "Europe/Bucharest"})
+
+	sheets := f.listApprovals()
+	require.Len(t, sheets, 2)
+	assert.Equal(t, []any{firstWeek, 0, []timesheet.Issue{timesheet.Changed}}, []any{sheets[0].WeekStart, sheets[0].RecordedMin, sheets[0].Issues})
+	assert.Equal(t, []any{secondWeek, 840, []timesheet.Issue{timesheet.Changed}}, []any{sheets[1].WeekStart, sheets[1].RecordedMin, sheets[1].Issues})
+}
