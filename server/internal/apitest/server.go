@@ -75,7 +75,7 @@ func (s *Server) StartSecondInstance() *Server { return startServer(s.t, s.Redis
 func (s *Server) Now() time.Time { return *s.now.Load() }
 
 // SetNow moves the server's clock.
-func (s *Server) SetNow(now time.Time) { s.now.Store(new(now.UTC())) }
+func (s *Server) SetNow(now time.Time) { s.now.Store(new(now.UTC().Truncate(time.Microsecond))) }
 
 // ParseLocalTime parses "2006-01-02 15:04" in Europe/Amsterdam, the zone of test organizations.
 func ParseLocalTime(text string) time.Time {

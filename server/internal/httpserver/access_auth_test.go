@@ -15,7 +15,7 @@ var authAccessCases = []accessCase{
 		return request{http.MethodPost, "/invitations/preview", apitest.Body{"code": actor.Organization.Invite(actor.ID).Code}}
 	}},
 	{operationID: "createAccount", build: func(actor *apitest.Member) request {
-		return request{http.MethodPost, "/accounts", apitest.Body{"code": actor.Organization.Invite(actor.ID).Code, "username": "marta", "password": apitest.Password}}
+		return request{http.MethodPost, "/accounts", apitest.Body{"code": actor.Organization.Invite(actor.ID).Code, "username": actor.Username, "password": apitest.Password}}
 	}},
 	{operationID: "acceptInvitation", roles: everyRole, allowsNewStarter: true, build: func(actor *apitest.Member) request {
 		other := actor.Server.CreateOrganization()

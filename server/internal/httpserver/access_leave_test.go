@@ -7,6 +7,7 @@ import (
 
 	"growbench/server/internal/access"
 	"growbench/server/internal/apitest"
+	"growbench/server/internal/calendar"
 	"growbench/server/internal/leave"
 )
 
@@ -22,6 +23,12 @@ func createLeaveRequestPath(member *apitest.Member) string {
 	return "/leave-requests/" + member.RequestLeave(apitest.UnpaidLeave, leaveDate, leaveDate).ID.String()
 }
 
+// findFreeHolidayDate returns a date in 2030 that is not a holiday yet.
+func findFreeHolidayDate(actor *apitest.Member) string {
+	holidays := apitest.Decode[[]leave.Holiday](actor.Get("/holidays?from=2030-01-01&to=2030-12-31"))
+	return string(calendar.Date("2030-01-01").AddDays(len(holidays)))
+}
+
 var leaveAccessCases = []accessCase{
 	{operationID: "listLeaveTypes", roles: staffRoles, modules: leaveModules, build: buildGet("/leave-types")},
 	{operationID: "createLeaveType", roles: adminRoles, modules: leaveModules, build: func(*apitest.Member) request {
@@ -31,11 +38,12 @@ var leaveAccessCases = []accessCase{
 		return request{http.MethodPut, getLeaveTypePath(actor), apitest.Body{"name": apitest.Body{"en": "Vacation"}, "iconName": "beach", "isArchived": false}}
 	}},
 	{operationID: "listHolidays", roles: staffRoles, modules: leaveModules, build: buildGet("/holidays?from=2027-01-01&to=2027-12-31")},
-	{operationID: "createHoliday", roles: adminRoles, modules: leaveModules, build: func(*apitest.Member) request {
-		return request{http.MethodPost, "/holidays", apitest.Body{"clientId": uuid.New(), "date": leaveDate, "name": "Carnival"}}
+	{operationID: "createHoliday", roles: adminRoles, modules: leaveModules, build: func(actor *apitest.Member) request {
+		return request{http.MethodPost, "/holidays", apitest.Body{"clientId": uuid.New(), "date": findFreeHolidayDate(actor), "name": "Carnival"}}
 	}},
 	{operationID: "updateHoliday", roles: adminRoles, modules: leaveModules, build: func(actor *apitest.Member) request {
-		return request{http.MethodPut, "/holidays/" + actor.Organization.CreateHoliday(leaveDate).ID.String(), apitest.Body{"date": leaveDate, "name": "Carnival", "isArchived": true}}
+		date := findFreeHolidayDate(actor)
+		return request{http.MethodPut, "/holidays/" + actor.Organization.CreateHoliday(date).ID.String(), apitest.Body{"date": date, "name": "Carnival", "isArchived": true}}
 	}},
 	{operationID: "listLeaveBalances", roles: staffRoles, modules: leaveModules, build: func(actor *apitest.Member) request {
 		return request{http.MethodGet, "/leave-balances?memberId=" + actor.ID.String(), nil}

@@ -19,11 +19,11 @@ var organizationAccessCases = []accessCase{
 	}},
 	{operationID: "getSetupProgress", roles: adminRoles, build: buildGet("/organization/setup")},
 	{operationID: "listAreas", roles: everyRole, build: buildGet("/areas")},
-	{operationID: "createArea", roles: adminRoles, build: func(*apitest.Member) request {
-		return request{http.MethodPost, "/areas", apitest.Body{"clientId": uuid.New(), "name": "Tunnels"}}
+	{operationID: "createArea", roles: adminRoles, build: func(actor *apitest.Member) request {
+		return request{http.MethodPost, "/areas", apitest.Body{"clientId": uuid.New(), "name": actor.Username}}
 	}},
 	{operationID: "updateArea", roles: adminRoles, build: func(actor *apitest.Member) request {
-		return request{http.MethodPut, "/areas/" + actor.Organization.AreaID.String(), apitest.Body{"name": "Tunnels", "isArchived": false}}
+		return request{http.MethodPut, "/areas/" + actor.Organization.AreaID.String(), apitest.Body{"name": actor.Username, "isArchived": false}}
 	}},
 	{operationID: "listColleagues", roles: everyRole, build: buildGet("/members")},
 	{operationID: "getMember", roles: adminRoles, build: func(actor *apitest.Member) request {

@@ -10,7 +10,7 @@ import (
 	"growbench/server/internal/calendar"
 )
 
-const accessPlanDate calendar.Date = "2027-02-02"
+func getPlanDate(actor *apitest.Member) calendar.Date { return getToday(actor).AddDays(1) }
 
 var planningModules = []access.Module{access.PlanningModule}
 
@@ -18,15 +18,15 @@ var planningModules = []access.Module{access.PlanningModule}
 func buildPlanRequest(action string, body apitest.Body) func(*apitest.Member) request {
 	return func(actor *apitest.Member) request {
 		nursery := actor.Organization
-		nursery.CreateAssignment(accessPlanDate.AddDays(-1), []uuid.UUID{actor.ID})
-		nursery.CreateAssignment(accessPlanDate, []uuid.UUID{actor.ID})
-		revision := apitest.Body{"baseRevision": nursery.GetDayPlan(accessPlanDate).Revision}
-		return request{http.MethodPost, nursery.FormatPlanPath(accessPlanDate) + action, apitest.Merge(revision, body)}
+		nursery.CreateAssignment(getPlanDate(actor).AddDays(-1), []uuid.UUID{actor.ID})
+		nursery.CreateAssignment(getPlanDate(actor), []uuid.UUID{actor.ID})
+		revision := apitest.Body{"baseRevision": nursery.GetDayPlan(getPlanDate(actor)).Revision}
+		return request{http.MethodPost, nursery.FormatPlanPath(getPlanDate(actor)) + action, apitest.Merge(revision, body)}
 	}
 }
 
 func createAssignmentPath(actor *apitest.Member) string {
-	return "/assignments/" + actor.Organization.CreateAssignment(accessPlanDate, []uuid.UUID{actor.ID}).ID.String()
+	return "/assignments/" + actor.Organization.CreateAssignment(getPlanDate(actor), []uuid.UUID{actor.ID}).ID.String()
 }
 
 var planningAccessCases = []accessCase{
@@ -50,16 +50,16 @@ var planningAccessCases = []accessCase{
 		return request{http.MethodGet, "/areas/" + actor.Organization.AreaID.String() + "/plans?from=2027-02-01&to=2027-02-07", nil}
 	}},
 	{operationID: "getDayPlan", roles: supervisorRoles, modules: planningModules, build: func(actor *apitest.Member) request {
-		return request{http.MethodGet, actor.Organization.FormatPlanPath(accessPlanDate), nil}
+		return request{http.MethodGet, actor.Organization.FormatPlanPath(getPlanDate(actor)), nil}
 	}},
 	{operationID: "copyPlan", roles: supervisorRoles, modules: planningModules, build: func(actor *apitest.Member) request {
-		return buildPlanRequest("/copy", apitest.Body{"clientId": uuid.New(), "fromDate": accessPlanDate.AddDays(-1)})(actor)
+		return buildPlanRequest("/copy", apitest.Body{"clientId": uuid.New(), "fromDate": getPlanDate(actor).AddDays(-1)})(actor)
 	}},
 	{operationID: "publishPlan", roles: supervisorRoles, modules: planningModules, build: buildPlanRequest("/publication", nil)},
 	{operationID: "discardDraftPlan", roles: supervisorRoles, modules: planningModules, build: buildPlanRequest("/discard", nil)},
 	{operationID: "createAssignment", roles: supervisorRoles, modules: planningModules, build: func(actor *apitest.Member) request {
 		body := actor.Organization.BuildAssignmentBody([]uuid.UUID{actor.ID}, apitest.Body{"clientId": uuid.New()})
-		return request{http.MethodPost, actor.Organization.FormatPlanPath(accessPlanDate) + "/assignments", body}
+		return request{http.MethodPost, actor.Organization.FormatPlanPath(getPlanDate(actor)) + "/assignments", body}
 	}},
 	{operationID: "updateAssignment", roles: supervisorRoles, modules: planningModules, build: func(actor *apitest.Member) request {
 		return request{http.MethodPut, createAssignmentPath(actor), actor.Organization.BuildAssignmentBody([]uuid.UUID{actor.ID}, apitest.Body{"baseRevision": 1})}

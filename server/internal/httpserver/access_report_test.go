@@ -3,17 +3,15 @@ package httpserver_test
 import (
 	"net/http"
 	"strings"
-	"time"
 
 	"growbench/server/internal/access"
 	"growbench/server/internal/apitest"
-	"growbench/server/internal/calendar"
 )
 
 // buildReportCase fills the path's {from} and {to} with the last four weeks.
 func buildReportCase(operationID string, module access.Module, method, path string) accessCase {
 	return accessCase{operationID: operationID, roles: supervisorRoles, modules: []access.Module{module}, build: func(actor *apitest.Member) request {
-		today := calendar.DateOf(actor.Server.Now(), time.UTC)
+		today := getToday(actor)
 		return request{method, strings.NewReplacer("{from}", string(today.AddDays(-27)), "{to}", string(today)).Replace(path), nil}
 	}}
 }

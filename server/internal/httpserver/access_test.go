@@ -6,12 +6,14 @@ import (
 	"regexp"
 	"slices"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"growbench/server/internal/access"
 	"growbench/server/internal/apitest"
+	"growbench/server/internal/calendar"
 )
 
 // accessCase states who may call one operation, independently of the server's own permission table.
@@ -23,7 +25,8 @@ type accessCase struct {
 	modules          []access.Module
 	allowsNewStarter bool
 	// build stores what the request needs and returns a request that must succeed for actor.
-	// It is called once per role in one organization, so names and codes must be unique.
+	// It is called once per role in one organization, and many times by the benchmark on the system clock.
+	// So names must be unique, and dates relative to the server's time.
 	build func(actor *apitest.Member) request
 }
 
@@ -42,6 +45,10 @@ var (
 	uuidPattern     = regexp.MustCompile(`[/="][0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}`)
 	clientIDPattern = regexp.MustCompile(`"\w*[cC]lientId":"[^"]+"`)
 )
+
+func getToday(actor *apitest.Member) calendar.Date {
+	return calendar.DateOf(actor.Server.Now(), time.UTC)
+}
 
 // buildGet returns the build function of a GET that needs no stored record.
 func buildGet(path string) func(*apitest.Member) request {

@@ -22,10 +22,10 @@ func createSitePath(actor *apitest.Member) string {
 var timeclockAccessCases = []accessCase{
 	{operationID: "listSites", roles: staffRoles, modules: clockModules, build: buildGet("/sites")},
 	{operationID: "createSite", roles: adminRoles, modules: clockModules, build: func(actor *apitest.Member) request {
-		return request{http.MethodPost, "/sites", apitest.Body{"clientId": uuid.New(), "areaId": actor.Organization.AreaID, "name": "Tunnel gate"}}
+		return request{http.MethodPost, "/sites", apitest.Body{"clientId": uuid.New(), "areaId": actor.Organization.AreaID, "name": actor.Username}}
 	}},
 	{operationID: "updateSite", roles: adminRoles, modules: clockModules, build: func(actor *apitest.Member) request {
-		return request{http.MethodPut, createSitePath(actor), apitest.Body{"areaId": actor.Organization.AreaID, "name": "Tunnel gate", "isArchived": false}}
+		return request{http.MethodPut, createSitePath(actor), apitest.Body{"areaId": actor.Organization.AreaID, "name": actor.Username, "isArchived": false}}
 	}},
 	{operationID: "getSitePoster", roles: adminRoles, modules: clockModules, build: func(actor *apitest.Member) request {
 		return request{http.MethodGet, createSitePath(actor) + "/poster", nil}
@@ -45,7 +45,7 @@ var timeclockAccessCases = []accessCase{
 		return request{http.MethodPost, createMemberPath(actor) + "/clock-corrections", body}
 	}},
 	{operationID: "resolveClockFlags", roles: supervisorRoles, modules: clockModules, build: func(actor *apitest.Member) request {
-		event := actor.Organization.CreateMember(access.Worker).RecordClockEvent(timeclock.KindIn, "2027-02-01 07:00", apitest.Body{"isTyped": true})
+		event := apitest.Decode[timeclock.ClockEvent](actor.Organization.CreateMember(access.Worker).SendClockEvent(timeclock.KindIn, apitest.Body{"isTyped": true}))
 		return request{http.MethodPost, "/clock-events/" + event.ID.String() + "/resolution", nil}
 	}},
 	{operationID: "issueBadges", roles: supervisorRoles, modules: badgeModules, build: func(actor *apitest.Member) request {

@@ -3,6 +3,7 @@ package httpserver_test
 import (
 	"fmt"
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
@@ -44,8 +45,13 @@ type operationSampler struct {
 // send builds a new request for every write, and repeats a read.
 func (s *operationSampler) send(process *apitest.Process) apitest.Response {
 	if s.request.method != http.MethodGet {
-		s.data.nursery.Server.SetNow(time.Now().Truncate(time.Microsecond))
-		s.actor = s.data.nursery.CreateMember(access.Admin)
+		s.data.nursery.Server.SetNow(time.Now())
+		// An area has one plan a day, so each sample gets an area of its own.
+		nursery := *s.data.nursery
+		if strings.Contains(s.testCase.operationID, "Plan") {
+			nursery.AreaID = nursery.CreateArea()
+		}
+		s.actor = nursery.CreateMember(access.Admin)
 		s.request = s.testCase.build(s.actor)
 	}
 	return s.request.sendAs(process.NewClient(s.actor.Token)).RequireOK()
