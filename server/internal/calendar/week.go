@@ -3,6 +3,8 @@ package calendar
 import (
 	"fmt"
 	"net/http"
+	"strconv"
+	"strings"
 	"time"
 
 	"github.com/danielgtaylor/huma/v2"
@@ -23,19 +25,24 @@ func NewWeek(year, number int) Week { return Week(fmt.Sprintf("%04d-W%02d", year
 func (d Date) Week() Week { return NewWeek(d.StartIn(time.UTC).ISOWeek()) }
 
 // Monday returns the first date of the week.
-func (w Week) Monday() Date {
-	var year, number int
-	// Malformed text yields a date in another week, which IsValid detects.
-	_, _ = fmt.Sscanf(string(w), "%4d-W%2d", &year, &number)
-	januaryFourth := DateOf(time.Date(year, time.January, 4, 0, 0, 0, 0, time.UTC), time.UTC)
-	return januaryFourth.StartOfWeek(time.Monday).AddDays(7 * (number - 1))
+func (w Week) Monday() Date { return DateOf(w.getStart(), time.UTC) }
+
+// getStart returns the week's first instant in UTC. Malformed text yields one in another week, which IsValid detects.
+func (w Week) getStart() time.Time {
+	yearText, numberText, _ := strings.Cut(string(w), "-W")
+	year, _ := strconv.Atoi(yearText)
+	number, _ := strconv.Atoi(numberText)
+	januaryFourth := time.Date(year, time.January, 4, 0, 0, 0, 0, time.UTC)
+	return januaryFourth.AddDate(0, 0, 7*(number-1)-int(januaryFourth.Weekday()+6)%7)
 }
 
 // IsValid reports whether the text names an existing ISO week.
-func (w Week) IsValid() bool { return w.Monday().Week() == w }
+func (w Week) IsValid() bool { return w.AddWeeks(0) == w }
 
 // AddWeeks returns the week weekCount weeks later.
-func (w Week) AddWeeks(weekCount int) Week { return w.Monday().AddDays(7 * weekCount).Week() }
+func (w Week) AddWeeks(weekCount int) Week {
+	return NewWeek(w.getStart().AddDate(0, 0, 7*weekCount).ISOWeek())
+}
 
 // WeeksUntil returns the number of weeks from w to other, negative when other is earlier.
 func (w Week) WeeksUntil(other Week) int { return w.Monday().DaysUntil(other.Monday()) / 7 }
@@ -43,8 +50,8 @@ func (w Week) WeeksUntil(other Week) int { return w.Monday().DaysUntil(other.Mon
 // ListWeeks returns the weeks from first to last, inclusive.
 func ListWeeks(first, last Week) []Week {
 	var weeks []Week
-	for monday, lastMonday := first.Monday(), last.Monday(); monday <= lastMonday; monday = monday.AddDays(7) {
-		weeks = append(weeks, monday.Week())
+	for start, lastStart := first.getStart(), last.getStart(); !start.After(lastStart); start = start.AddDate(0, 0, 7) {
+		weeks = append(weeks, NewWeek(start.ISOWeek()))
 	}
 	return weeks
 }

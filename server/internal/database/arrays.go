@@ -13,7 +13,15 @@ import (
 type UUIDArray []uuid.UUID
 
 // Scan implements sql.Scanner.
-func (a *UUIDArray) Scan(value any) error { return pq.Array((*[]uuid.UUID)(a)).Scan(value) }
+func (a *UUIDArray) Scan(value any) error {
+	var texts pq.StringArray
+	err := texts.Scan(value)
+	*a = make(UUIDArray, len(texts))
+	for index := 0; index < len(texts) && err == nil; index++ {
+		(*a)[index], err = uuid.Parse(texts[index])
+	}
+	return err
+}
 
 // Value implements driver.Valuer.
 func (a UUIDArray) Value() (driver.Value, error) {

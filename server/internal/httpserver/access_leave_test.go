@@ -35,7 +35,7 @@ var leaveAccessCases = []accessCase{
 		return request{http.MethodPost, "/leave-types", apitest.Body{"clientId": uuid.New(), "name": apitest.Body{"en": "Study"}, "iconName": "books", "isUnpaid": false}}
 	}},
 	{operationID: "updateLeaveType", roles: adminRoles, modules: leaveModules, build: func(actor *apitest.Member) request {
-		return request{http.MethodPut, getLeaveTypePath(actor), apitest.Body{"name": apitest.Body{"en": "Vacation"}, "iconName": "beach", "isArchived": false}}
+		return request{http.MethodPut, getLeaveTypePath(actor), apitest.Body{"name": apitest.Body{"en": apitest.AnnualLeave}, "iconName": "beach", "isArchived": false}}
 	}},
 	{operationID: "listHolidays", roles: staffRoles, modules: leaveModules, build: buildGet("/holidays?from=2027-01-01&to=2027-12-31")},
 	{operationID: "createHoliday", roles: adminRoles, modules: leaveModules, build: func(actor *apitest.Member) request {

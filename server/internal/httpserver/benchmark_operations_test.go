@@ -1,11 +1,14 @@
 package httpserver_test
 
 import (
+	"context"
 	"fmt"
 	"net/http"
 	"strings"
 	"testing"
 	"time"
+
+	"github.com/stretchr/testify/require"
 
 	"growbench/server/internal/access"
 	"growbench/server/internal/apitest"
@@ -13,7 +16,7 @@ import (
 
 const (
 	// The first samples prepare statements and are discarded.
-	warmUpSampleCount = 2
+	warmUpSampleCount = 1
 	readSampleCount   = 25
 	writeSampleCount  = 9
 	// maxSamplingTime cuts the samples of a slow operation, such as an export, down to minSampleCount.
@@ -34,6 +37,7 @@ type operationResult struct {
 
 // operationSampler times one operation on one data set, with the request of its access case.
 type operationSampler struct {
+	b         *testing.B
 	data      dataset
 	testCase  accessCase
 	actor     *apitest.Member
@@ -46,6 +50,7 @@ type operationSampler struct {
 func (s *operationSampler) send(process *apitest.Process) apitest.Response {
 	if s.request.method != http.MethodGet {
 		s.data.nursery.Server.SetNow(time.Now())
+		s.deactivateSampleMembers()
 		// An area has one plan a day, so each sample gets an area of its own.
 		nursery := *s.data.nursery
 		if strings.Contains(s.testCase.operationID, "Plan") {
@@ -55,6 +60,13 @@ func (s *operationSampler) send(process *apitest.Process) apitest.Response {
 		s.request = s.testCase.build(s.actor)
 	}
 	return s.request.sendAs(process.NewClient(s.actor.Token)).RequireOK()
+}
+
+// deactivateSampleMembers keeps the admins of earlier samples from piling up as recipients of notifications.
+func (s *operationSampler) deactivateSampleMembers() {
+	nursery := s.data.nursery
+	require.NoError(s.b, nursery.Server.DB.Use(context.Background()).
+		Exec("UPDATE members SET active = false WHERE active AND payroll_number = '' AND id <> ?", nursery.Admin.ID).Error)
 }
 
 func (s *operationSampler) takeSample() {
@@ -79,7 +91,7 @@ func measureOperations(b *testing.B, baseline, large dataset) map[string]operati
 		isDone := make(chan struct{})
 		go func() {
 			defer close(isDone)
-			result := measureOperation(&operationSampler{data: baseline, testCase: testCase}, &operationSampler{data: large, testCase: testCase})
+			result := measureOperation(&operationSampler{b: b, data: baseline, testCase: testCase}, &operationSampler{b: b, data: large, testCase: testCase})
 			results[testCase.operationID] = result
 			fmt.Printf("%-32s %11.2f %9.2f %7.1f %7.2f %5d %5d\n", testCase.operationID,
 				result.BaselineMs, result.LargeMs, result.OutputRatio, result.ScalingRatio, result.BaselineStatementCount, result.LargeStatementCount)
