@@ -6,7 +6,7 @@ import { useProfile } from '@/store';
 import { html, renderDocument, renderQrCode } from '@/utils/html';
 
 const SLIP_STYLES = `
-  .slip { display: flex; align-items: center; gap: 6mm; padding: 5mm 0; border-bottom: 0.3mm dashed #5B616B; break-inside: avoid; }
+  .slip { display: flex; align-items: center; gap: 6mm; padding: 5mm 0; border-bottom: 0.3mm dashed; break-inside: avoid; }
   .slip .qr { flex: none; width: 40mm; }
   .slip h2, .slip p { margin: 0 0 1.5mm; }
   .code { font: bold 18pt monospace; letter-spacing: 0.5mm; }`;

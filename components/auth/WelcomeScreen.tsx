@@ -14,8 +14,8 @@ import { Art, ArtDisc, Button, Gradient, Icon, OptionSheet, Text, useAction, use
 import { changeLanguage, getLanguage, languageNames, languageOptions } from '@/i18n';
 
 const orbitingPictures = [
-  { picture: stopwatch, size: 72, position: 'left-[-22px] top-[14px]' },
-  { picture: deliveryTruck, size: 72, position: 'right-[-26px] top-[46px]' },
+  { picture: stopwatch, size: 72, position: 'left-[-10px] top-[10px]' },
+  { picture: deliveryTruck, size: 72, position: 'right-[-12px] top-[40px]' },
   { picture: tulip, size: 60, position: 'bottom-0 left-[8px]' },
   { picture: clipboard, size: 60, position: 'bottom-[-10px] right-[12px]' },
 ];

@@ -101,8 +101,8 @@ export async function captureQueryStates(
   releaseResponse();
   await capture(page, `${name}-error`);
 
-  await page.unroute(matchesPath);
   await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.unroute(matchesPath);
   await page.getByRole('button', { name: 'Try again' }).first().click();
   await capture(page, `${name}-offline`);
   await page.unroute(`${API_URL}/**`);

@@ -20,10 +20,10 @@ var organizationAccessCases = []accessCase{
 	{operationID: "getSetupProgress", roles: adminRoles, build: buildGet("/organization/setup")},
 	{operationID: "listAreas", roles: everyRole, build: buildGet("/areas")},
 	{operationID: "createArea", roles: adminRoles, build: func(actor *apitest.Member) request {
-		return request{http.MethodPost, "/areas", apitest.Body{"clientId": uuid.New(), "name": actor.Username}}
+		return request{http.MethodPost, "/areas", apitest.Body{"clientId": uuid.New(), "name": "Area " + actor.Username}}
 	}},
 	{operationID: "updateArea", roles: adminRoles, build: func(actor *apitest.Member) request {
-		return request{http.MethodPut, "/areas/" + actor.Organization.AreaID.String(), apitest.Body{"name": actor.Username, "isArchived": false}}
+		return request{http.MethodPut, "/areas/" + actor.Organization.AreaID.String(), apitest.Body{"name": "Area " + actor.Username, "isArchived": false}}
 	}},
 	{operationID: "listColleagues", roles: everyRole, build: buildGet("/members")},
 	{operationID: "getMember", roles: adminRoles, build: func(actor *apitest.Member) request {
