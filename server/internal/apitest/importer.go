@@ -3,6 +3,8 @@ package apitest
 import (
 	"bytes"
 	"mime/multipart"
+
+	"growbench/server/internal/importer"
 )
 
 // BuildFileBody returns a multipart body with one part, "file".
@@ -14,4 +16,21 @@ func BuildFileBody(fileName string, content []byte) RawBody {
 	_, _ = part.Write(content)
 	_ = writer.Close()
 	return RawBody{ContentType: writer.FormDataContentType(), Content: body.Bytes()}
+}
+
+// SendImport posts CSV or XLSX content. query is the kind and any further options, such as "batches&weekYear=2028".
+func (o *Organization) SendImport(query, content string) Response {
+	return o.Admin.Post("/imports?kind="+query, BuildFileBody("upload", []byte(content)))
+}
+
+// Import is SendImport for an import that must succeed.
+func (o *Organization) Import(query, content string) importer.ImportSummary {
+	o.Server.t.Helper()
+	return Decode[importer.ImportSummary](o.SendImport(query, content))
+}
+
+// PreviewImport returns what Import would do.
+func (o *Organization) PreviewImport(query, content string) importer.ImportSummary {
+	o.Server.t.Helper()
+	return Decode[importer.ImportSummary](o.Admin.Post("/imports/preview?kind="+query, BuildFileBody("upload", []byte(content))))
 }

@@ -20,7 +20,7 @@ const tableSheetPrefix = "db."
 var errTooLarge = apperror.Define(http.StatusUnprocessableEntity, "transfer.history_too_large", "A table has more rows than the limit of a sheet")
 
 // listColumnsSQL finds every table that belongs to organizations, so that a new feature's records are never left out.
-// It omits credentials and what only serves searching and syncing.
+// It omits credentials, a badge's id among them, and what only serves searching and syncing.
 const listColumnsSQL = `SELECT table_name::text AS name,
 		array_agg(column_name::text ORDER BY ordinal_position) AS columns, array_agg(data_type::text ORDER BY ordinal_position) AS types
 	FROM information_schema.columns JOIN information_schema.tables USING (table_schema, table_name)
@@ -28,6 +28,7 @@ const listColumnsSQL = `SELECT table_name::text AS name,
 		AND table_name IN (SELECT table_name FROM information_schema.columns WHERE table_schema = current_schema() AND column_name = 'org_id')
 		AND table_name !~ 'invitations|secret|notifications|counters'
 		AND column_name !~ '^org_id$|secret|hash|search_text|normalized_|change_xid'
+		AND (table_name, column_name) <> ('badges', 'id')
 	GROUP BY table_name ORDER BY table_name`
 
 // buildTableSheets returns a sheet for each table that has rows, with the table's own column names.
