@@ -197,3 +197,17 @@ func TestUnfilledTemplateIsAnEmptyFile(t *testing.T) {
 
 	assert.Equal(t, "transfer.empty_file", organization.SendImport("batches", string(template.Content)).ProblemCode())
 }
+
+func TestSlowImportReportsProgress(t *testing.T) {
+	t.Parallel()
+	organization := createOrganization(t)
+	socket := organization.Admin.ConnectSocket()
+	require.NoError(t, organization.Server.DB.Use(t.Context()).Exec(`DO $do$ BEGIN
+		CREATE FUNCTION delay_insert() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN PERFORM pg_sleep(0.6); RETURN NEW; END';
+		CREATE TRIGGER delay BEFORE INSERT ON products FOR EACH ROW EXECUTE FUNCTION delay_insert();
+	END $do$`).Error)
+
+	organization.Import("products", "product\nSalvia\nThyme\n")
+
+	assert.EqualValues(t, 50, socket.WaitForEvent("import:progress")["percent"])
+}

@@ -4,6 +4,7 @@ import (
 	"archive/zip"
 	"bytes"
 	"fmt"
+	"net/http"
 	"slices"
 	"strings"
 	"testing"
@@ -96,6 +97,18 @@ func convertToWorkbook(b *testing.B, content string) string {
 	return string(file.Content)
 }
 
+// importWithoutTimeout bypasses the test client, whose timeout a slow machine would exceed.
+func importWithoutTimeout(b *testing.B, organization *apitest.Organization, content string) {
+	body := apitest.BuildFileBody("stock", []byte(content))
+	request, err := http.NewRequestWithContext(b.Context(), http.MethodPost, organization.Server.URL+"/imports?kind=batches", bytes.NewReader(body.Content))
+	require.NoError(b, err)
+	request.Header.Set("Content-Type", body.ContentType)
+	request.Header.Set("Authorization", "Bearer "+organization.Admin.Token)
+	response, err := http.DefaultClient.Do(request)
+	require.NoError(b, err)
+	require.NoError(b, response.Body.Close())
+}
+
 func BenchmarkImportBatches(b *testing.B) {
 	for _, rowCount := range []int{5_000, 50_000} {
 		content := buildStockList(rowCount)
@@ -107,7 +120,10 @@ func BenchmarkImportBatches(b *testing.B) {
 					b.StopTimer()
 					organization := server.CreateOrganization()
 					b.StartTimer()
-					require.Equal(b, rowCount, organization.Import("batches", content).Created.Count)
+					importWithoutTimeout(b, organization, content)
+					b.StopTimer()
+					require.Len(b, listBatches(b, organization), rowCount)
+					b.StartTimer()
 				}
 			})
 		}
