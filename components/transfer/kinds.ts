@@ -1,5 +1,5 @@
-import bustsInSilhouette from '@iconify-icons/fluent-emoji-flat/busts-in-silhouette';
 import chartIncreasing from '@iconify-icons/fluent-emoji-flat/chart-increasing';
+import farmer from '@iconify-icons/fluent-emoji-flat/farmer';
 import handshake from '@iconify-icons/fluent-emoji-flat/handshake';
 import pottedPlant from '@iconify-icons/fluent-emoji-flat/potted-plant';
 import roundPushpin from '@iconify-icons/fluent-emoji-flat/round-pushpin';
@@ -12,7 +12,7 @@ export type ImportKind = PreviewImportApiArg['kind'];
 type Module = Profile['organization']['modules'][number];
 
 export const importKinds: Record<ImportKind, { picture: Picture; module?: Module }> = {
-  members: { picture: bustsInSilhouette },
+  members: { picture: farmer },
   products: { picture: pottedPlant, module: 'crop' },
   locations: { picture: roundPushpin, module: 'crop' },
   batches: { picture: seedling, module: 'crop' },

@@ -46,7 +46,8 @@ test('importing a stock list', async ({ openApp }) => {
   await capture(page, 'transfer-list-sheet');
   await pressButton(page, 'Done');
 
-  const { promise: isCaptured, resolve: releaseRequest } = Promise.withResolvers<void>();
+  let releaseRequest = () => {};
+  const isCaptured = new Promise<void>((resolve) => (releaseRequest = resolve));
   await page.route(`${API_URL}/imports?*`, (route) => isCaptured.then(() => route.continue()));
   await page.getByRole('switch', { name: 'Leave out refused rows' }).click();
   await pressButton(page, 'Import now');
