@@ -47,7 +47,7 @@ var requiredFieldsByKind = map[Kind][]Field{
 }
 
 const (
-	nameAliases = "name,nombre,naam,nazwa,nume,denumire,назва,description,descripcion,omschrijving,"
+	nameAliases = "name,nombre,naam,nazwa,nume,denumire,назва,description,descripción,omschrijving,"
 	codeAliases = "code,codigo,cod,kod,код,"
 	weekAliases = "week,wk,weeknr,week number,semana,sem,tydzien,tydz,saptamana,sapt,тиждень,тижд,"
 )
