@@ -95,9 +95,7 @@ func (s *Service) storeReversal(ctx context.Context, actor *access.Principal, st
 	}
 	// A later count has already corrected the quantity, so a reversal would correct it twice.
 	if step.original.Delta != nil {
-		var isCountedSince bool
-		err := s.db.Use(ctx).Raw(`SELECT EXISTS (SELECT FROM batch_events AS counts WHERE batch_id = ? AND sequence > ? AND kind = ?
-			AND NOT EXISTS (SELECT FROM batch_events WHERE reversed_event_id = counts.id))`, step.before.ID, step.original.Sequence, AdjustEvent).Scan(&isCountedSince).Error
+		isCountedSince, err := s.hasLaterCount(ctx, step.original)
 		if err != nil {
 			return err
 		}
@@ -105,7 +103,31 @@ func (s *Service) storeReversal(ctx context.Context, actor *access.Principal, st
 			return ErrSuperseded
 		}
 	}
+	if step.original.Kind == AdjustEvent {
+		if err := s.requireNoDependentReversal(ctx, step.original); err != nil {
+			return err
+		}
+	}
 	return s.storeEvent(ctx, actor, &step.after, &step.reversal)
+}
+
+// hasLaterCount reports whether a count that is not reversed follows the event.
+func (s *Service) hasLaterCount(ctx context.Context, event BatchEvent) (hasCount bool, err error) {
+	err = s.db.Use(ctx).Raw(`SELECT EXISTS (SELECT FROM batch_events AS counts WHERE batch_id = ? AND sequence > ? AND kind = ?
+		AND NOT EXISTS (SELECT FROM batch_events WHERE reversed_event_id = counts.id))`, event.BatchID, event.Sequence, AdjustEvent).Scan(&hasCount).Error
+	return hasCount, err
+}
+
+// requireNoDependentReversal refuses a count that lies between a dispatch and its reversal, whose delta is 0 because of that count.
+func (s *Service) requireNoDependentReversal(ctx context.Context, count BatchEvent) error {
+	var hasReversal bool
+	err := s.db.Use(ctx).Raw(`SELECT EXISTS (SELECT FROM batch_events reversals JOIN batch_events dispatches ON dispatches.id = reversals.reversed_event_id
+		WHERE reversals.batch_id = ? AND reversals.sequence > ? AND dispatches.sequence < ? AND dispatches.kind = ?)`,
+		count.BatchID, count.Sequence, count.Sequence, DispatchEvent).Scan(&hasReversal).Error
+	if err == nil && hasReversal {
+		return ErrSuperseded
+	}
+	return err
 }
 
 func (s *Service) reconcileReversal(ctx context.Context, actor *access.Principal, steps []reversalStep) error {

@@ -83,6 +83,7 @@ func (s *Service) RecordDispatch(ctx context.Context, actor *access.Principal, b
 }
 
 // ReverseDispatch returns the plants of a dispatch event to its batch, in the caller's transaction.
+// After a count the reversal's delta is 0, since the counted quantity already includes them.
 func (s *Service) ReverseDispatch(ctx context.Context, actor *access.Principal, eventID uuid.UUID, reason string) (BatchEvent, error) {
 	dispatch, err := database.Find[BatchEvent](s.db.Use(ctx).Where("kind = ?", DispatchEvent), actor.OrgID, eventID)
 	if err != nil {
@@ -92,7 +93,14 @@ func (s *Service) ReverseDispatch(ctx context.Context, actor *access.Principal, 
 	if err != nil {
 		return BatchEvent{}, err
 	}
+	isCountedSince, err := s.hasLaterCount(ctx, dispatch)
+	if err != nil {
+		return BatchEvent{}, err
+	}
 	reversal := newReversal(actor, uuid.New(), dispatch, reason)
+	if isCountedSince {
+		reversal.Delta = new(0)
+	}
 	err = s.storeEvent(ctx, actor, &batch, &reversal)
 	return reversal, err
 }

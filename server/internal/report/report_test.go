@@ -108,6 +108,24 @@ func TestLaterReversalCorrectsEarlierStock(t *testing.T) {
 	assert.Equal(t, 500, getStock(nursery, "2027-02-01"))
 }
 
+func TestDispatchReversedAfterACountNeverLowersStock(t *testing.T) {
+	nursery, batchID := createBatch(t)
+	orderID := nursery.CreateCommitment(nursery.GetBatch(batchID).ProductID, 200).ID
+	nursery.Admin.RecordBatchEvent(batchID, apitest.Body{"kind": "growth", "readyWeek": apitest.DeliveryWeek})
+	nursery.SendAllocation(orderID, batchID, 200).RequireOK()
+	advanceClock(nursery, 24*time.Hour)
+	dispatch := nursery.CreateDispatch(orderID, batchID, 200)
+	advanceClock(nursery, 24*time.Hour)
+	nursery.Admin.RecordBatchEvent(batchID, apitest.Body{"kind": "adjust", "qty": 490, "reason": "Stocktake"})
+	advanceClock(nursery, 24*time.Hour)
+
+	nursery.Admin.Post("/dispatches/"+dispatch.ID.String()+"/reversal", apitest.Body{"reason": "Wrong batch"}).RequireOK()
+
+	for date, expectedQuantity := range map[string]int{"2027-02-01": 500, "2027-02-02": 500, "2027-02-03": 490, "2027-02-04": 490} {
+		assert.Equal(t, expectedQuantity, getStock(nursery, date), date)
+	}
+}
+
 func TestStockWorkbookListsEachBatch(t *testing.T) {
 	nursery, _ := createBatch(t)
 

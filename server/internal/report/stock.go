@@ -30,8 +30,15 @@ type StockReport struct {
 // It takes the later events back from today's quantity, so a recent date reads few events.
 func (s *Service) selectStock(ctx context.Context, actor *access.Principal, date calendar.Date) *gorm.DB {
 	query := s.db.Use(ctx)
-	laterChanges := query.Table("batch_events events").Select("batch_id, sum(delta) AS delta").
-		Where("events.org_id = ? AND events.at >= ?", actor.OrgID, date.AddDays(1).StartIn(actor.Zone)).Where(isInEffect).Group("batch_id")
+	end := date.AddDays(1).StartIn(actor.Zone)
+	laterEvents := query.Table("batch_events events").Select("batch_id, delta").Where("events.org_id = ? AND events.at >= ?", actor.OrgID, end).Where(isInEffect)
+	// A dispatch whose reversal has delta 0 was offset by the next count, so it is taken back together with that count.
+	offsetDispatches := query.Table("batch_events dispatch_reversals").Select("dispatches.batch_id, dispatches.delta").
+		Joins("JOIN batch_events dispatches ON dispatches.id = dispatch_reversals.reversed_event_id AND dispatches.kind = 'dispatch'").
+		Where("dispatch_reversals.org_id = ? AND dispatch_reversals.at >= ? AND dispatch_reversals.delta = 0", actor.OrgID, end).
+		Where(`(SELECT events.at FROM batch_events events WHERE events.batch_id = dispatches.batch_id AND events.sequence > dispatches.sequence
+			AND events.kind = 'adjust' AND `+isInEffect+` ORDER BY events.sequence LIMIT 1) >= ?`, end)
+	laterChanges := query.Table("(? UNION ALL ?) changes", laterEvents, offsetDispatches).Select("batch_id, sum(delta) AS delta").Group("batch_id")
 	stock := query.Table("batches").Select("product_id, code, quantity - coalesce(later.delta, 0) AS quantity").
 		Joins("LEFT JOIN (?) later ON later.batch_id = batches.id", laterChanges).Where("org_id = ?", actor.OrgID)
 	return query.Table("(?) stock", stock).Joins("JOIN products ON products.id = stock.product_id").Where("stock.quantity > 0")

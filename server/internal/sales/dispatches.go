@@ -75,12 +75,8 @@ func (s *Service) ReverseDispatch(ctx context.Context, actor *access.Principal, 
 			return err
 		}
 		changes := newChangeSet(actor)
-		for _, line := range lines {
-			if _, err := s.crop.ReverseDispatch(ctx, actor, line.BatchEventID, reason); err != nil {
-				return err
-			}
-			applyDispatchedQty(line.Allocation, -line.Qty, locked, changes)
-			changes.recordChange(line.CommitmentID, CommitmentChange{Kind: ReversalChange, Qty: line.Qty, BatchID: &line.BatchID, Reason: reason})
+		if err := s.reverseLines(ctx, lines, reason, locked, changes); err != nil {
+			return err
 		}
 		dispatch.ReversedAt, dispatch.ReversedBy, dispatch.ReversalReason = &actor.Now, &actor.MemberID, reason
 		if err := query.Select("reversed_at", "reversed_by", "reversal_reason").Updates(&dispatch).Error; err != nil {
@@ -89,6 +85,33 @@ func (s *Service) ReverseDispatch(ctx context.Context, actor *access.Principal, 
 		return s.saveDispatchedQuantities(ctx, locked, changes)
 	})
 	return dispatch, err
+}
+
+// reverseLines undoes each line, and releases the part of its allocation that exceeds a batch counted since.
+func (s *Service) reverseLines(ctx context.Context, lines []dispatchLine, reason string, locked lockedRecords, changes *changeSet) error {
+	// The allocations restored so far, by batch. They are not yet stored, so Batch.AllocatedQty omits them.
+	restoredQuantities := map[uuid.UUID]int{}
+	for _, line := range lines {
+		if _, err := s.crop.ReverseDispatch(ctx, changes.actor, line.BatchEventID, reason); err != nil {
+			return err
+		}
+		applyDispatchedQty(line.Allocation, -line.Qty, locked, changes)
+		changes.recordChange(line.CommitmentID, CommitmentChange{Kind: ReversalChange, Qty: line.Qty, BatchID: &line.BatchID, Reason: reason})
+		if locked.commitments[line.CommitmentID].Status == StatusCancelled {
+			continue
+		}
+		batch, err := s.crop.GetBatch(ctx, changes.actor.OrgID, line.BatchID)
+		if err != nil {
+			return err
+		}
+		restoredQty := min(line.Qty, batch.Quantity-batch.AllocatedQty-restoredQuantities[batch.ID])
+		restoredQuantities[batch.ID] += restoredQty
+		key := allocationKey{line.CommitmentID, line.BatchID}
+		unfittedQty := locked.allocatedQuantities[key]
+		locked.allocatedQuantities[key] -= line.Qty - restoredQty
+		changes.setAllocation(key, unfittedQty, locked.allocatedQuantities[key])
+	}
+	return nil
 }
 
 func (s *Service) lockLines(ctx context.Context, actor *access.Principal, lines []Allocation) (lockedRecords, error) {

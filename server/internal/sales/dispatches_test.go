@@ -82,6 +82,58 @@ func TestReversingRestoresBatchAllocationAndOpenQuantityOnce(t *testing.T) {
 	assert.Equal(t, 200, f.GetBatch(batch.ID).Quantity)
 }
 
+func (f fixture) recordCount(batchID uuid.UUID, qty int) (eventID uuid.UUID) {
+	return f.Admin.RecordBatchEvent(batchID, body{"kind": "adjust", "qty": qty, "reason": "Stock count"}).Event.ID
+}
+
+func (f fixture) sendEventReversal(eventID uuid.UUID) apitest.Response {
+	return f.Admin.Post("/batch-events/"+eventID.String()+"/reversal", body{"clientId": uuid.New(), "reason": "Mistake"})
+}
+
+func TestReversingAfterACountKeepsTheCountedQuantity(t *testing.T) {
+	f := newFixture(t)
+	batch := f.createStock(500)
+	order := f.createAllocatedOrder(batch, 200)
+	before := f.getSummary(order)
+	dispatch := f.CreateDispatch(order.ID, batch.ID, 200)
+	countID := f.recordCount(batch.ID, 500)
+
+	f.reverseDispatch(dispatch)
+
+	assert.Equal(t, before, f.getSummary(order))
+	assert.Equal(t, "crop.superseded", f.sendEventReversal(countID).ProblemCode())
+	assert.Equal(t, 500, f.GetBatch(batch.ID).Quantity)
+}
+
+func TestReversingAfterAReversedCountReturnsThePlants(t *testing.T) {
+	f := newFixture(t)
+	batch := f.createStock(500)
+	dispatch := f.CreateDispatch(f.createAllocatedOrder(batch, 200).ID, batch.ID, 200)
+	f.sendEventReversal(f.recordCount(batch.ID, 450)).RequireOK()
+
+	f.reverseDispatch(dispatch)
+
+	assert.Equal(t, 500, f.GetBatch(batch.ID).Quantity)
+}
+
+func TestReversingAfterACountRestoresOnlyTheAllocationsThatFit(t *testing.T) {
+	f := newFixture(t)
+	batch := f.createStock(500)
+	otherOrder := f.createAllocatedOrder(batch, 100)
+	var lines []body
+	for range 2 {
+		lines = append(lines, body{"commitmentId": f.createAllocatedOrder(batch, 200).ID, "batchId": batch.ID, "qty": 200})
+	}
+	dispatch := apitest.Decode[sales.Dispatch](f.seller.Post("/dispatches", body{"clientId": uuid.New(), "lines": lines}))
+	f.recordCount(batch.ID, 350)
+
+	f.reverseDispatch(dispatch)
+
+	assert.Equal(t, 350, f.GetBatch(batch.ID).AllocatedQty)
+	assert.Equal(t, 100, f.getSummary(otherOrder).AllocatedQty)
+	assert.Equal(t, 500, f.getWeek(week14).Ordered)
+}
+
 func TestReversingAfterCancellationFreesThePlants(t *testing.T) {
 	f := newFixture(t)
 	batch := f.createStock(500)
