@@ -10,11 +10,12 @@ import { useSafetyStatus } from './useSafetyStatus';
 
 interface AcknowledgementFooterProps {
   item: KnowledgeItem;
+  isDisabled?: boolean;
   onAcknowledged?: () => void;
 }
 
 /** The Acknowledge button of a safety item, or the date on which its current version was acknowledged. */
-export function AcknowledgementFooter({ item, onAcknowledged }: AcknowledgementFooterProps) {
+export function AcknowledgementFooter({ item, isDisabled, onAcknowledged }: AcknowledgementFooterProps) {
   const { t } = useTranslation();
   const { formatDate, timeZone } = useFormat();
   const acknowledgement = useSafetyStatus().getOwnAcknowledgement(item.id);
@@ -45,6 +46,7 @@ export function AcknowledgementFooter({ item, onAcknowledged }: AcknowledgementF
       <Button
         label={t('knowledge.acknowledge')}
         icon="shield-check"
+        isDisabled={isDisabled}
         isLoading={acknowledging.isRunning}
         onPress={acknowledging.run}
       />

@@ -23,6 +23,7 @@ test('each required item opens in turn before the activity starts', async () => 
   for (const [index, name] of ['Gloves', 'Ladders', 'Sprays'].entries()) {
     expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
     expect(screen.getByText(`Instruction ${index + 1} of 3`)).toBeOnTheScreen();
+    await screen.findByRole('button', { name: 'Acknowledge', disabled: false });
     await pressButton('Acknowledge');
   }
   await waitFor(() => expect(screen.queryByText('Read this first')).toBeNull());
@@ -30,6 +31,20 @@ test('each required item opens in turn before the activity starts', async () => 
 
   expect(await screen.findByText(/^Started today/)).toBeOnTheScreen();
   await waitFor(() => expect(listAcknowledgedIds()).toEqual(itemIds));
+});
+
+test('a double tap does not acknowledge the next item', async () => {
+  const { server, itemIds, listAcknowledgedIds } = createServerWithItems('Gloves', 'Ladders');
+  await renderApp({ server });
+  await pressButton(/^Potting/);
+
+  await pressButton('Acknowledge');
+  await screen.findByText('Instruction 2 of 2');
+  await pressButton('Acknowledge');
+
+  await screen.findByRole('button', { name: 'Acknowledge', disabled: false });
+  expect(screen.getByRole('heading', { name: 'Ladders' })).toBeOnTheScreen();
+  await waitFor(() => expect(listAcknowledgedIds()).toEqual([itemIds[0]]));
 });
 
 test('after closing the gate midway, starting opens only the remaining item', async () => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -9,9 +9,13 @@ import { AcknowledgementFooter } from './AcknowledgementFooter';
 import { Article } from './Article';
 import { useSafetyStatus } from './useSafetyStatus';
 
+/** The next item's button appears in the same position, so it is disabled for longer than a double tap takes. */
+const ACKNOWLEDGE_DELAY_MS = 1000;
+
 interface GateState {
   items: KnowledgeItem[];
   index: number;
+  isAcknowledgeDisabled?: boolean;
   onContinue: () => unknown;
 }
 
@@ -23,6 +27,15 @@ export function useSafetyGate() {
   const { t } = useTranslation();
   const { listUnacknowledged, isAcknowledged } = useSafetyStatus();
   const [state, setState] = useState<GateState>();
+
+  useEffect(() => {
+    if (!state?.isAcknowledgeDisabled) return;
+    const timeout = setTimeout(
+      () => setState((current) => current && { ...current, isAcknowledgeDisabled: false }),
+      ACKNOWLEDGE_DELAY_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [state]);
 
   function showOrContinue(nextState: GateState) {
     const isFinished = nextState.index >= nextState.items.length;
@@ -37,7 +50,7 @@ export function useSafetyGate() {
   const item = state?.items[state.index];
   if (!state || !item) return { openGate, gate: null };
 
-  const showNext = () => showOrContinue({ ...state, index: state.index + 1 });
+  const showNext = () => showOrContinue({ ...state, index: state.index + 1, isAcknowledgeDisabled: true });
   const position = { number: state.index + 1, total: state.items.length };
   const gate = (
     <Sheet
@@ -46,7 +59,7 @@ export function useSafetyGate() {
       isScrollable={false}
       footer={
         <>
-          <AcknowledgementFooter item={item} onAcknowledged={showNext} />
+          <AcknowledgementFooter item={item} isDisabled={state.isAcknowledgeDisabled} onAcknowledged={showNext} />
           {/* A supervisor's briefing can arrive while the item is open. */}
           {isAcknowledged(item) && <Button label={t('common.continue')} onPress={showNext} />}
         </>
