@@ -196,6 +196,7 @@ func (input BatchEventInput) resolveGrowth(batch Batch) (stage *uuid.UUID, ready
 
 // storeEvent changes a locked batch as the event describes, and writes both in one statement.
 func (s *Service) storeEvent(ctx context.Context, actor *access.Principal, batch *Batch, event *BatchEvent) error {
+	before := *batch
 	if event.Delta != nil {
 		batch.Quantity += *event.Delta
 	}
@@ -206,6 +207,12 @@ func (s *Service) storeEvent(ctx context.Context, actor *access.Principal, batch
 	if event.ToLocationID != nil && event.RelatedBatchID == nil {
 		batch.LocationID = *event.ToLocationID
 		if err := s.refreshSearchText(ctx, batch); err != nil {
+			return err
+		}
+	}
+	// A move's target is checked by shareTargets.
+	if batch.Quantity > 0 && (before.Quantity == 0 || (event.Kind == ReversalEvent && batch.LocationID != before.LocationID)) {
+		if err := s.requireUnarchived(ctx, *batch); err != nil {
 			return err
 		}
 	}
@@ -231,6 +238,16 @@ func (s *Service) storeEvent(ctx context.Context, actor *access.Principal, batch
 		event.PreviousStage, event.PreviousReadyWeek, event.ReasonID, event.Reason, event.Note, event.PhotoKeys, event.RelatedBatchID, event.IsPottingOn, event.ReversedEventID,
 		event.BatchUpdatedAt, event.MemberID, event.At).Error
 	return database.MapConstraint(err, "batch_events_reversal_unique", ErrAlreadyReversed)
+}
+
+// requireUnarchived refuses a batch whose product or location is archived. It takes their locks after the batch's,
+// against the lock order: archiving locks no batch, and a deadlock with a concurrent rename rolls one of the two back.
+func (s *Service) requireUnarchived(ctx context.Context, batch Batch) error {
+	if _, err := shareUnarchived[Product](ctx, s.db, batch.OrgID, "", batch.ProductID); err != nil {
+		return err
+	}
+	_, err := shareUnarchived[Location](ctx, s.db, batch.OrgID, "", batch.LocationID)
+	return err
 }
 
 func newEvent(actor *access.Principal, id uuid.UUID, kind EventKind) BatchEvent {

@@ -92,3 +92,33 @@ func TestADispatchIsReversedOnlyBySales(t *testing.T) {
 
 	assert.Equal(t, "crop.not_reversible", f.sendReversal(f.listEvents(f.batch.ID)[0].ID).ProblemCode())
 }
+
+func (f fixture) archiveLocation(locationID uuid.UUID) {
+	f.Admin.Put("/locations/"+locationID.String(), body{"areaId": f.AreaID, "code": "OLD", "name": "Tunnel", "isArchived": true}).RequireOK()
+}
+
+func TestAnEmptyBatchOfAnArchivedProductGetsNoStock(t *testing.T) {
+	f := newFixture(t)
+	lossID := f.recordEvent(buildLoss(500)).Event.ID
+	f.Admin.Put("/products/"+f.batch.ProductID.String(), body{"name": "Lavender", "isArchived": true}).RequireOK()
+
+	assert.Equal(t, "crop.archived", f.sendReversal(lossID).ProblemCode())
+	assert.Equal(t, "crop.archived", f.sendEvent(buildCount(10)).ProblemCode())
+	assert.Zero(t, f.getQuantity())
+}
+
+func TestAnEmptyBatchInAnArchivedLocationCannotBeCountedAboveZero(t *testing.T) {
+	f := newFixture(t)
+	f.recordEvent(buildLoss(500))
+	f.archiveLocation(f.batch.LocationID)
+
+	assert.Equal(t, "crop.archived", f.sendEvent(buildCount(10)).ProblemCode())
+}
+
+func TestAMoveFromAnArchivedLocationCannotBeReversed(t *testing.T) {
+	f := newFixture(t)
+	move := f.recordEvent(body{"kind": "move", "toLocationId": f.CreateLocation().ID})
+	f.archiveLocation(f.batch.LocationID)
+
+	assert.Equal(t, "crop.archived", f.sendReversal(move.Event.ID).ProblemCode())
+}
