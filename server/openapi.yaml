@@ -684,9 +684,14 @@ components:
           items:
             $ref: "#/components/schemas/BatchEvent"
           type: array
+        serverTime:
+          description: Lets the device compare its own times with those of the events.
+          format: date-time
+          type: string
       required:
         - batch
         - events
+        - serverTime
       type: object
     BatchDetail:
       additionalProperties: false
@@ -854,6 +859,10 @@ components:
           type: string
         reasonId:
           format: uuid
+          type: string
+        sentAt:
+          description: The device's time at this attempt to send, which corrects at for the skew of its clock.
+          format: date-time
           type: string
         stage:
           description: Absent keeps the stage.

@@ -31,7 +31,13 @@ import { planReapplication } from './events/reapply';
 
 type Entry = OutboxEntry<RecordBatchEventApiArg>;
 
-function Resolution({ entry, changes }: { entry: Entry; changes: BatchChanges }) {
+interface ResolutionProps {
+  entry: Entry;
+  changes: BatchChanges;
+  receivedAtMs: number;
+}
+
+function Resolution({ entry, changes, receivedAtMs }: ResolutionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member } = useProfile();
@@ -41,7 +47,7 @@ function Resolution({ entry, changes }: { entry: Entry; changes: BatchChanges })
   const closeSheet = () => setSheetName(undefined);
   const { batch, events } = changes;
   const original = entry.payload.batchEventInput;
-  const { input, quantityAfter, isOlderThanCount, obstacle } = planReapplication(original, changes);
+  const { input, quantityAfter, isOlderThanCount, obstacle } = planReapplication(original, changes, receivedAtMs);
   const isConflict = entry.failure?.code === 'crop.stale_batch';
   const canReapply = isConflict && !obstacle;
   const Editor = eventSheets[getEventSheetName(original)];
@@ -125,5 +131,5 @@ export function RefusedEventScreen({ route }: RouteProps<{ clientId: string }>) 
   );
   const fallback = useQueryFallback(query, { skeleton: 'detail', requiresConnection: true });
   if (fallback || !entry || !query.currentData) return <Screen title={t('outbox.failed')}>{fallback}</Screen>;
-  return <Resolution entry={entry} changes={query.currentData} />;
+  return <Resolution entry={entry} changes={query.currentData} receivedAtMs={query.fulfilledTimeStamp!} />;
 }

@@ -156,6 +156,8 @@ test('a loss whose response was lost is shown once and stored once', async () =>
   expect(await screen.findByText('480 plants')).toBeOnTheScreen();
   expect(screen.getAllByText('Loss · Root rot')).toHaveLength(1);
   expect(batch.quantity).toBe(480);
+  const [first, retry] = server.listCalls('recordBatchEvent').map(({ batchEventInput }) => batchEventInput.sentAt);
+  expect(Date.parse(retry!)).toBeGreaterThanOrEqual(Date.parse(first!));
 });
 
 test("a loss that is older than a colleague's count offers to discard first", async () => {

@@ -169,6 +169,7 @@ export function addCropRoutes(server: MemoryServer): void {
   server.handle('getBatchChanges', ({ batchId, baseUpdatedAt = '' }) => ({
     batch: findRecord(batches, batchId),
     events: listEvents(batchId).filter(({ kind, batchUpdatedAt }) => kind !== 'note' && batchUpdatedAt > baseUpdatedAt),
+    serverTime: new Date().toISOString(),
   }));
   server.handle('recordBatchEvent', ({ batchId, batchEventInput }) =>
     recordBatchEvent(server, batchId, batchEventInput),

@@ -3589,6 +3589,8 @@ export type UpdateBatchInput = {
 export type BatchChanges = {
   batch: Batch;
   events: BatchEvent[];
+  /** Lets the device compare its own times with those of the events. */
+  serverTime: string;
 };
 export type PageBatchEvent = {
   items: BatchEvent[];
@@ -3620,6 +3622,8 @@ export type BatchEventInput = {
   readyWeek?: string;
   reason?: string;
   reasonId?: string;
+  /** The device's time at this attempt to send, which corrects at for the skew of its clock. */
+  sentAt?: string;
   /** Absent keeps the stage. */
   stage?: string;
   toLocationId?: string;

@@ -43,7 +43,9 @@ const updateHistory = api.util.updateQueryData as unknown as (
 export const batchEventKind: OutboxKind<RecordBatchEventApiArg, BatchEventResult> = {
   name: 'batchEvent',
   lane: 'records',
-  async send(payload, { dispatch, apiContext }) {
+  async send({ batchId, batchEventInput }, { dispatch, apiContext }) {
+    // The server measures the skew of this phone's clock from the time of each attempt.
+    const payload = { batchId, batchEventInput: { ...batchEventInput, sentAt: new Date().toISOString() } };
     const result = await dispatch(api.endpoints.recordBatchEvent.initiate(payload, { track: false })).unwrap();
     // Merged before the rebase, so that an edit queued from here on starts from the new updatedAt.
     getCatalogue(apiContext).merge(result.relatedBatch ? [result.batch, result.relatedBatch] : [result.batch]);

@@ -9,7 +9,8 @@ function planAfter(input: Partial<BatchEventInput>, quantity: number, ...events:
   const batch = { quantity, updatedAt: 'current', locationId: 'tunnel' } as Batch;
   return planReapplication(
     { clientId: 'entry', kind: 'adjust', at: ENTERED, baseUpdatedAt: 'stale', ...input },
-    { batch, events: events.map((event) => ({ at: LATER, ...event }) as BatchEvent) },
+    { batch, events: events.map((event) => ({ at: LATER, ...event }) as BatchEvent), serverTime: LATER },
+    Date.parse(LATER),
   );
 }
 
@@ -23,6 +24,22 @@ describe('re-applying', () => {
 
   test('does not carry a count forward by a change from before it', () => {
     expect(planAfter({ qty: 480 }, 480, { kind: 'loss', delta: -20, at: EARLIER }).quantityAfter).toBe(480);
+  });
+
+  test.each([
+    { skewHours: 3, dispatchedAt: LATER, expectedQty: 280 },
+    { skewHours: -3, dispatchedAt: EARLIER, expectedQty: 480 },
+  ])('corrects a clock skew of $skewHours hours', ({ skewHours, dispatchedAt, expectedQty }) => {
+    const getPhoneTimeMs = (instant: string) => Date.parse(instant) + skewHours * 3_600_000;
+    const events = [{ kind: 'dispatch', delta: -200, at: dispatchedAt } as BatchEvent];
+
+    const plan = planReapplication(
+      { clientId: 'entry', kind: 'adjust', qty: 480, at: new Date(getPhoneTimeMs(ENTERED)).toISOString() },
+      { batch: { quantity: 300 } as Batch, events, serverTime: LATER },
+      getPhoneTimeMs(LATER),
+    );
+
+    expect(plan.input.qty).toBe(expectedQty);
   });
 
   test('takes a loss from the current quantity', () => {

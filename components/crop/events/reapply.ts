@@ -12,10 +12,17 @@ export interface Reapplication {
   obstacle?: 'notEnough' | 'alreadyThere';
 }
 
-/** Works out what a refused edit means for the batch as it is now. */
-export function planReapplication(input: BatchEventInput, { batch, events }: BatchChanges): Reapplication {
+/** Works out what a refused edit means for the batch as it is now. `receivedAtMs` is the phone's time of the response. */
+export function planReapplication(
+  input: BatchEventInput,
+  { batch, events, serverTime }: BatchChanges,
+  receivedAtMs: number,
+): Reapplication {
+  // `input.at` is on the phone's clock, and the events are on the server's.
+  const skewMs = receivedAtMs - Date.parse(serverTime);
+  const enteredAtMs = Date.parse(input.at ?? '') - skewMs;
   // A change from before the edit is already in what the member saw on the bench, though the phone had not heard of it.
-  const laterEvents = events.filter(({ at }) => Date.parse(at) > Date.parse(input.at ?? ''));
+  const laterEvents = events.filter(({ at }) => Date.parse(at) > enteredAtMs);
   const laterDelta = laterEvents.reduce((sum, { delta = 0 }) => sum + delta, 0);
   const qty = input.kind === 'adjust' ? Math.max(0, (input.qty ?? 0) + laterDelta) : input.qty;
   const quantityAfter = getQuantityAfter(batch.quantity, { kind: input.kind, qty });

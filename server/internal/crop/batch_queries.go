@@ -57,8 +57,9 @@ type BatchDetail struct {
 
 // BatchChanges is a batch with the events that changed it since a version, oldest first.
 type BatchChanges struct {
-	Batch  Batch        `json:"batch"`
-	Events []BatchEvent `json:"events"`
+	Batch      Batch        `json:"batch"`
+	Events     []BatchEvent `json:"events"`
+	ServerTime time.Time    `json:"serverTime" doc:"Lets the device compare its own times with those of the events."`
 }
 
 func (s *Service) selectBatches(ctx context.Context, orgID uuid.UUID) *gorm.DB {
@@ -176,6 +177,7 @@ func (s *Service) GetBatchChanges(ctx context.Context, actor *access.Principal, 
 	if changes.Batch, err = s.GetBatch(ctx, actor.OrgID, batchID); err != nil {
 		return changes, err
 	}
+	changes.ServerTime = actor.Now
 	// An unreadable base leaves the zero time, which lists every change.
 	base, _ := time.Parse(time.RFC3339Nano, baseUpdatedAt)
 	err = s.selectEvents(ctx, actor.OrgID).

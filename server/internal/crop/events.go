@@ -20,6 +20,7 @@ type BatchEventInput struct {
 	Kind               EventKind       `json:"kind" enum:"loss,adjust,move,split,growth,note" doc:"move takes the whole batch; split takes qty plants into a child batch."`
 	BaseUpdatedAt      string          `json:"baseUpdatedAt,omitempty" maxLength:"60" doc:"The batch's updatedAt as the member saw it. A note needs none."`
 	At                 *time.Time      `json:"at,omitempty" doc:"When it was entered on the phone. Defaults to now."`
+	SentAt             *time.Time      `json:"sentAt,omitempty" doc:"The device's time at this attempt to send, which corrects at for the skew of its clock."`
 	Qty                *int            `json:"qty,omitempty" minimum:"0" maximum:"100000000" doc:"Plants lost, the counted total, or plants split off."`
 	ReasonID           *uuid.UUID      `json:"reasonId,omitempty"`
 	Reason             string          `json:"reason,omitempty" maxLength:"200"`
@@ -108,7 +109,7 @@ func (s *Service) applyEvent(ctx context.Context, actor *access.Principal, batch
 		}
 	}
 	event := newEvent(actor, input.ClientID, input.Kind)
-	event.At, event.Note, event.PhotoKeys = resolveEventTime(actor, input.At), strings.TrimSpace(input.Note), input.PhotoKeys
+	event.At, event.Note, event.PhotoKeys = resolveEventTime(actor, input.correctSkew(actor.Now)), strings.TrimSpace(input.Note), input.PhotoKeys
 	if input.Kind == LossEvent || input.Kind == AdjustEvent {
 		event.ReasonID, event.Reason = input.ReasonID, strings.TrimSpace(input.Reason)
 	}
@@ -261,6 +262,14 @@ func newFirstEvent(actor *access.Principal, kind EventKind, batch *Batch) BatchE
 	event.ToLocationID, event.Stage, event.ReadyWeek = new(batch.LocationID), new(batch.Stage), batch.ReadyWeek
 	batch.LastEventID = new(event.ID)
 	return event
+}
+
+// correctSkew returns At on the server's clock, or unchanged without SentAt.
+func (input BatchEventInput) correctSkew(now time.Time) *time.Time {
+	if input.At == nil || input.SentAt == nil {
+		return input.At
+	}
+	return new(now.Add(input.At.Sub(*input.SentAt)))
 }
 
 // resolveEventTime returns the phone's time of a queued write, but never one in the future.

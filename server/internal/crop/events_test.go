@@ -120,6 +120,7 @@ func TestChangesListWhatAStaleEditDidNotSee(t *testing.T) {
 	changes := apitest.Decode[crop.BatchChanges](f.worker.Get("/batches/" + f.batch.ID.String() + "/changes?baseUpdatedAt=" + seen.Batch.UpdatedAt.UTC().Format(time.RFC3339Nano)))
 
 	assert.Equal(t, []crop.BatchEvent{unseen.Event}, changes.Events)
+	assert.WithinDuration(t, f.Server.Now(), changes.ServerTime, 0)
 }
 
 func TestConcurrentLossesThatAreReappliedNeverGoBelowZero(t *testing.T) {
@@ -170,6 +171,16 @@ func TestAnEventKeepsThePhonesTimeUnlessItIsInTheFuture(t *testing.T) {
 
 	assert.True(t, earlier.Equal(f.recordEvent(buildLoss(1, body{"at": earlier})).Event.At))
 	assert.True(t, f.Server.Now().Equal(f.recordEvent(buildLoss(1, body{"at": earlier.AddDate(1, 0, 0)})).Event.At))
+}
+
+func TestAnEventsTimeIsCorrectedForClockSkew(t *testing.T) {
+	f := newFixture(t)
+
+	for _, skew := range []time.Duration{time.Hour, -time.Hour} {
+		sentAt := f.Server.Now().Add(skew)
+		event := f.recordEvent(buildLoss(1, body{"at": sentAt.Add(-10 * time.Minute), "sentAt": sentAt})).Event
+		assert.WithinDuration(t, f.Server.Now().Add(-10*time.Minute), event.At, 0, skew)
+	}
 }
 
 func TestHistoryIsPagedNewestFirst(t *testing.T) {
