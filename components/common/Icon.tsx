@@ -1,12 +1,18 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { View } from 'react-native';
+
+import glyphMap from '@/assets/icons.json';
+import iconFont from '@/assets/icons.ttf';
 
 import { colors, tones, type ColorName, type Tone } from './theme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** A MaterialCommunityIcons name. After using a new one, run `npm run generate` to add it to the font. */
+export type IconName = keyof typeof glyphMap;
+
+export const IconSet = createIconSet(glyphMap, 'growbench-icons', iconFont);
 
 export function Icon({ name, size = 24, color = 'ink' }: { name: IconName; size?: number; color?: ColorName }) {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
+  return <IconSet aria-hidden name={name} size={size} color={colors[color]} />;
 }
 
 export function IconDisc({ name, tone = 'success', size = 40 }: { name: IconName; tone?: Tone; size?: number }) {
