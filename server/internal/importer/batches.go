@@ -136,9 +136,10 @@ func matchRowsWithoutCode(rows []*batchRow, batches []crop.Batch) {
 	const anyQuantity = -1
 	candidates := newPool[crop.Batch]()
 	for index, batch := range batches {
+		// An empty batch matches only a row of 0, which would otherwise empty another batch on each import.
+		candidates.add(&batches[index], formatKey(batch.ProductID, batch.LocationID, batch.Quantity), formatKey(batch.ProductID, uuid.Nil, batch.Quantity))
 		if batch.Quantity > 0 {
-			candidates.add(&batches[index], formatKey(batch.ProductID, batch.LocationID, batch.Quantity), formatKey(batch.ProductID, batch.LocationID, anyQuantity),
-				formatKey(batch.ProductID, uuid.Nil, batch.Quantity), formatKey(batch.ProductID, uuid.Nil, anyQuantity))
+			candidates.add(&batches[index], formatKey(batch.ProductID, batch.LocationID, anyQuantity), formatKey(batch.ProductID, uuid.Nil, anyQuantity))
 		}
 	}
 	for _, row := range rows {

@@ -99,6 +99,15 @@ func TestSameFileAgainChangesNothing(t *testing.T) {
 	}
 }
 
+func TestRepeatedRowOfZeroEmptiesOneBatch(t *testing.T) {
+	t.Parallel()
+	organization := createOrganization(t)
+	organization.Import("batches", "plant,qty\nSalvia,100\nSalvia,500\n")
+	organization.Import("batches", "plant,qty\nSalvia,0\n")
+
+	assert.Zero(t, organization.Import("batches", "plant,qty\nSalvia,0\n").Changed.Count)
+}
+
 func TestChangedQuantityBecomesAdjustment(t *testing.T) {
 	t.Parallel()
 	organization := createOrganization(t)
