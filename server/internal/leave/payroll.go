@@ -57,11 +57,24 @@ func (s *Service) GetToilBalance(ctx context.Context, orgID, memberID uuid.UUID)
 	return minutes, err
 }
 
+// employedOnDate is false for days.date from the day after a deactivation until the reactivation and its start date.
+// members.start_date belongs to the latest reactivation only.
+const employedOnDate = `coalesce((
+	SELECT changes.kind = 'reactivation' AND (changes.at < members.activated_at OR members.start_date <= days.date)
+	FROM member_changes changes JOIN members ON members.id = changes.member_id JOIN organizations ON organizations.id = members.org_id
+	WHERE changes.member_id = requests.member_id AND CASE changes.kind
+		WHEN 'deactivation' THEN (changes.at AT TIME ZONE organizations.time_zone)::date < days.date
+		WHEN 'reactivation' THEN (changes.at AT TIME ZONE organizations.time_zone)::date <= days.date
+	END
+	ORDER BY changes.id DESC LIMIT 1
+), true)`
+
 // ListApprovedLeave returns the approved minutes per member, date and type between two dates, inclusive.
+// It leaves out the dates after a member's deactivation.
 func (s *Service) ListApprovedLeave(ctx context.Context, orgID uuid.UUID, from, to calendar.Date) (days []MemberLeaveDay, err error) {
 	err = s.db.Use(ctx).Table("leave_request_days days").Select("member_id, leave_type_id, date, sum(days.minutes) AS minutes").
 		Joins("JOIN leave_requests requests ON requests.id = days.request_id").
-		Where("days.org_id = ? AND date BETWEEN ? AND ? AND status = 'approved'", orgID, from, to).
+		Where("days.org_id = ? AND date BETWEEN ? AND ? AND status = 'approved'", orgID, from, to).Where(employedOnDate).
 		Group("member_id, date, leave_type_id").Order("member_id, date, leave_type_id").Scan(&days).Error
 	return days, err
 }

@@ -125,6 +125,22 @@ func TestPeriodCannotBePaidTwice(t *testing.T) {
 	assert.Equal(t, "hours.period_overlaps", f.Admin.Post("/payroll/periods", f.BuildPaymentBody("2027-02-01", "2027-02-28")).ProblemCode())
 }
 
+func TestPaymentThatLeavesAGapIsRefused(t *testing.T) {
+	f := newFixture(t)
+	f.MarkPayrollPaid("2027-02-15", "2027-02-21")
+
+	assert.Equal(t, "hours.period_leaves_gap", f.Admin.Post("/payroll/periods", f.BuildPaymentBody("2027-03-01", "2027-03-31")).ProblemCode())
+	assert.Equal(t, "hours.period_leaves_gap", f.Admin.Post("/payroll/periods", f.BuildPaymentBody("2027-02-01", "2027-02-07")).ProblemCode())
+}
+
+func TestPeriodsWithAdjoiningWeeksCanBePaid(t *testing.T) {
+	f := newFixture(t)
+	f.payMarch()
+
+	f.Admin.Post("/payroll/periods", f.BuildPaymentBody("2027-04-03", "2027-04-04")).RequireOK()
+	f.Admin.Post("/payroll/periods", f.BuildPaymentBody("2027-02-01", "2027-02-28")).RequireOK()
+}
+
 func TestFuturePeriodCannotBePaid(t *testing.T) {
 	f := newFixture(t)
 

@@ -19,12 +19,13 @@ import (
 const maxWeekCount = 104
 
 var (
-	errNoWeek         = apperror.Define(http.StatusUnprocessableEntity, "hours.period_has_no_week", "No week ends between from and to")
-	errPeriodTooLong  = apperror.Define(http.StatusUnprocessableEntity, "hours.period_too_long", "The period has more weeks than limit")
-	errPeriodOverlaps = apperror.Define(http.StatusConflict, "hours.period_overlaps", "The period overlaps a paid period")
-	errPeriodInFuture = apperror.Define(http.StatusUnprocessableEntity, "hours.period_in_future", "The period's first week has not begun")
-	errFiguresChanged = apperror.Define(http.StatusConflict, "hours.figures_changed", "checksum does not match the period's current figures")
-	errNotLatest      = apperror.Define(http.StatusConflict, "hours.period_not_latest", "Only the period that was paid last can be voided")
+	errNoWeek          = apperror.Define(http.StatusUnprocessableEntity, "hours.period_has_no_week", "No week ends between from and to")
+	errPeriodTooLong   = apperror.Define(http.StatusUnprocessableEntity, "hours.period_too_long", "The period has more weeks than limit")
+	errPeriodOverlaps  = apperror.Define(http.StatusConflict, "hours.period_overlaps", "The period overlaps a paid period")
+	errPeriodInFuture  = apperror.Define(http.StatusUnprocessableEntity, "hours.period_in_future", "The period's first week has not begun")
+	errPeriodLeavesGap = apperror.Define(http.StatusConflict, "hours.period_leaves_gap", "The period's weeks do not adjoin those of a paid period")
+	errFiguresChanged  = apperror.Define(http.StatusConflict, "hours.figures_changed", "checksum does not match the period's current figures")
+	errNotLatest       = apperror.Define(http.StatusConflict, "hours.period_not_latest", "Only the period that was paid last can be voided")
 )
 
 // Service implements the payroll use cases.
@@ -156,6 +157,9 @@ func (s *Service) MarkPaid(ctx context.Context, actor *access.Principal, input P
 		case statement.Checksum != input.Checksum:
 			return errFiguresChanged
 		}
+		if err := requireAdjacentPeriod(query, actor, dateRange{statement.FirstDate, statement.LastDate}); err != nil {
+			return err
+		}
 		period = PayrollPeriod{
 			ID: input.ClientID, OrgID: actor.OrgID, From: input.From, To: input.To, PayableMin: statement.Total.PayableMin, PaidAt: actor.Now, PayerID: actor.MemberID,
 		}
@@ -169,6 +173,21 @@ func (s *Service) MarkPaid(ctx context.Context, actor *access.Principal, input P
 		return organization.LockWeekStart(query, actor.OrgID)
 	})
 	return period, err
+}
+
+// requireAdjacentPeriod refuses weeks that would leave unpaid weeks between paid periods. The first payment may start anywhere.
+func requireAdjacentPeriod(query *gorm.DB, actor *access.Principal, weeks dateRange) error {
+	var paidPeriods []PayrollPeriod
+	if err := selectPaidPeriods(query, actor).Find(&paidPeriods).Error; err != nil || len(paidPeriods) == 0 {
+		return err
+	}
+	for _, period := range paidPeriods {
+		paidWeeks := getWeeks(actor, period.From, period.To)
+		if paidWeeks.last.AddDays(1) == weeks.first || weeks.last.AddDays(1) == paidWeeks.first {
+			return nil
+		}
+	}
+	return errPeriodLeavesGap
 }
 
 func storeFigures(query *gorm.DB, period PayrollPeriod, figures []figure) error {

@@ -91,6 +91,19 @@ func TestLeaveIsSplitByTypeAndWeek(t *testing.T) {
 	assert.Equal(t, map[uuid.UUID]int{annualID: 960, sickID: 90}, f.getMarch().Total.LeaveMin)
 }
 
+func TestLeaveCountsOnlyWhileTheMemberIsEmployed(t *testing.T) {
+	f := newFixture(t)
+	request := f.worker.RecordLeave(apitest.SickLeave, "2027-02-01", "2027-02-12")
+	f.Server.SetNow(apitest.ParseLocalTime("2027-02-02 00:30"))
+
+	f.deactivateWorker()
+	assert.Equal(t, 2*480, f.getFebruary().Total.LeaveMin[request.LeaveTypeID])
+
+	f.Server.SetNow(apitest.ParseLocalTime("2027-02-08 16:00"))
+	f.Admin.Post("/members/"+f.worker.ID.String()+"/reactivation", apitest.Body{"startDate": "2027-02-12"}).RequireOK()
+	assert.Equal(t, 3*480, f.getFebruary().Total.LeaveMin[request.LeaveTypeID])
+}
+
 func TestPayoutFallsInTheWeekOfItsDate(t *testing.T) {
 	f := newFixture(t)
 	f.approveWeek(firstWeek, 2700)
