@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen, Notice, showSuccess, useColleagues, type RouteProps } from '@/components/common';
 import { useSafetyStatus } from '@/components/knowledge';
-import { PeopleField, useActivityTypes } from '@/components/planner';
+import { useActivityTypes } from '@/components/planner';
 import { useListTeamAssignmentsQuery } from '@/services/api';
 import { getFirstName } from '@/utils/text';
 
+import { CrewPeopleField } from './CrewPeopleField';
 import { EntryCropFields, NoteField, PeriodFields, QuantityField, WorkFields } from './EntryFields';
 import { suggestPeriod } from './periods';
 import { useEntryForm } from './useEntryForm';
@@ -18,7 +19,7 @@ import { useSaveEntry } from './useSaveEntry';
 export function CrewActivityScreen({ route: { params } }: RouteProps<{ memberIds: string[]; rejectedId?: string }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getName } = useColleagues();
+  const { colleagues, getName } = useColleagues();
   const { getSafetyItemIds } = useActivityTypes();
   const { listUnacknowledged } = useSafetyStatus();
   const teamAssignments = useListTeamAssignmentsQuery(undefined, CACHED).data ?? [];
@@ -35,7 +36,11 @@ export function CrewActivityScreen({ route: { params } }: RouteProps<{ memberIds
   );
   const { memberIds, activityTypeId } = form.values;
   const requiredIds = getSafetyItemIds(activityTypeId);
-  const unbriefedIds = memberIds.filter((memberId) => listUnacknowledged(requiredIds, memberId).length > 0);
+  // The phone holds no acknowledgements of deactivated members, so only the server checks theirs.
+  const deactivatedIds = new Set(colleagues.filter(({ active }) => !active).map(({ id }) => id));
+  const unbriefedIds = memberIds.filter(
+    (memberId) => !deactivatedIds.has(memberId) && listUnacknowledged(requiredIds, memberId).length > 0,
+  );
   const needsBriefing = unbriefedIds.length > 0;
 
   function openBriefing() {
@@ -51,7 +56,7 @@ export function CrewActivityScreen({ route: { params } }: RouteProps<{ memberIds
       form={{ ...form, submit: needsBriefing ? openBriefing : form.submit }}
       submitLabel={needsBriefing ? t('activity.crew.briefFirst') : undefined}
     >
-      <PeopleField {...form.getField('memberIds')} />
+      <CrewPeopleField {...form.getField('memberIds')} />
       <WorkFields
         form={form}
         date={form.values.date}

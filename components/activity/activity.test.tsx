@@ -154,3 +154,32 @@ test("a supervisor logs a crew's work offline as one shared quantity", async () 
     ]),
   );
 });
+
+test('a supervisor logs work for a deactivated member of their area, without a briefing', async () => {
+  const { server, activityTypes } = createServer(buildProfile('supervisor'));
+  activityTypes[0]!.safetyItemIds = [addKnowledgeItem(server).id];
+  const colleague = { ...server.profile.member, roles: ['worker' as const], hasAccount: false, active: false };
+  const { colleagues } = server.getState(createDirectoryState);
+  colleagues.push(
+    { ...colleague, id: 'ion', displayName: 'Ion' },
+    { ...colleague, id: 'bram', displayName: 'Bram', areaIds: ['other'] },
+  );
+  await renderApp({ server });
+  await pressButton(/^Work done/);
+  await fireEvent.press(await screen.findByRole('tab', { name: 'My team' }));
+  await pressButton('Log work');
+
+  await pressButton(/^People/);
+  await fireEvent.press(await screen.findByRole('checkbox', { name: /Ion/ }));
+  expect(screen.queryByRole('checkbox', { name: /Bram/ })).toBeNull();
+  await pressButton('Done');
+  await pressButton(/^Activity/);
+  await fireEvent.press(await screen.findByRole('radio', { name: /Potting/ }));
+  await saveQuantity('600');
+
+  await waitFor(() =>
+    expect(server.listCalls('createActivityEntry')).toMatchObject([
+      { createActivityEntryInput: { memberIds: ['ion'] } },
+    ]),
+  );
+});

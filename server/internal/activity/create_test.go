@@ -127,3 +127,12 @@ func TestOnlyTheirSupervisorLogsWorkForOthers(t *testing.T) {
 	assert.Equal(t, http.StatusForbidden, f.postEntry(f.marta, f.buildCrewBody()).Status)
 	assert.Equal(t, http.StatusForbidden, f.postEntry(otherSupervisor, f.buildCrewBody()).Status)
 }
+
+func TestSupervisorLogsWorkForADeactivatedMember(t *testing.T) {
+	f := createFixture(t)
+	f.Admin.Post("/members/"+f.ion.ID.String()+"/deactivation", apitest.Body{"reason": "Season ended"}).RequireOK()
+
+	entry := f.supervisor.LogActivity(apitest.Body{"memberIds": []uuid.UUID{f.ion.ID}})
+
+	assert.Equal(t, f.ion.ID, entry.MemberID)
+}
