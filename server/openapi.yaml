@@ -5103,6 +5103,7 @@ components:
             - hours.own_timesheet
             - hours.period_has_no_week
             - hours.period_in_future
+            - hours.period_leaves_gap
             - hours.period_not_latest
             - hours.period_overlaps
             - hours.period_too_long

@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, OptionSheet, Screen, SegmentedControl, toMemberOption, useColleagues } from '@/components/common';
+import {
+  IconButton,
+  OptionSheet,
+  Screen,
+  SegmentedControl,
+  toMemberOption,
+  useColleagues,
+  type RouteProps,
+} from '@/components/common';
 import { LeaveApprovals, usePendingLeaveCount } from '@/components/leave';
 import { useIsOnline, usePermission, useProfile } from '@/store';
 
@@ -58,12 +66,12 @@ function SegmentSwitch({ segment, onChange }: { segment: Segment; onChange: (seg
   );
 }
 
-export function ApprovalsScreen() {
+export function ApprovalsScreen({ route: { params } }: RouteProps<{ segment?: Segment }>) {
   const { t } = useTranslation();
   const managesTime = usePermission('time.manage');
   const managesLeave = usePermission('leave.manage');
   const isOnline = useIsOnline();
-  const [segment, setSegment] = useState<Segment>('timesheets');
+  const [segment, setSegment] = useState<Segment>(params.segment ?? 'timesheets');
   const [isRejected, setIsRejected] = useState(false);
   const [isPickingMember, setIsPickingMember] = useState(false);
   const query = useTimesheetApprovals(isRejected);

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildProfile, createMemoryServer } from '@/dev/memoryServer';
+import { createClockRecords } from '@/dev/memoryServer/clock';
 import { buildTimesheetDetail, createHoursState } from '@/dev/memoryServer/hours';
 import type { Profile } from '@/services/api';
 import { fillField, pressButton, renderApp } from '@/test/renderApp';
@@ -71,4 +72,18 @@ test('without the leave module it shows timesheets and asks for no leave', async
 
   expect(await screen.findByText('Shift over 14 h')).toBeOnTheScreen();
   expect(server.calls.filter(({ name }) => name.includes('Leave'))).toEqual([]);
+});
+
+test.each([
+  [0, /^Leave/],
+  [1, /^Timesheets/],
+])('with leave and %i timesheets pending, the board opens the segment %s', async (pendingTimesheetCount, name) => {
+  const server = createMemoryServer(buildProfile('supervisor'));
+  Object.assign(server.getState(createClockRecords).board.attention, { pendingTimesheetCount, pendingLeaveCount: 1 });
+  await renderApp({ server });
+
+  await pressButton(/^On site/);
+  await pressButton(/to approve/i);
+
+  expect(await screen.findByRole('tab', { name, selected: true })).toBeOnTheScreen();
 });

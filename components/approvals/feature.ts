@@ -20,7 +20,7 @@ export const approvalsFeature: Feature = {
       permission: 'staff.manage',
       picture: checkMark,
       getLabel: (t) => t('approvals.title'),
-      open: (navigation) => navigation.navigate('Approvals'),
+      open: (navigation) => navigation.navigate('Approvals', {}),
       useIsVisible: useCanApprove,
       useBadgeCount: usePendingCount,
     },

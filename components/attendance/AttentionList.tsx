@@ -49,7 +49,7 @@ export function AttentionList({ board: { overdueShifts, attention } }: { board: 
         pendingLeaveCount > 0 && t('attendance.leaveRequests', { count: pendingLeaveCount }),
       )}
       leading={<IconDisc name="check-decagram-outline" tone="warning" />}
-      onPress={() => navigation.navigate('Approvals')}
+      onPress={() => navigation.navigate('Approvals', { segment: pendingTimesheetCount > 0 ? 'timesheets' : 'leave' })}
     />
   );
   const reviewRows = attention.overdueReviewLists.map(({ id, name, doneCount, itemCount }) => (
