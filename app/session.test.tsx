@@ -75,7 +75,7 @@ test('the app starts when everything that it stored is damaged', async () => {
 });
 
 test('returning from the background refetches', async () => {
-  const addListener = jest.mocked(AppState).addEventListener;
+  const addListener = jest.spyOn(AppState, 'addEventListener');
   addListener.mockClear();
   const { server } = await renderApp();
   await screen.findByText('Hello, Marta');

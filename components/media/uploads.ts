@@ -40,8 +40,7 @@ async function sendPhoto({ key, scope }: Upload, uri: string | undefined, photos
   body.append('clientId', key);
   body.append('scope', scope);
   body.append('file', await photos.createFormPart(uri));
-  const headers = { 'Content-Type': 'multipart/form-data' };
-  const result = await sendRequest(apiContext, { url: '/media', method: 'POST', body, headers });
+  const result = await sendRequest(apiContext, { url: '/media', method: 'POST', body });
   if ('error' in result) throw result.error;
   /* eslint-enable @typescript-eslint/only-throw-error */
 }

@@ -2,12 +2,12 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showError, showSuccess, useAction, useServices, useSocketEvent, useToday } from '@/components/common';
-import type { ImportSummary } from '@/services/api';
+import { usePreviewImportMutation, useRunImportMutation, type ImportSummary } from '@/services/api';
 import type { PickedDocument } from '@/services/device/adapters';
 import { getWeekOfDate } from '@/utils/dates';
 
 import type { ImportKind } from './kinds';
-import { buildUpload, usePreviewImportMutation, useRunImportMutation, type ImportOptions } from './uploads';
+import { buildUpload, type ImportOptions } from './uploads';
 
 export const MAX_FILE_MEGABYTES = 10;
 

@@ -1,5 +1,5 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import axios, { type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosAdapter, type AxiosInstance } from 'axios';
 
 import type { Problem } from './generated';
 
@@ -20,7 +20,6 @@ interface Request {
   method?: string;
   body?: unknown;
   params?: Record<string, unknown>;
-  headers?: AxiosRequestConfig['headers'];
 }
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -50,8 +49,10 @@ export async function sendRequest(
   const { body, ...options } = request;
   const timeout =
     body instanceof FormData || EXPORT_URL_PATTERN.test(request.url) ? FILE_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+  // Without this header, axios labels a FormData as URL-encoded, which Android refuses to send.
+  const headers = body instanceof FormData ? { 'Content-Type': 'multipart/form-data' } : undefined;
   const response = await context.httpClient
-    .request<unknown>({ ...options, data: body, timeout })
+    .request<unknown>({ ...options, data: body, headers, timeout })
     .catch(() => undefined);
   const data = typeof response?.data === 'object' ? response.data : null;
   const isAnswer = response !== undefined && data !== null && (response.status < 300 || 'code' in data);

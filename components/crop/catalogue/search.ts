@@ -22,7 +22,8 @@ export function filterBatches(batches: readonly Batch[], filter: BatchFilter): B
     if (sownTo && !(batch.sownOn && batch.sownOn <= sownTo)) return false;
     // An index loop allocates no iterator per batch.
     for (let index = 0; index < words.length; index++) {
-      if (!batch.searchText.includes(patterns[index]!) && !batch.searchText.startsWith(words[index]!)) return false;
+      if (batch.searchText.includes(patterns[index]!)) continue;
+      if (words[index]!.length >= MIN_INFIX_LENGTH || !batch.searchText.startsWith(words[index]!)) return false;
     }
     return true;
   });
