@@ -1,6 +1,6 @@
 -- +goose Up
 -- The view of all products pages in this order.
-CREATE INDEX products_availability_index ON products (org_id, lower(name), size, id) WHERE archived_at IS NULL;
+CREATE INDEX products_availability_index ON products (org_id, lower(name), size, id);
 
 CREATE TABLE forecasts (
     id         uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"growbench/server/internal/access"
 	"growbench/server/internal/apitest"
 )
 
@@ -28,6 +29,7 @@ var announcementAccessCases = []accessCase{
 	{operationID: "acknowledgeUpdate", roles: everyRole, build: buildReceivedUpdateRequest(http.MethodPost, "/acknowledgement", nil)},
 	{operationID: "replyToUpdate", roles: everyRole, build: buildReceivedUpdateRequest(http.MethodPut, "/reply", apitest.Body{"reply": "I can stay"})},
 	{operationID: "sendUpdate", roles: supervisorRoles, build: func(actor *apitest.Member) request {
+		actor.Organization.CreateMember(access.Worker)
 		return request{http.MethodPost, "/sent-updates", apitest.BuildUpdateBody(apitest.Body{"targetAreaIds": []uuid.UUID{actor.Organization.AreaID}})}
 	}},
 	{operationID: "listSentUpdates", roles: supervisorRoles, build: buildGet("/sent-updates")},

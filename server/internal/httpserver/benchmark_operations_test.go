@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"net/http"
+	"slices"
 	"strings"
 	"testing"
 	"time"
@@ -24,6 +25,9 @@ const (
 	minSampleCount  = 3
 )
 
+// wholeOrganizationOperations read or write every member or batch, whatever the size of their response.
+var wholeOrganizationOperations = []string{"getBoard", "markPayrollPaid", "previewImport", "runImport"}
+
 type operationResult struct {
 	BaselineMs             float64 `json:"baseline_ms"`
 	LargeMs                float64 `json:"large_ms"`
@@ -31,7 +35,8 @@ type operationResult struct {
 	LargeStatementCount    int64   `json:"large_statements"`
 	// OutputRatio is how much larger the response is on the large set.
 	OutputRatio float64 `json:"output_ratio"`
-	// ScalingRatio is the latency ratio. For a whole-catalogue view, whose output at least doubles, it is divided by OutputRatio.
+	// ScalingRatio is the latency ratio. It is divided by OutputRatio when that is 2 or more,
+	// and by the growth of the data for wholeOrganizationOperations.
 	ScalingRatio float64 `json:"scaling_ratio"`
 }
 
@@ -123,6 +128,8 @@ func measureOperation(baseline, large *operationSampler) operationResult {
 	}
 	if result.ScalingRatio = result.LargeMs / result.BaselineMs; result.OutputRatio >= 2 {
 		result.ScalingRatio /= result.OutputRatio
+	} else if slices.Contains(wholeOrganizationOperations, large.testCase.operationID) {
+		result.ScalingRatio /= float64(large.data.scale)
 	}
 	return result
 }

@@ -175,19 +175,29 @@ func (s *Service) ListDemand(ctx context.Context, actor *access.Principal, reque
 		return page, err
 	}
 	// The page's keys are selected first, so that only their commitments are totalled.
+	// "weeks" steps from one week with demand to the next, and each week walks the products in name order until the page is full.
 	var rows []DemandRow
-	err = s.db.Use(ctx).Raw(`SELECT keys.*, totals.*, open_qty - allocated_qty AS outstanding_qty, keys.week < ? AS is_overdue
+	err = s.db.Use(ctx).Raw(`WITH RECURSIVE weeks (week) AS (
+			SELECT min(week) FROM commitments WHERE org_id = @org AND status = 'open' AND week >= @week
+			UNION ALL
+			SELECT (SELECT min(week) FROM commitments WHERE org_id = @org AND status = 'open' AND week > weeks.week) FROM weeks WHERE week IS NOT NULL
+		)
+		SELECT keys.*, totals.*, open_qty - allocated_qty AS outstanding_qty, keys.week < @currentWeek AS is_overdue
 		FROM (
-			SELECT DISTINCT week, (SELECT lower(name) FROM products WHERE id = product_id) AS product_name, product_id
-			FROM commitments WHERE org_id = ? AND status = 'open' AND week >= ?
-				AND (week, (SELECT lower(name) FROM products WHERE id = product_id), product_id) > (?, ?, ?)
-			ORDER BY 1, 2, 3 LIMIT ?
+			SELECT week, named.* FROM (SELECT week FROM weeks WHERE week IS NOT NULL ORDER BY week) weeks CROSS JOIN LATERAL (
+				SELECT lower(name) AS product_name, id AS product_id FROM products
+				WHERE org_id = @org AND (weeks.week, lower(name), id) > ( @week, @name, @product )
+					AND (SELECT true FROM commitments WHERE product_id = products.id AND status = 'open' AND week = weeks.week LIMIT 1)
+				ORDER BY 1, 2 LIMIT @limit
+			) named ORDER BY 1, 2, 3 LIMIT @limit
 		) keys CROSS JOIN LATERAL (
 			SELECT count(*) AS commitment_count, sum(qty - dispatched_qty) AS open_qty,
 				coalesce(sum((SELECT sum(qty) FROM allocations WHERE commitment_id = commitments.id)), 0)::bigint AS allocated_qty
 			FROM commitments WHERE product_id = keys.product_id AND status = 'open' AND week = keys.week
 		) totals ORDER BY 1, 2, 3`,
-		actor.Today().Week(), actor.OrgID, cursor.Week, cursor.Week, cursor.ProductName, cursor.ProductID, request.Limit+1).Scan(&rows).Error
+		map[string]any{
+			"org": actor.OrgID, "currentWeek": actor.Today().Week(), "week": cursor.Week, "name": cursor.ProductName, "product": cursor.ProductID, "limit": request.Limit + 1,
+		}).Scan(&rows).Error
 	if err != nil {
 		return page, err
 	}
