@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { App } from '@/app/App';
 import { writeSession } from '@/app/storedSession';
@@ -52,4 +53,10 @@ export async function openTab(name: string) {
 
 export async function fillField(label: string, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Picks a value in the open native picker. Android's dialog confirms it by itself; iOS has our Done button. */
+export async function pickNativeDate(value: Date) {
+  await fireEvent(await screen.findByTestId('date-picker'), 'valueChange', {}, value);
+  if (Platform.OS === 'ios') await pressButton('Done');
 }

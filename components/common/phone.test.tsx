@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Linking, Platform } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Linking } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { buildProfile, createMemoryServer } from '@/dev/memoryServer';
 import { setCameraPermission } from '@/test/camera';
-import { fillField, openTab, pressButton, renderApp } from '@/test/renderApp';
+import { fillField, openTab, pickNativeDate, pressButton, renderApp } from '@/test/renderApp';
 
 async function openMemberForm() {
   await renderApp({ server: createMemoryServer(buildProfile('admin')) });
@@ -18,8 +18,7 @@ test('the native date picker sets a calendar date', async () => {
   await openMemberForm();
 
   await pressButton(/^Start date/);
-  await fireEvent(await screen.findByTestId('date-picker'), 'valueChange', {}, new Date(2027, 1, 15, 23, 30));
-  if (Platform.OS === 'ios') await pressButton('Done');
+  await pickNativeDate(new Date(2027, 1, 15, 23, 30));
 
   expect(await screen.findByRole('button', { name: 'Start date: 15 Feb 2027' })).toBeOnTheScreen();
 });

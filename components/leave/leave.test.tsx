@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildProfile, createMemoryServer, type MemoryServer } from '@/dev/memoryServer';
 import { ANNUAL_LEAVE, createLeaveState } from '@/dev/memoryServer/leave';
-import { pressButton, renderApp } from '@/test/renderApp';
+import { pickNativeDate, pressButton, renderApp } from '@/test/renderApp';
 
 function createServerWithBalance(): MemoryServer {
   const server = createMemoryServer(buildProfile());
@@ -24,8 +24,7 @@ async function openLeave(server: MemoryServer) {
 
 async function pickFirstDay(localTime: Date) {
   await pressButton(/^First day/);
-  await fireEvent(await screen.findByTestId('date-picker'), 'valueChange', {}, localTime);
-  await pressButton('Done');
+  await pickNativeDate(localTime);
 }
 
 test('a day picked late in the evening on the native picker is sent as that date', async () => {
