@@ -22,7 +22,7 @@ async function decodePrintedCode(documentPage: Page): Promise<string> {
 }
 
 async function scanSite(page: Page, code: string) {
-  await pressButton(page, 'Scan');
+  await pressButton(page, /^Scan$/);
   await scanCode(page, code);
 }
 

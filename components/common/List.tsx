@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Divider } from './Card';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
@@ -24,7 +23,7 @@ function Gap() {
   return <View className="h-2.5" />;
 }
 
-/** A virtualized list with all of its states. It goes in a `<Screen isScrollable={false}>`. Rows are recycled. */
+/** A virtualized list with all of its states. It goes in a `<Screen isScrollable={false}>`. */
 export function List<Item>({
   query,
   items,
@@ -41,7 +40,7 @@ export function List<Item>({
   const refreshControl = useRefreshControl(query.refetch);
   return (
     <View className="-mx-5 flex-1">
-      <FlashList
+      <FlatList
         data={fallback ? [] : items}
         keyExtractor={getKey}
         renderItem={({ item }) => renderItem(item)}
@@ -50,7 +49,6 @@ export function List<Item>({
         ListFooterComponent={footer && !fallback ? <View className="gap-3 pt-3">{footer}</View> : null}
         ListEmptyComponent={fallback ?? <EmptyState {...empty} />}
         contentContainerStyle={{ paddingHorizontal: 20, paddingBottom }}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -22,13 +22,13 @@ test('clock and scanner', async ({ openApp }) => {
   const page = await openApp(await signInToDemo('marta'));
   await expect(findText(page, 'Clocked in · Tunnel gate')).toBeVisible();
   await capture(page, 'clock-in');
-  await pressButton(page, 'Scan');
+  await pressButton(page, /^Scan$/);
   await capture(page, 'clock-scan');
   await scanCode(page, `org:${crypto.randomUUID()}:site:${crypto.randomUUID()}:00`);
   await capture(page, 'clock-scan-rejected');
   await pressButton(page, 'Back');
   await page.evaluate(() => localStorage.setItem('dev:camera', 'blocked'));
-  await pressButton(page, 'Scan');
+  await pressButton(page, /^Scan$/);
   await capture(page, 'clock-camera-denied');
 });
 
@@ -49,7 +49,7 @@ test('rejected and pending events', async ({ openApp, nursery }) => {
   const page = await openApp(await nursery.createMember('worker', 'Marta Kowalska'));
   await expect(findText(page, 'Clocked out')).toBeVisible();
   await capture(page, 'clock-out');
-  await pressButton(page, 'Scan');
+  await pressButton(page, /^Scan$/);
   await scanCode(page, code.slice(0, -1));
   await expect(findText(page, "couldn't be sent")).toBeVisible();
   await pressButton(page, 'View');

@@ -1,8 +1,7 @@
 import magnifyingGlass from '@iconify-icons/fluent-emoji-flat/magnifying-glass-tilted-left';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { filterBySearch } from '@/utils/text';
 
@@ -68,12 +67,12 @@ export function OptionSheet<Value extends string | number>({
       {isLong ? (
         <>
           <SearchField placeholder={t('common.search')} onSearch={setSearch} />
-          <FlashList
+          <FlatList
             data={filterBySearch(options, search, (option) => `${option.label} ${option.detail ?? ''}`)}
+            keyExtractor={(option) => String(option.value)}
             renderItem={({ item }) => renderOption(item)}
             ItemSeparatorComponent={Divider}
             ListEmptyComponent={empty}
-            maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
           />
         </>
