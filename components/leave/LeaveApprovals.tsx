@@ -76,8 +76,7 @@ function ApprovalCard({ request }: { request: LeaveRequestSummary }) {
         <>
           {request.reason !== '' && <Text numberOfLines={3}>{request.reason}</Text>}
           <DecisionFacts request={request} />
-          {/* The key keeps a recycled row from carrying an open sheet over to another request. */}
-          <DecisionButtons key={request.id} request={request} />
+          <DecisionButtons request={request} />
         </>
       )}
     </Card>
