@@ -156,6 +156,9 @@ func ConsumeInvitation(query *gorm.DB, now time.Time, code string) (member Membe
 	if member, err = database.Lock[Member](query, consumed.OrgID, consumed.MemberID); err != nil {
 		return member, nil, err
 	}
+	if member.UserID == nil {
+		return member, nil, nil
+	}
 	if err := query.Model(&Member{}).Where("id = ?", member.ID).Update("user_id", nil).Error; err != nil {
 		return member, nil, err
 	}
