@@ -8,6 +8,7 @@ import { API_URL } from './environment';
 const MIN_TARGET_SIZE = 48;
 const TRANSITION_MS = 400;
 const LONGEST_LANGUAGE = 'uk';
+const LARGE_FONT_SCALE = 1.3;
 const CONTROL_SELECTOR =
   'input, textarea, select, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
 
@@ -27,6 +28,20 @@ function changeLanguage(page: Page, language: string): Promise<void> {
     (code) => (globalThis as unknown as { changeLanguage: (code: string) => Promise<void> }).changeLanguage(code),
     language,
   );
+}
+
+/** Scales the type classes as a phone's text size setting does. Icons have inline sizes, and keep them. */
+async function addFontScaleStyle(page: Page, fontScale: number) {
+  const content = await page.evaluate(
+    (scale) =>
+      [...document.styleSheets]
+        .flatMap((styleSheet) => [...styleSheet.cssRules].map((rule) => rule.cssText))
+        .filter((rule) => /^\.(text|leading)-/.test(rule))
+        .map((rule) => rule.replace(/: ([\d.]+(?:px|rem))/g, `: calc($1 * ${scale})`))
+        .join('\n'),
+    fontScale,
+  );
+  return page.addStyleTag({ content });
 }
 
 async function listAccessibilityFaults(page: Page): Promise<string[]> {
@@ -63,8 +78,8 @@ async function listAccessibilityFaults(page: Page): Promise<string[]> {
 }
 
 /**
- * Saves screenshots/<name>.png, and screenshots/narrow/<name>.png at 320 wide in the longest language.
- * It also fails the test on an unlabelled control, contrast below AA or a target under 48.
+ * Saves screenshots/<name>.png, and screenshots/narrow/<name>.png at 320 wide in the longest language with text
+ * at 130 %. It also fails the test on an unlabelled control, contrast below AA or a target under 48.
  */
 export async function capture(page: Page, name: string, { isLoading = false } = {}): Promise<void> {
   if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
@@ -75,8 +90,10 @@ export async function capture(page: Page, name: string, { isLoading = false } = 
 
   await page.setViewportSize({ width: 320, height: 693 });
   await changeLanguage(page, LONGEST_LANGUAGE);
+  const fontScaleStyle = await addFontScaleStyle(page, LARGE_FONT_SCALE);
   await page.waitForTimeout(TRANSITION_MS / 2);
   await page.screenshot({ path: `screenshots/narrow/${name}.png` });
+  await fontScaleStyle.evaluate((element: Element) => element.remove());
   await changeLanguage(page, 'en');
   await page.setViewportSize({ width: 390, height: 844 });
 }
