@@ -27,22 +27,27 @@ CREATE INDEX updates_organization_index ON updates (org_id, created_at, id);
 CREATE INDEX updates_sender_index ON updates (sender_id, created_at, id);
 
 CREATE TABLE update_receipts (
-    org_id     uuid NOT NULL,
-    update_id  uuid NOT NULL,
-    member_id  uuid NOT NULL,
+    org_id       uuid NOT NULL,
+    update_id    uuid NOT NULL,
+    member_id    uuid NOT NULL,
+    -- The member's name at sending, for the indexes that list receipts by name.
+    display_name text NOT NULL,
     -- The update's created_at, repeated for the index of a member's Inbox.
-    created_at timestamptz NOT NULL,
+    created_at   timestamptz NOT NULL,
     -- True until the member has read the update, or acknowledged it where that is required.
-    is_open    boolean NOT NULL,
-    read_at    timestamptz,
-    ack_at     timestamptz,
-    reply      text NOT NULL,
-    replied_at timestamptz,
+    is_open      boolean NOT NULL,
+    read_at      timestamptz,
+    ack_at       timestamptz,
+    reply        text NOT NULL,
+    replied_at   timestamptz,
     PRIMARY KEY (update_id, member_id),
     FOREIGN KEY (org_id, update_id) REFERENCES updates (org_id, id),
     FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id)
 );
 CREATE INDEX update_receipts_member_index ON update_receipts (member_id, is_open, created_at, update_id);
+CREATE INDEX update_receipts_missing_index ON update_receipts (update_id, display_name, member_id) WHERE is_open;
+CREATE INDEX update_receipts_done_index ON update_receipts (update_id, display_name, member_id) WHERE NOT is_open;
+CREATE INDEX update_receipts_replied_index ON update_receipts (update_id, display_name, member_id) WHERE replied_at IS NOT NULL;
 
 -- +goose Down
 DROP TABLE update_receipts, updates;

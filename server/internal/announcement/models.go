@@ -36,7 +36,7 @@ type Update struct {
 type UpdateReceipt struct {
 	UpdateID    uuid.UUID  `json:"updateId" gorm:"primaryKey"`
 	MemberID    uuid.UUID  `json:"memberId" gorm:"primaryKey"`
-	DisplayName string     `json:"displayName" gorm:"->"`
+	DisplayName string     `json:"displayName" gorm:"->" doc:"The member's name when the update was sent."`
 	IsOpen      bool       `json:"-"`
 	ReadAt      *time.Time `json:"readAt,omitempty"`
 	AckAt       *time.Time `json:"ackAt,omitempty"`

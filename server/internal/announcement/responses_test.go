@@ -146,3 +146,21 @@ func TestWithdrawnUpdateLeavesTheInbox(t *testing.T) {
 	assert.Zero(t, countOpen(worker))
 	assert.Equal(t, "updates.withdrawn", acknowledgeUpdate(worker, update).ProblemCode())
 }
+
+func TestReceiptsArePagedByName(t *testing.T) {
+	t.Parallel()
+	nursery := apitest.NewServer(t).CreateOrganization()
+	for _, name := range []string{"Marta", "Bram", "Ion"} {
+		nursery.CreateMember(access.Worker, apitest.Body{"displayName": name})
+	}
+	path := formatSentPath(nursery.Admin.SendUpdate()) + "/receipts?status=missing&limit=2"
+
+	firstPage := apitest.Decode[database.Page[announcement.UpdateReceipt]](nursery.Admin.Get(path))
+	secondPage := apitest.Decode[database.Page[announcement.UpdateReceipt]](nursery.Admin.Get(path + "&cursor=" + firstPage.NextCursor))
+
+	var names []string
+	for _, receipt := range append(firstPage.Items, secondPage.Items...) {
+		names = append(names, receipt.DisplayName)
+	}
+	assert.Equal(t, []string{"Bram", "Ion", "Marta"}, names)
+}

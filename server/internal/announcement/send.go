@@ -48,17 +48,17 @@ func (s *Service) Send(ctx context.Context, actor *access.Principal, input SendU
 		if err := authorizeAreas(query, actor, update.TargetAreaIDs); err != nil {
 			return err
 		}
-		recipientIDs, err := createReceipts(query, actor, update)
+		recipientCount, err := createReceipts(query, actor, update)
 		if err != nil {
 			return err
 		}
-		if len(recipientIDs) == 0 {
+		if recipientCount == 0 {
 			return errNoRecipients
 		}
-		if err := query.Model(&update).Update("recipient_count", len(recipientIDs)).Error; err != nil {
+		if err := query.Model(&update).Update("recipient_count", recipientCount).Error; err != nil {
 			return err
 		}
-		return publishToRecipients(query, recipientIDs)
+		return refreshInboxes(query, actor)
 	})
 	return update, err
 }
@@ -95,8 +95,8 @@ func authorizeAreas(query *gorm.DB, actor *access.Principal, areaIDs database.UU
 }
 
 // createReceipts leaves out the sender, and new starters, who have no Inbox yet.
-func createReceipts(query *gorm.DB, actor *access.Principal, update Update) (recipientIDs []uuid.UUID, err error) {
-	recipients := query.Table("members").Select("org_id, ?::uuid, id, ?::timestamptz, true, ''", update.ID, update.CreatedAt).
+func createReceipts(query *gorm.DB, actor *access.Principal, update Update) (recipientCount int64, err error) {
+	recipients := query.Table("members").Select("org_id, ?::uuid, id, display_name, ?::timestamptz, true, ''", update.ID, update.CreatedAt).
 		Where("org_id = ? AND active AND start_date <= ? AND id <> ?", actor.OrgID, actor.Today(), actor.MemberID)
 	if len(update.TargetRoles) > 0 {
 		recipients = recipients.Where("roles && ?", update.TargetRoles)
@@ -104,7 +104,6 @@ func createReceipts(query *gorm.DB, actor *access.Principal, update Update) (rec
 	if len(update.TargetAreaIDs) > 0 {
 		recipients = recipients.Where("area_ids && ?", update.TargetAreaIDs)
 	}
-	err = query.Raw("INSERT INTO update_receipts (org_id, update_id, member_id, created_at, is_open, reply) ? RETURNING member_id", recipients).
-		Scan(&recipientIDs).Error
-	return recipientIDs, err
+	result := query.Exec("INSERT INTO update_receipts (org_id, update_id, member_id, display_name, created_at, is_open, reply) ?", recipients)
+	return result.RowsAffected, result.Error
 }

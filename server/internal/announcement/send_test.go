@@ -122,3 +122,13 @@ func TestPagesListOpenUpdatesBeforeNewerClosedOnes(t *testing.T) {
 	require.Len(t, secondPage.Items, 1)
 	assert.Equal(t, closedUpdate.ID, secondPage.Items[0].ID)
 }
+
+func TestUpdateReachesTheRecipientsSocket(t *testing.T) {
+	t.Parallel()
+	nursery, worker := createNursery(t)
+	socket := worker.ConnectSocket()
+
+	nursery.Admin.SendUpdate()
+
+	assert.Contains(t, socket.WaitForEvent("data:changed")["tags"], "Updates")
+}

@@ -22,6 +22,7 @@ var (
 
 	reminderKind = notification.DefineKind("updates.reminder")
 
+	// Each condition is the predicate of a partial index.
 	receiptConditions = map[string]string{
 		"missing": "is_open",
 		"done":    "NOT is_open",
@@ -94,18 +95,17 @@ func (s *Service) ListReceipts(ctx context.Context, actor *access.Principal, req
 	if _, err := s.GetSent(ctx, actor, request.UpdateID); err != nil {
 		return page, err
 	}
-	query := s.db.Use(ctx).Select("update_receipts.*, members.display_name").Joins("JOIN members ON members.id = member_id").
-		Where("members.org_id = ? AND update_id = ?", actor.OrgID, request.UpdateID).Where(receiptConditions[request.Status])
+	query := s.db.Use(ctx).Where("update_id = ?", request.UpdateID).Where(receiptConditions[request.Status])
 	var cursor receiptKey
 	hasCursor, err := request.DecodeCursor(&cursor)
 	if err != nil {
 		return page, err
 	}
 	if hasCursor {
-		query = query.Where("(display_name, members.id) > (?, ?)", cursor.DisplayName, cursor.MemberID)
+		query = query.Where("(display_name, member_id) > (?, ?)", cursor.DisplayName, cursor.MemberID)
 	}
 	var receipts []UpdateReceipt
-	if err := query.Order("display_name, members.id").Limit(request.Limit + 1).Find(&receipts).Error; err != nil {
+	if err := query.Order("display_name, member_id").Limit(request.Limit + 1).Find(&receipts).Error; err != nil {
 		return page, err
 	}
 	return database.NewPage(request.PageRequest, receipts, func(receipt UpdateReceipt) receiptKey { return receiptKey{receipt.DisplayName, receipt.MemberID} })
@@ -138,11 +138,7 @@ func (s *Service) Withdraw(ctx context.Context, actor *access.Principal, updateI
 			return err
 		}
 		update.WithdrawnAt, update.WithdrawnBy, update.WithdrawalReason = &actor.Now, &actor.MemberID, reason
-		var memberIDs []uuid.UUID
-		if err := query.Model(&UpdateReceipt{}).Where("update_id = ?", update.ID).Pluck("member_id", &memberIDs).Error; err != nil {
-			return err
-		}
-		return publishToRecipients(query, memberIDs)
+		return refreshInboxes(query, actor)
 	})
 }
 

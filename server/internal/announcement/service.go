@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"growbench/server/internal/access"
 	"growbench/server/internal/database"
 	"growbench/server/internal/realtime"
 )
@@ -35,6 +36,7 @@ type updateKey struct {
 	ID        uuid.UUID
 }
 
-func publishToRecipients(query *gorm.DB, memberIDs []uuid.UUID) error {
-	return realtime.PublishToMembers(query, memberIDs, "data:changed", map[string][]string{"tags": {receivedTag}})
+// refreshInboxes makes the organization's phones refetch their updates, with one event whatever the number of recipients.
+func refreshInboxes(query *gorm.DB, actor *access.Principal) error {
+	return realtime.PublishChange(query, realtime.FormatRoom(realtime.OrganizationRoom, actor.OrgID), receivedTag)
 }
