@@ -73,7 +73,16 @@ CREATE TABLE assignments (
     FOREIGN KEY (org_id, updated_by) REFERENCES members (org_id, id)
 );
 CREATE INDEX assignments_plan_index ON assignments (plan_id);
-CREATE INDEX assignments_members_index ON assignments USING gin (member_ids);
+
+-- The member_ids of each assignment that is not cancelled, so that a member's days are found without reading
+-- other members' work or other dates.
+CREATE TABLE assignment_members (
+    assignment_id uuid NOT NULL REFERENCES assignments ON DELETE CASCADE,
+    member_id     uuid NOT NULL,
+    date          date NOT NULL,
+    PRIMARY KEY (assignment_id, member_id)
+);
+CREATE INDEX assignment_members_date_index ON assignment_members (member_id, date);
 
 -- The work that members have been told about. Each of member_ids is planned for duration_min.
 CREATE VIEW published_assignments AS
@@ -106,4 +115,4 @@ CREATE INDEX plan_changes_assignment_index ON plan_changes (assignment_id);
 
 -- +goose Down
 DROP VIEW published_assignments;
-DROP TABLE plan_changes, assignments, plans, crews, activity_types;
+DROP TABLE plan_changes, assignment_members, assignments, plans, crews, activity_types;

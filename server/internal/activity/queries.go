@@ -14,7 +14,10 @@ import (
 	"growbench/server/internal/planning"
 )
 
-const recentDayCount = 7
+const (
+	recentDayCount = 7
+	newestFirst    = "activity_entries.date DESC, activity_entries.start_at DESC, activity_entries.id DESC"
+)
 
 // ActivityEntryDetail is an entry with the names of its batch and location.
 type ActivityEntryDetail struct {
@@ -41,20 +44,28 @@ func (s *Service) ListEntries(ctx context.Context, actor *access.Principal, inpu
 	if err != nil {
 		return page, err
 	}
-	query := selectDetails(s.db.Use(ctx), actor)
 	if input.Scope == "team" {
 		if err := actor.Require(access.ManagePlans); err != nil {
 			return page, err
 		}
-		query = query.Joins("JOIN members ON members.id = member_id").Scopes(organization.SupervisedBy(actor))
-	} else {
-		query = query.Where("member_id = ?", actor.MemberID)
 	}
+	query := s.db.Use(ctx)
+	entries := query.Table("activity_entries").Select("id, date, start_at").Order(newestFirst).Limit(input.Limit + 1)
 	if hasCursor {
-		query = query.Where("(date, start_at, activity_entries.id) < (?, ?, ?)", cursor.Date, cursor.Start, cursor.ID)
+		entries = entries.Where("(date, start_at, id) < (?, ?, ?)", cursor.Date, cursor.Start, cursor.ID)
+	}
+	switch {
+	case input.Scope != "team":
+		entries = entries.Where("member_id = ?", actor.MemberID)
+	case actor.HasRole(access.Admin):
+		entries = entries.Where("org_id = ?", actor.OrgID)
+	default:
+		// Merging one page per member avoids reading the entries of other areas.
+		entries = query.Table("members").Select("activity_entries.id").Scopes(organization.SupervisedBy(actor)).
+			Joins("CROSS JOIN LATERAL (?) activity_entries", entries.Where("member_id = members.id")).Order(newestFirst).Limit(input.Limit + 1)
 	}
 	var details []ActivityEntryDetail
-	if err := query.Limit(input.Limit + 1).Find(&details).Error; err != nil {
+	if err := selectDetails(query, actor).Joins("JOIN (?) page ON page.id = activity_entries.id", entries).Find(&details).Error; err != nil {
 		return page, err
 	}
 	return database.NewPage(input.PageRequest, details, func(detail ActivityEntryDetail) entryCursor {
@@ -77,5 +88,5 @@ func listByClientID(query *gorm.DB, actor *access.Principal, clientID uuid.UUID)
 func selectDetails(query *gorm.DB, actor *access.Principal) *gorm.DB {
 	return query.Table("activity_entries").Select("activity_entries.*, "+planning.CropNameColumns).
 		Scopes(planning.JoinCropNames(actor, "activity_entries")).
-		Where("activity_entries.org_id = ?", actor.OrgID).Order("date DESC, start_at DESC, activity_entries.id DESC")
+		Where("activity_entries.org_id = ?", actor.OrgID).Order(newestFirst)
 }

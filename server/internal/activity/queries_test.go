@@ -40,6 +40,20 @@ func TestTeamLogHoldsOnlySupervisedMembers(t *testing.T) {
 	assert.Equal(t, f.marta.ID, page.Items[0].MemberID)
 }
 
+func TestTeamLogIsPagedAcrossMembers(t *testing.T) {
+	f := createFixture(t)
+	first := f.marta.LogActivity(buildPeriod("07:00", "08:00"))
+	second := f.ion.LogActivity(buildPeriod("08:00", "09:00"))
+	third := f.marta.LogActivity(buildPeriod("09:00", "10:00"))
+
+	for _, reader := range []*apitest.Member{f.supervisor, f.Admin} {
+		firstPage := apitest.Decode[entryPage](reader.Get("/activity-entries?scope=team&limit=2"))
+		lastPage := apitest.Decode[entryPage](reader.Get("/activity-entries?scope=team&limit=2&cursor=" + firstPage.NextCursor))
+
+		assert.Equal(t, []activity.ActivityEntryDetail{third, second, first}, append(firstPage.Items, lastPage.Items...))
+	}
+}
+
 func TestWorkerCannotReadTheTeamLog(t *testing.T) {
 	f := createFixture(t)
 

@@ -123,10 +123,10 @@ func (s *Service) RemoveMember(ctx context.Context, actor *access.Principal, mem
 		return err
 	}
 	var assignmentIDs []uuid.UUID
-	err = query.Model(&Assignment{}).Joins("JOIN plans ON plans.id = assignments.plan_id").
-		Where("plans.org_id = ? AND member_ids && ? AND cancelled_at IS NULL", actor.OrgID, memberIDs).
-		Where("(plans.date, start) > (?, ?)", actor.Today(), TimeOfDay(actor.Now.In(actor.Zone).Format(timeOfDayLayout))).
-		Order("plans.id").Pluck("assignments.id", &assignmentIDs).Error
+	err = query.Model(&Assignment{}).Joins("JOIN assignment_members ON assignment_id = assignments.id").
+		Where("member_id = ? AND date >= ?", memberID, actor.Today()).
+		Where("(date, start) > (?, ?)", actor.Today(), TimeOfDay(actor.Now.In(actor.Zone).Format(timeOfDayLayout))).
+		Order("plan_id").Pluck("assignments.id", &assignmentIDs).Error
 	if err != nil {
 		return err
 	}

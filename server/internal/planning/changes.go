@@ -1,6 +1,7 @@
 package planning
 
 import (
+	"cmp"
 	"context"
 	"slices"
 
@@ -52,6 +53,9 @@ func (e assignmentEdit) listChanges(actor *access.Principal, plan *Plan) (change
 
 // recordEdits raises the plan's revision. For a published plan it also makes a new version and notifies the members affected.
 func recordEdits(query *gorm.DB, actor *access.Principal, plan *Plan, edits ...assignmentEdit) error {
+	if err := indexMembers(query, plan, edits); err != nil {
+		return err
+	}
 	plan.Revision++
 	if plan.Status == StatusDraft {
 		return savePlan(query, actor, plan, nil)
@@ -75,6 +79,19 @@ func recordEdits(query *gorm.DB, actor *access.Principal, plan *Plan, edits ...a
 		return err
 	}
 	return savePlan(query, actor, plan, involvedIDs.Unique())
+}
+
+// indexMembers rewrites the rows of assignment_members for assignments whose edits have been stored.
+func indexMembers(query *gorm.DB, plan *Plan, edits []assignmentEdit) error {
+	var assignmentIDs database.UUIDArray
+	for _, edit := range edits {
+		assignmentIDs = append(assignmentIDs, cmp.Or(edit.before.ID, edit.after.ID))
+	}
+	if err := query.Exec("DELETE FROM assignment_members WHERE assignment_id = ANY(?)", assignmentIDs).Error; err != nil {
+		return err
+	}
+	return query.Exec(`INSERT INTO assignment_members (assignment_id, member_id, date)
+		SELECT id, unnest(member_ids), ? FROM assignments WHERE id = ANY(?) AND cancelled_at IS NULL`, plan.Date, assignmentIDs).Error
 }
 
 // savePlan stores the plan, and makes open planners and the phones of memberIDs refetch.

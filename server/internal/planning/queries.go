@@ -80,8 +80,9 @@ func (s *Service) ListPlans(ctx context.Context, actor *access.Principal, input 
 // GetSchedule returns the member's own work. It starts yesterday, for night shifts and work that is logged the next morning.
 func (s *Service) GetSchedule(ctx context.Context, actor *access.Principal) (schedule MemberSchedule, err error) {
 	query, today := s.db.Use(ctx), actor.Today()
-	err = selectPublishedDetails(query, actor, today.AddDays(scheduleDayCount)).
-		Where("? = ANY(assignments.member_ids)", actor.MemberID).Find(&schedule.Assignments).Error
+	err = selectPublishedDetails(query, actor).Joins("JOIN assignment_members own ON own.assignment_id = assignments.id").
+		Where("own.member_id = ? AND own.date BETWEEN ? AND ?", actor.MemberID, today.AddDays(-1), today.AddDays(scheduleDayCount)).
+		Find(&schedule.Assignments).Error
 	if err != nil {
 		return schedule, err
 	}
@@ -91,14 +92,14 @@ func (s *Service) GetSchedule(ctx context.Context, actor *access.Principal) (sch
 
 // ListTeamAssignments returns the published work of the supervisor's areas, from yesterday to tomorrow.
 func (s *Service) ListTeamAssignments(ctx context.Context, actor *access.Principal) (assignments []AssignmentDetail, err error) {
-	err = selectPublishedDetails(s.db.Use(ctx), actor, actor.Today().AddDays(1)).
+	err = selectPublishedDetails(s.db.Use(ctx), actor).
+		Where("plans.org_id = ? AND plans.date BETWEEN ? AND ?", actor.OrgID, actor.Today().AddDays(-1), actor.Today().AddDays(1)).
 		Where("(? OR plans.area_id = ANY(?))", actor.HasRole(access.Admin), actor.AreaIDs).Find(&assignments).Error
 	return assignments, err
 }
 
-func selectPublishedDetails(query *gorm.DB, actor *access.Principal, lastDate calendar.Date) *gorm.DB {
-	return selectDetails(query, actor).
-		Where("plans.org_id = ? AND plans.status = ? AND plans.date BETWEEN ? AND ?", actor.OrgID, StatusPublished, actor.Today().AddDays(-1), lastDate)
+func selectPublishedDetails(query *gorm.DB, actor *access.Principal) *gorm.DB {
+	return selectDetails(query, actor).Where("plans.status = ?", StatusPublished)
 }
 
 // selectDetails starts a query for AssignmentDetail rows that have not been cancelled, in the order of the day.

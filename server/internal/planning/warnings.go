@@ -27,10 +27,11 @@ type PlanWarning struct {
 	Until     *time.Time  `json:"until,omitempty" doc:"The end of the restricted entry."`
 }
 
-// booking is an assignment in any area's plan, draft or published.
+// booking is one member's part in an assignment of any area's plan, draft or published.
 type booking struct {
 	Assignment
-	Date calendar.Date
+	MemberID uuid.UUID
+	Date     calendar.Date
 }
 
 // planFacts holds what the warnings of one plan are judged on. The maps' keys are member ids, except in safetyItemIDs.
@@ -60,7 +61,7 @@ func loadPlanFacts(query *gorm.DB, actor *access.Principal, key PlanKey, details
 	for _, member := range facts.members {
 		memberIDs = append(memberIDs, member.ID)
 	}
-	if err := facts.loadBookings(query, actor); err != nil {
+	if err := facts.loadBookings(query, memberIDs); err != nil {
 		return facts, err
 	}
 	if err := facts.loadLeave(query, actor, memberIDs); err != nil {
@@ -70,17 +71,14 @@ func loadPlanFacts(query *gorm.DB, actor *access.Principal, key PlanKey, details
 }
 
 // loadBookings includes the neighbouring dates, because an assignment can run past midnight.
-func (f *planFacts) loadBookings(query *gorm.DB, actor *access.Principal) error {
+func (f *planFacts) loadBookings(query *gorm.DB, memberIDs database.UUIDArray) error {
 	var bookings []booking
-	err := query.Table("assignments").Select("assignments.id, member_ids, start, duration_min, plans.date").
-		Joins("JOIN plans ON plans.id = assignments.plan_id").
-		Where("plans.org_id = ? AND plans.date BETWEEN ? AND ? AND cancelled_at IS NULL", actor.OrgID, f.date.AddDays(-1), f.date.AddDays(1)).
-		Find(&bookings).Error
+	err := query.Table("assignments").Select("id, start, duration_min, member_id, date").
+		Joins("JOIN assignment_members ON assignment_id = assignments.id").
+		Where("member_id = ANY(?) AND date BETWEEN ? AND ?", memberIDs, f.date.AddDays(-1), f.date.AddDays(1)).Find(&bookings).Error
 	f.bookings = map[uuid.UUID][]booking{}
 	for _, booking := range bookings {
-		for _, memberID := range booking.MemberIDs {
-			f.bookings[memberID] = append(f.bookings[memberID], booking)
-		}
+		f.bookings[booking.MemberID] = append(f.bookings[booking.MemberID], booking)
 	}
 	return err
 }
