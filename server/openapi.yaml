@@ -103,6 +103,9 @@ components:
         id:
           format: uuid
           type: string
+        isSafetyMissing:
+          description: The member was deactivated when the work was entered, and had not acknowledged a required instruction.
+          type: boolean
         isSafetyOutdated:
           description: The work was done under a safety instruction that has since been replaced.
           type: boolean
@@ -146,6 +149,7 @@ components:
         - crewSize
         - note
         - isSafetyOutdated
+        - isSafetyMissing
         - enteredBy
       type: object
     ActivityOutput:
@@ -6941,6 +6945,7 @@ components:
           format: date-time
           type: string
         displayName:
+          description: The member's name when the update was sent.
           type: string
         memberId:
           format: uuid

@@ -36,7 +36,7 @@ export function CrewActivityScreen({ route: { params } }: RouteProps<{ memberIds
   );
   const { memberIds, activityTypeId } = form.values;
   const requiredIds = getSafetyItemIds(activityTypeId);
-  // The phone holds no acknowledgements of deactivated members, so only the server checks theirs.
+  // A deactivated member cannot be briefed. The server flags their entry if an acknowledgement is missing.
   const deactivatedIds = new Set(colleagues.filter(({ active }) => !active).map(({ id }) => id));
   const unbriefedIds = memberIds.filter(
     (memberId) => !deactivatedIds.has(memberId) && listUnacknowledged(requiredIds, memberId).length > 0,

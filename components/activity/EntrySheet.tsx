@@ -67,6 +67,7 @@ export function EntrySheet({ entry, onClose }: { entry: ActivityEntryDetail; onC
         />
       )}
       {entry.isSafetyOutdated && <Notice icon="shield-alert" message={t('activity.entry.outdatedSafetyHint')} />}
+      {entry.isSafetyMissing && <Notice icon="shield-alert" message={t('activity.entry.missingSafetyHint')} />}
       {details.map((detail) => detail.value !== '' && <LabeledValue key={detail.label} {...detail} />)}
       {voiding && (
         <ReasonSheet

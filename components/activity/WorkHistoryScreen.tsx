@@ -88,6 +88,7 @@ function EntryCard({ row, showsName, onPress }: { row: Row; showsName: boolean; 
         {entry?.isSafetyOutdated && (
           <Tag label={t('activity.entry.outdatedSafety')} tone="warning" icon="shield-alert" />
         )}
+        {entry?.isSafetyMissing && <Tag label={t('activity.entry.missingSafety')} tone="warning" icon="shield-alert" />}
       </View>
     </Card>
   );

@@ -93,6 +93,7 @@ function addEntryRoutes(server: MemoryServer) {
         qty: qty && qty / memberIds.length,
         crewSize: memberIds.length,
         isSafetyOutdated: false,
+        isSafetyMissing: false,
         enteredBy: member.id,
       });
     }

@@ -18,6 +18,7 @@ CREATE TABLE activity_entries (
     crew_size          integer NOT NULL CHECK (crew_size > 0),
     note               text NOT NULL,
     is_safety_outdated boolean NOT NULL,
+    is_safety_missing  boolean NOT NULL DEFAULT false,
     entered_by         uuid NOT NULL,
     created_at         timestamptz NOT NULL,
     voided_at          timestamptz,

@@ -3107,6 +3107,8 @@ export type ActivityEntryDetail = {
   end: string;
   enteredBy: string;
   id: string;
+  /** The member was deactivated when the work was entered, and had not acknowledged a required instruction. */
+  isSafetyMissing: boolean;
   /** The work was done under a safety instruction that has since been replaced. */
   isSafetyOutdated: boolean;
   locationId?: string;
@@ -5284,6 +5286,7 @@ export type SendUpdateInput = {
 };
 export type UpdateReceipt = {
   ackAt?: string;
+  /** The member's name when the update was sent. */
   displayName: string;
   memberId: string;
   readAt?: string;

@@ -62,7 +62,7 @@ func (s *Service) CreateEntries(ctx context.Context, actor *access.Principal, in
 	err = s.db.Transact(ctx, func(ctx context.Context) error {
 		query := s.db.Use(ctx)
 		var members []organization.Member
-		err := query.Clauses(database.ForUpdate).Select("id, display_name, area_ids").
+		err := query.Clauses(database.ForUpdate).Select("id, display_name, area_ids, active").
 			Where("org_id = ? AND id = ANY(?)", actor.OrgID, input.MemberIDs).Order("id").Find(&members).Error
 		if err != nil {
 			return err
@@ -97,7 +97,7 @@ func storeEntries(query *gorm.DB, actor *access.Principal, members []organizatio
 	if err := validatePeriod(query, actor, input); err != nil {
 		return err
 	}
-	outdatedIDs, err := checkSafety(query, actor, members, activityType, input)
+	flags, err := checkSafety(query, actor, members, activityType, input)
 	if err != nil {
 		return err
 	}
@@ -107,8 +107,8 @@ func storeEntries(query *gorm.DB, actor *access.Principal, members []organizatio
 			ID: uuid.New(), OrgID: actor.OrgID, ClientID: input.ClientID, MemberID: member.ID, AssignmentID: input.AssignmentID,
 			ActivityTypeID: input.ActivityTypeID, BatchID: input.BatchID, LocationID: input.LocationID,
 			Start: input.Start, End: input.End, Date: calendar.DateOf(input.Start, actor.Zone),
-			CrewSize: len(members), Note: strings.TrimSpace(input.Note), IsSafetyOutdated: slices.Contains(outdatedIDs, member.ID),
-			EnteredBy: actor.MemberID, CreatedAt: actor.Now,
+			CrewSize: len(members), Note: strings.TrimSpace(input.Note), EnteredBy: actor.MemberID, CreatedAt: actor.Now,
+			IsSafetyOutdated: slices.Contains(flags.outdatedIDs, member.ID), IsSafetyMissing: slices.Contains(flags.missingIDs, member.ID),
 		}
 		if input.Qty != nil {
 			entries[index].Qty = new(calculateShare(*input.Qty, len(members), index))

@@ -25,6 +25,7 @@ type ActivityEntry struct {
 	CrewSize         int           `json:"crewSize" doc:"The number of members who share the quantity."`
 	Note             string        `json:"note"`
 	IsSafetyOutdated bool          `json:"isSafetyOutdated" doc:"The work was done under a safety instruction that has since been replaced."`
+	IsSafetyMissing  bool          `json:"isSafetyMissing" doc:"The member was deactivated when the work was entered, and had not acknowledged a required instruction."`
 	EnteredBy        uuid.UUID     `json:"enteredBy"`
 	CreatedAt        time.Time     `json:"-"`
 	VoidedAt         *time.Time    `json:"voidedAt,omitempty"`

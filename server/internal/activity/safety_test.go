@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"growbench/server/internal/access"
+	"growbench/server/internal/activity"
 	"growbench/server/internal/apitest"
 	"growbench/server/internal/knowledge"
 )
@@ -66,6 +67,21 @@ func TestEveryCrewMemberNeedsTheAcknowledgement(t *testing.T) {
 	f.marta.Acknowledge(item)
 
 	assert.Equal(t, "Ion", f.postEntry(f.supervisor, body, f.buildCrewBody()).Problem().Parameters["name"])
+}
+
+func TestDeactivatedMembersWorkWithoutTheAcknowledgementIsFlagged(t *testing.T) {
+	f := createFixture(t)
+	item, body := f.createSafetyType()
+	f.marta.Acknowledge(item)
+	f.Admin.Post("/members/"+f.ion.ID.String()+"/deactivation", apitest.Body{"reason": "Season ended"}).RequireOK()
+
+	entries := apitest.Decode[[]activity.ActivityEntryDetail](f.postEntry(f.supervisor, body, f.buildCrewBody()))
+
+	isFlagged := map[uuid.UUID]bool{}
+	for _, entry := range entries {
+		isFlagged[entry.MemberID] = entry.IsSafetyMissing
+	}
+	assert.Equal(t, map[uuid.UUID]bool{f.marta.ID: false, f.ion.ID: true}, isFlagged)
 }
 
 func TestSafetyIsNotCheckedWithOnlyThePlanningModule(t *testing.T) {
