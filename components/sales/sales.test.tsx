@@ -37,6 +37,12 @@ async function openSales(commitments = [buildCommitment({ productId: product.id 
   return { server, documents };
 }
 
+async function openDelivery() {
+  await fireEvent.press(screen.getByRole('tab', { name: 'Commitments' }));
+  await pressButton(/Order/);
+  await pressButton(/Delivery/);
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 test('without a connection, availability shows a retry message and no figures', async () => {
@@ -108,13 +114,36 @@ test("a customer's name stays text in the picking list", async () => {
     dispatches: [],
   }));
 
-  await fireEvent.press(screen.getByRole('tab', { name: 'Commitments' }));
-  await pressButton(/Bloom/);
-  await pressButton(/Delivery/);
+  await openDelivery();
   await pressButton('Share picking list');
 
   await waitFor(() => expect(documents.sharePdf).toHaveBeenCalled());
   expect(documents.sharePdf.mock.lastCall?.[0].markup).toContain('&#60;b&#62;Bloom');
+});
+
+test.each([
+  { countedCodes: [], expectedText: 'The plants return to their batches.' },
+  { countedCodes: ['B-1', 'B-2'], expectedText: 'Counted since: B-1, B-2. The counted quantity stays.' },
+  {
+    countedCodes: ['B-2'],
+    expectedText: 'Counted since: B-2. The counted quantity stays. The other plants return to their batches.',
+  },
+])('reversing a dispatch after counts of $countedCodes says what returns', async ({ countedCodes, expectedText }) => {
+  const commitment = buildCommitment({ productId: product.id });
+  const { server } = await openSales([commitment]);
+  const lines = ['B-1', 'B-2'].map((batchCode) => ({
+    productId: product.id,
+    batchCode,
+    qty: 50,
+    isCountedSince: countedCodes.some((code) => code === batchCode),
+  }));
+  const dispatch = { ...commitment, number: 1, memberId: 'tom', at: '2027-04-06T08:00:00Z', lines };
+  server.handle('getDelivery', () => ({ commitments: [commitment], pickingLines: [], dispatches: [dispatch] }));
+  await openDelivery();
+
+  await pressButton('Reverse');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('consecutive weeks form one range across the new year', () => {

@@ -29,6 +29,14 @@ export function DispatchCard({ dispatch }: { dispatch: DeliveryNote }) {
   const [isReversing, setIsReversing] = useState(false);
   const sharing = useAction(() => shareDeliveryNote(dispatch));
 
+  function describeReversal(): string {
+    const countedCodes = dispatch.lines.filter((line) => line.isCountedSince).map((line) => line.batchCode);
+    if (countedCodes.length === 0) return t('sales.dispatch.reverseMessage');
+    const countedText = t('sales.dispatch.reverseCounted', { batchCodes: countedCodes.join(', ') });
+    const hasOtherLines = countedCodes.length < dispatch.lines.length;
+    return hasOtherLines ? `${countedText} ${t('sales.dispatch.reverseOthers')}` : countedText;
+  }
+
   async function reverseWithReason(reason: string) {
     await reverseDispatch({ dispatchId: dispatch.id, salesReasonInput: { reason } }).unwrap();
     showSuccess(t('sales.dispatch.reversed'));
@@ -71,7 +79,7 @@ export function DispatchCard({ dispatch }: { dispatch: DeliveryNote }) {
       {isReversing && (
         <ReasonSheet
           title={t('sales.dispatch.reverseTitle')}
-          subtitle={t('sales.dispatch.reverseMessage')}
+          subtitle={describeReversal()}
           submitLabel={t('sales.dispatch.reverse')}
           onSubmit={reverseWithReason}
           onClose={() => setIsReversing(false)}

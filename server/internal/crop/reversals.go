@@ -111,10 +111,13 @@ func (s *Service) storeReversal(ctx context.Context, actor *access.Principal, st
 	return s.storeEvent(ctx, actor, &step.after, &step.reversal)
 }
 
-// hasLaterCount reports whether a count that is not reversed follows the event.
+// HasLaterCountSQL is true for a row of batch_events that is followed by a count that is not reversed.
+const HasLaterCountSQL = `EXISTS (SELECT FROM batch_events counts
+	WHERE counts.batch_id = batch_events.batch_id AND counts.sequence > batch_events.sequence AND counts.kind = 'adjust'
+		AND NOT EXISTS (SELECT FROM batch_events reversals WHERE reversals.reversed_event_id = counts.id))`
+
 func (s *Service) hasLaterCount(ctx context.Context, event BatchEvent) (hasCount bool, err error) {
-	err = s.db.Use(ctx).Raw(`SELECT EXISTS (SELECT FROM batch_events AS counts WHERE batch_id = ? AND sequence > ? AND kind = ?
-		AND NOT EXISTS (SELECT FROM batch_events WHERE reversed_event_id = counts.id))`, event.BatchID, event.Sequence, AdjustEvent).Scan(&hasCount).Error
+	err = s.db.Use(ctx).Raw("SELECT "+HasLaterCountSQL+" FROM batch_events WHERE id = ?", event.ID).Scan(&hasCount).Error
 	return hasCount, err
 }
 

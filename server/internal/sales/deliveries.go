@@ -10,6 +10,7 @@ import (
 	"golang.org/x/text/language"
 
 	"growbench/server/internal/access"
+	"growbench/server/internal/crop"
 	"growbench/server/internal/database"
 )
 
@@ -25,10 +26,11 @@ type PickingLine struct {
 
 // DeliveryNoteLine is a dispatched quantity of one batch.
 type DeliveryNoteLine struct {
-	DispatchID uuid.UUID `json:"-"`
-	ProductID  uuid.UUID `json:"productId"`
-	BatchCode  string    `json:"batchCode"`
-	Qty        int       `json:"qty"`
+	DispatchID     uuid.UUID `json:"-"`
+	ProductID      uuid.UUID `json:"productId"`
+	BatchCode      string    `json:"batchCode"`
+	Qty            int       `json:"qty"`
+	IsCountedSince bool      `json:"isCountedSince,omitempty" doc:"The batch has been counted since, so a reversal leaves its quantity unchanged."`
 }
 
 // DeliveryNote is a dispatch with its lines.
@@ -87,8 +89,9 @@ func (s *Service) loadDeliveryNotes(ctx context.Context, commitmentIDs database.
 		dispatchIDs = append(dispatchIDs, note.ID)
 	}
 	var lines []DeliveryNoteLine
-	err = query.Raw(`SELECT dispatch_id, product_id, batches.code AS batch_code, sum(qty) AS qty
-		FROM dispatch_lines JOIN batches ON batches.id = batch_id JOIN products ON products.id = product_id
+	err = query.Raw(`SELECT dispatch_id, product_id, batches.code AS batch_code, sum(qty) AS qty, bool_and(`+crop.HasLaterCountSQL+`) AS is_counted_since
+		FROM dispatch_lines JOIN batches ON batches.id = dispatch_lines.batch_id JOIN products ON products.id = product_id
+			JOIN batch_events ON batch_events.id = batch_event_id
 		WHERE dispatch_id = ANY(?) GROUP BY dispatch_id, batches.id, products.id ORDER BY lower(products.name), products.size, batches.code`, dispatchIDs).Scan(&lines).Error
 	for _, line := range lines {
 		note := &notes[slices.Index(dispatchIDs, line.DispatchID)]

@@ -176,3 +176,17 @@ func TestEachDispatchHasANumberedDeliveryNote(t *testing.T) {
 	assert.Equal(t, 2, notes[0].Number)
 	assert.Equal(t, []sales.DeliveryNoteLine{{ProductID: f.productID, BatchCode: batch.Code, Qty: 120}}, notes[0].Lines)
 }
+
+func TestADeliveryNoteMarksTheBatchesCountedSince(t *testing.T) {
+	f := newFixture(t)
+	batch := f.createStock(500)
+	order := f.createAllocatedOrder(batch, 200)
+	f.CreateDispatch(order.ID, batch.ID, 80)
+	f.recordCount(batch.ID, 400)
+	f.CreateDispatch(order.ID, batch.ID, 120)
+
+	notes := apitest.Decode[sales.Delivery](f.seller.Get(getPath(order) + "/delivery")).Dispatches
+
+	assert.False(t, notes[0].Lines[0].IsCountedSince, "the dispatch after the count")
+	assert.True(t, notes[1].Lines[0].IsCountedSince, "the dispatch before the count")
+}
