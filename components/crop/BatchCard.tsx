@@ -9,7 +9,8 @@ import { getWeekNumber, getWeekOfDate } from '@/utils/dates';
 import { joinParts } from '@/utils/text';
 
 import { useBatchCatalogue } from './catalogue/hooks';
-import { isEntryRestricted, useCropTerms, useLocations, useProducts } from './directory';
+import { useCropTerms, useLocations, useProducts } from './directory';
+import { isEntryRestricted } from './restrictions';
 
 export function ProductPicture({ productId, size = 40 }: { productId: string | undefined; size?: number }) {
   const iconName = useProducts().getProduct(productId)?.iconName ?? '';

@@ -25,9 +25,9 @@ import { ActionTiles } from './detail/ActionTiles';
 import { PlantCount } from './detail/BatchSummary';
 import { useDiscussionAction } from './detail/useDiscussionAction';
 import { useLocations } from './directory';
-import { entryRestrictionKind } from './events/outboxKinds';
 import { BatchLabelSheet, LocationLabelSheet } from './labelSheets';
 import { RestrictionNotice } from './RestrictionNotice';
+import { entryRestrictionKind } from './restrictions';
 import { RestrictionSheet } from './RestrictionSheet';
 import { LocationSheet } from './setup/LocationSheet';
 

@@ -5,7 +5,7 @@ import { IconDisc, ListRow, Tag, useAreas, useNow } from '@/components/common';
 import type { Location } from '@/services/api';
 import { joinParts } from '@/utils/text';
 
-import { isEntryRestricted } from './directory';
+import { isEntryRestricted } from './restrictions';
 
 export function LocationRow({ location }: { location: Location }) {
   const { t } = useTranslation();

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice, useFormat, useNow } from '@/components/common';
 import { joinParts } from '@/utils/text';
 
-import { isEntryRestricted, useLocations } from './directory';
+import { useLocations } from './directory';
+import { isEntryRestricted } from './restrictions';
 
 /** "Do not enter until tomorrow 07:00", for as long as that holds. */
 export function RestrictionNotice({ locationId }: { locationId: string | undefined }) {

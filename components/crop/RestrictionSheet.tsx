@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,12 +22,16 @@ import {
 import type { EntryRestrictionInput, Location } from '@/services/api';
 import { combineDateAndTime, getDateInZone, getTimeInZone } from '@/utils/dates';
 
-import { isEntryRestricted } from './directory';
-import { entryRestrictionKind } from './events/outboxKinds';
+import { entryRestrictionKind, isEntryRestricted } from './restrictions';
 
 const PRESET_HOURS = [4, 12, 24, 48];
 const HOUR_MS = 3_600_000;
 const ROUNDING_MS = 300_000;
+
+/** Rounded up, so that the restriction is never shorter than the spray's label asks. */
+function getPresetEndTime(hours: number): number {
+  return Math.ceil((Date.now() + hours * HOUR_MS) / ROUNDING_MS) * ROUNDING_MS;
+}
 
 interface RestrictionSheetProps {
   location: Location;
@@ -41,18 +46,25 @@ export function RestrictionSheet({ location, draft, onClose }: RestrictionSheetP
   const { timeZone, formatDateTime, formatDuration } = useFormat();
   const now = useNow();
   const isRestricted = isEntryRestricted(location, now);
+  // A colleague's change can arrive while the sheet is open, and the form does not show it.
+  const [replacedRestrictionId] = useState(location.restrictionId);
+  const [preset, setPreset] = useState<{ hours: number; date: string; time: string }>();
   const splitInstant = (instant: string | number) => ({
     date: getDateInZone(instant, timeZone),
     time: getTimeInZone(instant, timeZone),
   });
 
-  async function queueRestriction(clientId: string, restrictedEntryUntil?: string, note?: string) {
-    const title = restrictedEntryUntil
-      ? t('crop.restriction.until', { time: formatDateTime(restrictedEntryUntil) })
+  const getPresetHours = ({ date, time }: { date?: string; time?: string }) =>
+    preset?.date === date && preset?.time === time ? preset?.hours : undefined;
+
+  async function queueRestriction(fields: EntryRestrictionInput) {
+    const title = fields.restrictedEntryUntil
+      ? t('crop.restriction.until', { time: formatDateTime(fields.restrictedEntryUntil) })
       : t('crop.restriction.lifted');
-    const input = { clientId: draft?.clientId ?? clientId, restrictedEntryUntil, note, at: new Date().toISOString() };
+    const clientId = draft?.clientId ?? fields.clientId;
+    const input = { ...fields, clientId, replacedRestrictionId, at: new Date().toISOString() };
     await outbox.enqueue(entryRestrictionKind, {
-      clientId: input.clientId,
+      clientId,
       payload: { locationId: location.id, entryRestrictionInput: input },
       summary: { title, detail: location.name },
     });
@@ -78,23 +90,33 @@ export function RestrictionSheet({ location, draft, onClose }: RestrictionSheetP
       note: yup.string().max(200),
     }),
     onSubmit: ({ date, time, note }, clientId) =>
-      queueRestriction(clientId, combineDateAndTime(date!, time!, timeZone), note.trim()),
+      queueRestriction({
+        clientId,
+        restrictedEntryUntil: combineDateAndTime(date!, time!, timeZone),
+        isFromDuration: getPresetHours({ date, time }) !== undefined,
+        note: note.trim(),
+      }),
   });
-  const lifting = useAction(() => queueRestriction(randomUUID()), { showsErrorToast: false });
+  const lifting = useAction(() => queueRestriction({ clientId: randomUUID() }), { showsErrorToast: false });
+
+  function applyPreset(hours: number) {
+    const { date, time } = splitInstant(getPresetEndTime(hours));
+    setPreset({ hours, date, time });
+    form.setValue('date', date);
+    form.setValue('time', time);
+  }
 
   return (
     <FormSheet worksOffline title={t('crop.restriction.title')} subtitle={location.name} form={form} onClose={onClose}>
       <View className="flex-row flex-wrap gap-2">
-        {PRESET_HOURS.map((hours) => {
-          // Rounded up, so that the restriction is never shorter than the spray's label asks.
-          const { date, time } = splitInstant(Math.ceil((now + hours * HOUR_MS) / ROUNDING_MS) * ROUNDING_MS);
-          const applyPreset = () => {
-            form.setValue('date', date);
-            form.setValue('time', time);
-          };
-          const isSelected = form.values.date === date && form.values.time === time;
-          return <Chip key={hours} label={formatDuration(hours * 60)} isSelected={isSelected} onPress={applyPreset} />;
-        })}
+        {PRESET_HOURS.map((hours) => (
+          <Chip
+            key={hours}
+            label={formatDuration(hours * 60)}
+            isSelected={getPresetHours(form.values) === hours}
+            onPress={() => applyPreset(hours)}
+          />
+        ))}
       </View>
       <DateField label={t('common.date')} minimumDate={getDateInZone(now, timeZone)} {...form.getField('date')} />
       <TimeField label={t('crop.restriction.time')} {...form.getField('time')} />

@@ -4,7 +4,7 @@ import type { Tone } from '@/components/common';
 import { api, type Location, type Product } from '@/services/api';
 import { selectEntriesOfKind, useAppSelector, type AppState } from '@/store';
 
-import { entryRestrictionKind } from './events/outboxKinds';
+import { applyRestriction, entryRestrictionKind } from './restrictions';
 
 // The feature's background keeps these lists fresh and stored. Selectors index them once for every row that asks.
 const selectProductQuery = api.endpoints.listProducts.select();
@@ -29,10 +29,6 @@ export function getLocationSortKey({ code }: Pick<Location, 'code'>): string {
   return code.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(10, '0'));
 }
 
-export function isEntryRestricted(location: Location | undefined, now: number): boolean {
-  return location?.restrictedEntryUntil !== undefined && Date.parse(location.restrictedEntryUntil) > now;
-}
-
 const selectProducts = createSelector([(state: AppState) => selectProductQuery(state).data], (products = []) => {
   const getProduct = createLookup(products);
   return {
@@ -53,25 +49,21 @@ const selectSortedLocations = createSelector([(state: AppState) => selectLocatio
 const selectLocations = createSelector(
   [selectSortedLocations, (state: AppState) => state.outbox.pendingEntries],
   (storedLocations, pendingEntries) => {
-    const pendingInputs = new Map(
-      selectEntriesOfKind(pendingEntries, entryRestrictionKind).map(({ payload }) => [
-        payload.locationId,
-        payload.entryRestrictionInput,
-      ]),
+    const pendingPayloads = selectEntriesOfKind(pendingEntries, entryRestrictionKind).map(({ payload }) => payload);
+    const listPendingInputs = (locationId: string) =>
+      pendingPayloads
+        .filter((payload) => payload.locationId === locationId)
+        .map((payload) => payload.entryRestrictionInput);
+    const locations = storedLocations.map((location) =>
+      listPendingInputs(location.id).reduce(applyRestriction, location),
     );
-    const locations = storedLocations.map((location): Location => {
-      const input = pendingInputs.get(location.id);
-      return input
-        ? { ...location, restrictedEntryUntil: input.restrictedEntryUntil, restrictedEntryNote: input.note }
-        : location;
-    });
     const getLocation = createLookup(locations);
     return {
       locations,
       activeLocations: locations.filter(isActive),
       getLocation,
       getLocationName: (locationId: string | undefined) => getLocation(locationId)?.name ?? '',
-      isRestrictionPending: (locationId: string) => pendingInputs.has(locationId),
+      isRestrictionPending: (locationId: string) => listPendingInputs(locationId).length > 0,
     };
   },
 );

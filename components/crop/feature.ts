@@ -12,7 +12,8 @@ import {
 
 import { useCatalogueSync } from './catalogue/hooks';
 import { CropScreen } from './CropScreen';
-import { batchEventKind, batchHistory, entryRestrictionKind } from './events/outboxKinds';
+import { batchEventKind, batchHistory } from './events/outboxKinds';
+import { entryRestrictionKind } from './restrictions';
 
 const permission = 'crop.administer';
 

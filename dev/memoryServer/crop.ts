@@ -145,8 +145,12 @@ export function addCropRoutes(server: MemoryServer): void {
   server.handle('createLocation', ({ createLocationInput: { clientId, ...fields } }) =>
     createOnce(locations, clientId, (id) => addLocation(server, { ...fields, id })),
   );
-  server.handle('restrictEntry', ({ locationId, entryRestrictionInput: { restrictedEntryUntil, note } }) =>
-    Object.assign(findRecord(locations, locationId), { restrictedEntryUntil, restrictedEntryNote: note }),
+  server.handle('restrictEntry', ({ locationId, entryRestrictionInput: { clientId, restrictedEntryUntil, note } }) =>
+    Object.assign(findRecord(locations, locationId), {
+      restrictionId: clientId,
+      restrictedEntryUntil,
+      restrictedEntryNote: note,
+    }),
   );
   server.handle('syncBatches', ({ cursor }) => ({
     items: batches,

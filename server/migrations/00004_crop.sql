@@ -23,6 +23,7 @@ CREATE TABLE locations (
     code                   text NOT NULL,
     name                   text NOT NULL,
     search_text            text NOT NULL,
+    restriction_id         uuid,
     restricted_entry_until timestamptz,
     restricted_entry_note  text NOT NULL DEFAULT '',
     archived_at            timestamptz,
@@ -46,7 +47,7 @@ CREATE TABLE entry_restrictions (
     FOREIGN KEY (org_id, location_id) REFERENCES locations (org_id, id),
     FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id)
 );
-CREATE INDEX entry_restrictions_location_index ON entry_restrictions (location_id, at);
+ALTER TABLE locations ADD FOREIGN KEY (org_id, restriction_id) REFERENCES entry_restrictions (org_id, id);
 
 CREATE TABLE growth_stages (
     id          uuid PRIMARY KEY,

@@ -4,10 +4,8 @@ import {
   api,
   createPagedQuery,
   type BatchEventResult,
-  type Location,
   type PageBatchEvent,
   type RecordBatchEventApiArg,
-  type RestrictEntryApiArg,
 } from '@/services/api';
 import type { OutboxDraft, OutboxKind } from '@/services/outbox';
 
@@ -64,19 +62,6 @@ export const batchEventKind: OutboxKind<RecordBatchEventApiArg, BatchEventResult
       updateHistory(batchHistory.endpointName, { batchId }, ({ pages }) => {
         if (!pages.some(({ items }) => items.some(({ id }) => id === event.id))) pages[0]?.items.unshift(event);
       }),
-    );
-  },
-};
-
-export const entryRestrictionKind: OutboxKind<RestrictEntryApiArg, Location> = {
-  name: 'entryRestriction',
-  lane: 'records',
-  send: (payload, { dispatch }) => dispatch(api.endpoints.restrictEntry.initiate(payload, { track: false })).unwrap(),
-  applyResult(_payload, changed, { dispatch }) {
-    dispatch(
-      api.util.updateQueryData('listLocations', undefined, (locations) =>
-        locations.map((location) => (location.id === changed.id ? changed : location)),
-      ),
     );
   },
 };

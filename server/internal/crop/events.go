@@ -109,7 +109,7 @@ func (s *Service) applyEvent(ctx context.Context, actor *access.Principal, batch
 		}
 	}
 	event := newEvent(actor, input.ClientID, input.Kind)
-	event.At, event.Note, event.PhotoKeys = resolveEventTime(actor, input.correctSkew(actor.Now)), strings.TrimSpace(input.Note), input.PhotoKeys
+	event.At, event.Note, event.PhotoKeys = resolveEventTime(actor, correctSkew(input.At, input.SentAt, actor.Now)), strings.TrimSpace(input.Note), input.PhotoKeys
 	if input.Kind == LossEvent || input.Kind == AdjustEvent {
 		event.ReasonID, event.Reason = input.ReasonID, strings.TrimSpace(input.Reason)
 	}
@@ -264,12 +264,12 @@ func newFirstEvent(actor *access.Principal, kind EventKind, batch *Batch) BatchE
 	return event
 }
 
-// correctSkew returns At on the server's clock, or unchanged without SentAt.
-func (input BatchEventInput) correctSkew(now time.Time) *time.Time {
-	if input.At == nil || input.SentAt == nil {
-		return input.At
+// correctSkew returns at on the server's clock, or unchanged without sentAt.
+func correctSkew(at, sentAt *time.Time, now time.Time) *time.Time {
+	if at == nil || sentAt == nil {
+		return at
 	}
-	return new(now.Add(input.At.Sub(*input.SentAt)))
+	return new(now.Add(at.Sub(*sentAt)))
 }
 
 // resolveEventTime returns the phone's time of a queued write, but never one in the future.

@@ -2,8 +2,6 @@ package crop
 
 import (
 	"context"
-	"strings"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -29,21 +27,6 @@ type CreateLocationInput struct {
 type UpdateLocationInput struct {
 	LocationInput
 	IsArchived bool `json:"isArchived,omitempty"`
-}
-
-// EntryRestrictionInput is the request to set or lift a location's "Do not enter until" time.
-type EntryRestrictionInput struct {
-	ClientID             uuid.UUID  `json:"clientId"`
-	RestrictedEntryUntil *time.Time `json:"restrictedEntryUntil,omitempty" doc:"Absent to lift the restriction."`
-	Note                 string     `json:"note,omitempty" maxLength:"200"`
-	At                   *time.Time `json:"at,omitempty" doc:"When it was entered on the phone. Defaults to now."`
-}
-
-type entryRestriction struct {
-	ID, OrgID, LocationID, MemberID uuid.UUID
-	RestrictedEntryUntil            *time.Time
-	Note                            string
-	At                              time.Time
 }
 
 // ListLocations returns every location, archived ones included, by code.
@@ -91,38 +74,6 @@ func (s *Service) UpdateLocation(ctx context.Context, actor *access.Principal, l
 		return s.publishChange(ctx, actor.OrgID, "Locations", "Batches")
 	})
 	return location, err
-}
-
-// RestrictEntry sets or lifts a location's restriction. An entry that syncs after a newer one can only extend it.
-func (s *Service) RestrictEntry(ctx context.Context, actor *access.Principal, locationID uuid.UUID, input EntryRestrictionInput) (location Location, err error) {
-	restriction := entryRestriction{
-		ID: input.ClientID, OrgID: actor.OrgID, LocationID: locationID, MemberID: actor.MemberID,
-		RestrictedEntryUntil: input.RestrictedEntryUntil, Note: strings.TrimSpace(input.Note), At: resolveEventTime(actor, input.At),
-	}
-	err = s.db.Transact(ctx, func(ctx context.Context) error {
-		query := s.db.Use(ctx)
-		if location, err = database.Lock[Location](query, actor.OrgID, locationID); err != nil {
-			return err
-		}
-		if isCreated, err := database.CreateOnce(query, actor.OrgID, restriction.ID, &restriction); !isCreated {
-			return err
-		}
-		var hasNewerEntry bool
-		err := query.Raw("SELECT EXISTS (SELECT FROM entry_restrictions WHERE location_id = ? AND at > ?)", locationID, restriction.At).Scan(&hasNewerEntry).Error
-		if err != nil || (hasNewerEntry && !restriction.extends(location)) {
-			return err
-		}
-		location.RestrictedEntryUntil, location.RestrictedEntryNote = restriction.RestrictedEntryUntil, restriction.Note
-		if err := query.Select("restricted_entry_until", "restricted_entry_note").Updates(&location).Error; err != nil {
-			return err
-		}
-		return s.publishChange(ctx, actor.OrgID, "Locations")
-	})
-	return location, err
-}
-
-func (r entryRestriction) extends(location Location) bool {
-	return r.RestrictedEntryUntil != nil && (location.RestrictedEntryUntil == nil || r.RestrictedEntryUntil.After(*location.RestrictedEntryUntil))
 }
 
 func (input LocationInput) applyTo(location *Location) (err error) {

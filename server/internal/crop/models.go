@@ -46,6 +46,7 @@ type Location struct {
 	Code                 string     `json:"code"`
 	Name                 string     `json:"name"`
 	SearchText           string     `json:"-"`
+	RestrictionID        *uuid.UUID `json:"restrictionId,omitempty" doc:"The clientId of the entry that last set or lifted the restriction."`
 	RestrictedEntryUntil *time.Time `json:"restrictedEntryUntil,omitempty"`
 	RestrictedEntryNote  string     `json:"restrictedEntryNote,omitempty"`
 	Archival
