@@ -2443,6 +2443,9 @@ components:
       properties:
         batchCode:
           type: string
+        isCountedSince:
+          description: The batch has been counted since, so a reversal leaves its quantity unchanged.
+          type: boolean
         productId:
           format: uuid
           type: string
@@ -2539,11 +2542,22 @@ components:
         clientId:
           format: uuid
           type: string
+        isFromDuration:
+          description: restrictedEntryUntil is the device's time plus a duration, so a slow device clock extends it.
+          type: boolean
         note:
           maxLength: 200
           type: string
+        replacedRestrictionId:
+          description: The restrictionId that the member saw. Any other restriction can only be extended.
+          format: uuid
+          type: string
         restrictedEntryUntil:
           description: Absent to lift the restriction.
+          format: date-time
+          type: string
+        sentAt:
+          description: The device's time at this attempt to send, which corrects for the skew of its clock.
           format: date-time
           type: string
       required:
@@ -3850,6 +3864,10 @@ components:
           type: string
         restrictedEntryUntil:
           format: date-time
+          type: string
+        restrictionId:
+          description: The clientId of the entry that last set or lifted the restriction.
+          format: uuid
           type: string
       required:
         - id

@@ -3870,6 +3870,8 @@ export type SalesReasonInput = {
 };
 export type DeliveryNoteLine = {
   batchCode: string;
+  /** The batch has been counted since, so a reversal leaves its quantity unchanged. */
+  isCountedSince?: boolean;
   productId: string;
   qty: number;
 };
@@ -4571,6 +4573,8 @@ export type Location = {
   name: string;
   restrictedEntryNote?: string;
   restrictedEntryUntil?: string;
+  /** The clientId of the entry that last set or lifted the restriction. */
+  restrictionId?: string;
 };
 export type CreateLocationInput = {
   areaId: string;
@@ -4588,9 +4592,15 @@ export type EntryRestrictionInput = {
   /** When it was entered on the phone. Defaults to now. */
   at?: string;
   clientId: string;
+  /** restrictedEntryUntil is the device's time plus a duration, so a slow device clock extends it. */
+  isFromDuration?: boolean;
   note?: string;
+  /** The restrictionId that the member saw. Any other restriction can only be extended. */
+  replacedRestrictionId?: string;
   /** Absent to lift the restriction. */
   restrictedEntryUntil?: string;
+  /** The device's time at this attempt to send, which corrects for the skew of its clock. */
+  sentAt?: string;
 };
 export type Account = {
   email?: string;
