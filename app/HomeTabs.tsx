@@ -38,7 +38,7 @@ function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; on
         variant="tab"
         color={isActive ? 'white' : 'tab-label'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        allowFontScaling={false}
         className="shrink-0"
       >
         {label}
@@ -53,7 +53,7 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
     <View
       testID="tab-bar"
       role="tablist"
-      className="absolute inset-x-0 bottom-0 flex-row rounded-t-3xl bg-tab-bar px-3"
+      className="absolute inset-x-0 bottom-0 flex-row rounded-t-3xl bg-tab-bar px-1"
       style={{ paddingBottom: Math.max(insets.bottom, 6) }}
     >
       {state.routes.map((route, index) => {

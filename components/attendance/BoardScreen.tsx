@@ -8,6 +8,7 @@ import {
   Avatar,
   Chip,
   ChipRow,
+  Columns,
   IconButton,
   List,
   ListRow,
@@ -34,7 +35,7 @@ function Totals({ board }: { board: OnSiteBoard }) {
   const { formatNumber } = useFormat();
   const { modules } = useProfile().organization;
   return (
-    <View className="flex-row gap-2.5">
+    <Columns>
       <StatTile tone="success" label={t('attendance.title')} value={formatNumber(board.onSite.length)} />
       {modules.includes('planning') && (
         <StatTile tone="warning" label={t('attendance.notIn')} value={formatNumber(board.notIn.length)} />
@@ -42,7 +43,7 @@ function Totals({ board }: { board: OnSiteBoard }) {
       {modules.includes('leave') && (
         <StatTile tone="info" label={t('attendance.onLeave')} value={formatNumber(board.onLeave.length)} />
       )}
-    </View>
+    </Columns>
   );
 }
 

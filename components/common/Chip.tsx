@@ -55,7 +55,7 @@ interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value extends string>({ options, value, onChange }: SegmentedControlProps<Value>) {
   return (
-    <View role="tablist" className="flex-row rounded-3xl bg-field px-1">
+    <View role="tablist" className="flex-row flex-wrap rounded-3xl bg-field px-1">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -16,7 +16,7 @@ export interface EmptyStateProps {
 export function EmptyState({ picture, title, message, action, isCompact }: EmptyStateProps) {
   const size = isCompact ? 104 : 164;
   return (
-    <View className={`items-center justify-center gap-1.5 px-4 ${isCompact ? 'py-3' : 'grow py-10'}`}>
+    <View className={`items-center justify-center gap-1.5 ${isCompact ? 'py-3' : 'grow py-10'}`}>
       <View
         className="mb-2 items-center justify-center rounded-full bg-success-soft/50"
         style={{ width: size, height: size }}
@@ -33,7 +33,7 @@ export function EmptyState({ picture, title, message, action, isCompact }: Empty
           {message}
         </Text>
       ) : null}
-      {action && <Button {...action} variant="secondary" className="mt-3 min-w-[180px]" />}
+      {action && <Button {...action} variant="secondary" className="mt-3 min-w-[180px] max-w-full" />}
     </View>
   );
 }

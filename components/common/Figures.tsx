@@ -13,11 +13,11 @@ export function ProgressBar({ value, total, className = '' }: { value: number; t
   );
 }
 
-/** A large figure on a tint. Several share a `flex-row gap-2.5`. */
+/** A large figure on a tint. Several share a `Columns`. */
 export function StatTile({ value, label, tone }: { value: string; label: string; tone: Tone }) {
   const { color, background } = tones[tone];
   return (
-    <View accessible className={`flex-1 rounded-2xl px-3 py-2.5 ${background}`}>
+    <View accessible className={`grow rounded-2xl px-3 py-2.5 ${background}`}>
       <Text variant={value.length > 5 ? 'title' : 'display'} color={color}>
         {value}
       </Text>

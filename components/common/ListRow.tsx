@@ -3,12 +3,13 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 
 interface ListRowProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
-  /** Defaults to a chevron when the row can be pressed. */
+  /** Defaults to a chevron when the row can be pressed. It moves below the texts when it would squeeze them. */
   trailing?: ReactNode;
   onPress?: () => void;
   /** Makes the row a checkbox, or a radio button with `isExclusive`. */
@@ -25,14 +26,19 @@ function CheckMark({ isChecked, isExclusive }: { isChecked: boolean; isExclusive
 
 export function ListRow({ title, subtitle, leading, trailing, onPress, isChecked, isExclusive }: ListRowProps) {
   const isChoice = isChecked !== undefined;
+  const isNarrow = useIsNarrow();
+  const hasChevron = onPress && !isChoice && !trailing && !(isNarrow && leading);
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Text variant="heading">{title}</Text>
-        {subtitle ? <Text variant="detail">{subtitle}</Text> : null}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className={`shrink grow ${isNarrow ? 'basis-[136px]' : 'basis-[112px]'}`}>
+          <Text variant="heading">{title}</Text>
+          {subtitle ? <Text variant="detail">{subtitle}</Text> : null}
+        </View>
+        {trailing}
       </View>
-      {trailing ?? (onPress && !isChoice && <Icon name="chevron-right" color="muted" />)}
+      {hasChevron && <Icon name="chevron-right" color="muted" />}
       {isChoice && <CheckMark isChecked={isChecked} isExclusive={isExclusive} />}
     </>
   );

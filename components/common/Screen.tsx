@@ -72,7 +72,7 @@ function Header({ title, actions }: Pick<ScreenProps, 'title' | 'actions'>) {
           <IconButton label={t('common.back')} icon="chevron-left" onPress={() => navigation.goBack()} />
         )}
       </View>
-      <Text role="heading" variant="header" numberOfLines={2} className="flex-1 text-center">
+      <Text role="heading" variant="header" numberOfLines={3} className="flex-1 text-center">
         {title}
       </Text>
       <View className="min-w-12 flex-row gap-2">{actions}</View>

@@ -11,6 +11,7 @@ import { ListRow } from './ListRow';
 import { useServices } from './services';
 import { CountBadge } from './Tag';
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 
 /** Returns the features' shortcuts of one kind that the member may use. */
 export function useShortcuts(kind: 'todayTiles' | 'profileRows' | 'adminRows'): Shortcut[] {
@@ -37,10 +38,14 @@ function ShortcutTile({ shortcut }: { shortcut: Shortcut }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const badgeCount = shortcut.useBadgeCount?.() ?? 0;
+  const isNarrow = useIsNarrow();
   return (
-    <Card className="grow basis-2/5 items-center gap-2" onPress={() => shortcut.open(navigation)}>
-      <ArtDisc picture={shortcut.picture} size={60} />
-      <Text variant="heading" className="text-center">
+    <Card
+      className={`items-center ${isNarrow ? 'w-full flex-row gap-3' : 'grow basis-2/5 gap-2'}`}
+      onPress={() => shortcut.open(navigation)}
+    >
+      <ArtDisc picture={shortcut.picture} size={isNarrow ? 48 : 60} />
+      <Text variant="heading" className={isNarrow ? 'flex-1' : 'text-center'}>
         {shortcut.getLabel(t)}
       </Text>
       <CountBadge count={badgeCount} className="absolute right-3 top-3" />

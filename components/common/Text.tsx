@@ -16,8 +16,15 @@ const variants = {
   tab: 'font-medium text-[12px] leading-[16px]',
 };
 
+type Variant = keyof typeof variants;
+
+export const MAX_FONT_SCALE = 1.6;
+
+/** Large type grows less with the phone's text size, as in the platforms' own type scales. */
+const maxFontScales: Partial<Record<Variant, number>> = { figure: 1, display: 1, title: 1.2, header: 1.1 };
+
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof variants;
+  variant?: Variant;
   /** Defaults to muted for "detail" and "caption", and to ink otherwise. */
   color?: ColorName;
   isTabular?: boolean;
@@ -25,9 +32,12 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color, isTabular, className = '', style, ...props }: TextProps) {
   const defaultColor = variant === 'detail' || variant === 'caption' ? 'muted' : 'ink';
+  const maxFontScale =
+    props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? maxFontScales[variant] ?? MAX_FONT_SCALE);
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      testID={`max-font-scale-${maxFontScale}`}
+      maxFontSizeMultiplier={maxFontScale}
       className={`${variants[variant]} ${className}`}
       style={[{ color: colors[color ?? defaultColor] }, isTabular && { fontVariant: ['tabular-nums'] }, style]}
       {...props}

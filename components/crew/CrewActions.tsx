@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MissedFinishSheet } from '@/components/clock';
-import { Button, useAction } from '@/components/common';
+import { Button, Columns, useAction } from '@/components/common';
 import { useProfile } from '@/store';
 
 import { useCrewClock } from './useCrewClock';
@@ -45,12 +45,11 @@ export function CrewActions({ members, isScanned = false, onClocked }: CrewActio
           ))}
         </View>
       )}
-      <View className="flex-row gap-2">
+      <Columns>
         {permissions.includes('planning.manage') && (
           <Button
             label={t('crew.logWork')}
             variant="outline"
-            className="flex-1"
             onPress={() => navigation.navigate('CrewActivity', { memberIds })}
           />
         )}
@@ -58,11 +57,10 @@ export function CrewActions({ members, isScanned = false, onClocked }: CrewActio
           <Button
             label={t('crew.briefing')}
             variant="outline"
-            className="flex-1"
             onPress={() => navigation.navigate('CrewBriefing', { memberIds })}
           />
         )}
-      </View>
+      </Columns>
       {questionedShift && (
         <MissedFinishSheet key={questionedShift.memberId} shift={questionedShift} onClose={closeQuestion} />
       )}

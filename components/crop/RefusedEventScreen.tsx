@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   Button,
+  Columns,
   ConfirmSheet,
   Notice,
   Screen,
@@ -86,12 +86,12 @@ function Resolution({ entry, changes, receivedAtMs }: ResolutionProps) {
       ) : (
         <Notice tone="danger" message={translateProblem(entry.failure!)} />
       )}
-      <View className="flex-row gap-2.5">
+      <Columns>
         <StatTile value={formatNumber(batch.quantity)} label={t('crop.conflict.current')} tone="neutral" />
         {canReapply && input.qty !== undefined && (
           <StatTile value={formatNumber(quantityAfter)} label={t('crop.conflict.after')} tone="success" />
         )}
-      </View>
+      </Columns>
       <SectionHeader title={t('crop.conflict.yourEntry')} />
       {/* A count's difference from today's quantity is not what the member entered. */}
       <HistoryRow event={original.kind === 'adjust' ? { ...shownEvent, delta: undefined } : shownEvent} />

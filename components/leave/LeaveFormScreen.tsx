@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   ChipField,
+  Columns,
   DateField,
   FormScreen,
   HoursField,
@@ -35,7 +35,7 @@ function QuoteTiles({ quote }: { quote: LeaveQuote }) {
   const { formatDuration } = useFormat();
   const remainingMin = quote.availableMin === undefined ? undefined : quote.availableMin - quote.minutes;
   return (
-    <View aria-live="polite" className="flex-row gap-2.5">
+    <Columns aria-live="polite">
       <StatTile
         tone="info"
         value={formatDuration(quote.minutes)}
@@ -48,7 +48,7 @@ function QuoteTiles({ quote }: { quote: LeaveQuote }) {
           label={t('leave.leftAfterwards')}
         />
       )}
-    </View>
+    </Columns>
   );
 }
 

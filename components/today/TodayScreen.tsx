@@ -47,7 +47,7 @@ function Greeting() {
         />
       </View>
       <View className="flex-1">
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text role="heading" variant="title" numberOfLines={2}>
           {t('today.greeting', { name: getFirstName(member.displayName) })}
         </Text>
         <Text variant="detail">{joinParts(formatDate(today, 'weekdayLong'), formatWeek(getWeekOfDate(today)))}</Text>

@@ -4,6 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import { createSessionToken, signInAs, type Person } from '@/dev/accounts';
 
 import { API_URL } from './environment';
+import { addFontScaleStyle, listTextLayoutFaults } from './textLayout';
 
 const MIN_TARGET_SIZE = 48;
 const TRANSITION_MS = 400;
@@ -28,20 +29,6 @@ function changeLanguage(page: Page, language: string): Promise<void> {
     (code) => (globalThis as unknown as { changeLanguage: (code: string) => Promise<void> }).changeLanguage(code),
     language,
   );
-}
-
-/** Scales the type classes as a phone's text size setting does. Icons have inline sizes, and keep them. */
-async function addFontScaleStyle(page: Page, fontScale: number) {
-  const content = await page.evaluate(
-    (scale) =>
-      [...document.styleSheets]
-        .flatMap((styleSheet) => [...styleSheet.cssRules].map((rule) => rule.cssText))
-        .filter((rule) => /^\.(text|leading)-/.test(rule))
-        .map((rule) => rule.replace(/: ([\d.]+(?:px|rem))/g, `: calc($1 * ${scale})`))
-        .join('\n'),
-    fontScale,
-  );
-  return page.addStyleTag({ content });
 }
 
 async function listAccessibilityFaults(page: Page): Promise<string[]> {
@@ -79,7 +66,8 @@ async function listAccessibilityFaults(page: Page): Promise<string[]> {
 
 /**
  * Saves screenshots/<name>.png, and screenshots/narrow/<name>.png at 320 wide in the longest language with text
- * at 130 %. It also fails the test on an unlabelled control, contrast below AA or a target under 48.
+ * at 130 %. It also fails the test on an unlabelled control, contrast below AA, a target under 48, or a word of
+ * the narrow copy that is split or overflows.
  */
 export async function capture(page: Page, name: string, { isLoading = false } = {}): Promise<void> {
   if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
@@ -93,6 +81,7 @@ export async function capture(page: Page, name: string, { isLoading = false } = 
   const fontScaleStyle = await addFontScaleStyle(page, LARGE_FONT_SCALE);
   await page.waitForTimeout(TRANSITION_MS / 2);
   await page.screenshot({ path: `screenshots/narrow/${name}.png` });
+  expect.soft(await listTextLayoutFaults(page), `text layout of narrow/${name}`).toEqual([]);
   await fontScaleStyle.evaluate((element: Element) => element.remove());
   await changeLanguage(page, 'en');
   await page.setViewportSize({ width: 390, height: 844 });

@@ -61,7 +61,7 @@ export function FieldButton({ label, text, placeholder, icon, error, onPress }: 
       onPress={onPress}
     >
       {icon && <Icon name={icon} size={20} />}
-      <Text color={text ? 'ink' : 'muted'} numberOfLines={2} className="flex-1 py-1">
+      <Text color={text ? 'ink' : 'muted'} numberOfLines={3} className="flex-1 py-1">
         {text || placeholder}
       </Text>
       <Icon name="chevron-down" size={20} color="muted" />

@@ -77,7 +77,8 @@ export function Stepper({ step = 1, maximum = MAX_QUANTITY, caption, ...props }:
           selectTextOnFocus
           inputMode={inputMode}
           maxLength={12}
-          className={`h-16 min-w-0 flex-1 p-0 text-center font-bold text-ink outline-none ${text.length > 5 ? 'text-[28px]' : 'text-[48px]'}`}
+          className="h-16 min-w-0 flex-1 p-0 text-center font-bold text-ink outline-none"
+          style={{ fontSize: text.length > 4 ? 26 : 48 }}
           value={text}
           onChangeText={setText}
         />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon } from '../Icon';
+import { MAX_FONT_SCALE } from '../Text';
 import { colors } from '../theme';
 import { Field, getPillClasses, type FieldProps } from './Field';
 
@@ -36,7 +37,7 @@ export function TextField({
           aria-label={label}
           placeholder={placeholder}
           placeholderTextColor={colors.muted}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={`${INPUT_CLASSES} ${inputProps.multiline ? 'min-h-[120px] py-3.5' : 'min-h-[50px]'}`}
           value={value ?? ''}
@@ -92,7 +93,7 @@ export function SearchField({ placeholder, onSearch, className = '' }: SearchFie
         aria-label={placeholder}
         placeholder={placeholder}
         placeholderTextColor={colors.muted}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         maxLength={200}
         autoCorrect={false}
         returnKeyType="search"

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   Chip,
   ChipField,
   ChipRow,
+  Columns,
   FormScreen,
   HoursField,
   MultiSelectField,
@@ -111,14 +111,14 @@ function Preview({ values }: { values: AdjustmentValues }) {
   );
   const totalMin = changes.reduce((sum, change) => sum + change, 0);
   return (
-    <View aria-live="polite" className="flex-row gap-2.5">
+    <Columns aria-live="polite">
       <StatTile tone="info" value={formatNumber(changes.length)} label={t('leave.admin.people')} />
       <StatTile
         tone={totalMin < 0 ? 'warning' : 'success'}
         value={formatSignedDuration(totalMin)}
         label={t('leave.admin.total')}
       />
-    </View>
+    </Columns>
   );
 }
 
