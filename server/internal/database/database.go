@@ -4,12 +4,17 @@ package database
 import (
 	"context"
 	"fmt"
+	"strconv"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 	"gorm.io/gorm/logger"
 
 	"growbench/server/migrations"
@@ -24,11 +29,13 @@ type transactionKey struct{}
 
 // Open connects to the database at url with at most poolSize connections.
 func Open(url string, poolSize int) (*DB, error) {
+	dialector := postgres.New(postgres.Config{DSN: url, OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(useTextFormat)}})
 	// GORM's logger prints parameter values; errors are logged where they are handled instead.
-	pool, err := gorm.Open(postgres.Open(url), &gorm.Config{Logger: logger.Discard, SkipDefaultTransaction: true, CreateBatchSize: 1000})
+	pool, err := gorm.Open(dialector, &gorm.Config{Logger: logger.Discard, SkipDefaultTransaction: true, CreateBatchSize: 1000})
 	if err != nil {
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
+	pool.ClauseBuilders["LIMIT"] = buildLiteralLimit
 	connections, err := pool.DB()
 	if err != nil {
 		return nil, err
@@ -37,6 +44,27 @@ func Open(url string, poolSize int) (*DB, error) {
 	connections.SetMaxIdleConns(poolSize)
 	connections.SetConnMaxIdleTime(5 * time.Minute)
 	return &DB{pool: pool}, nil
+}
+
+// useTextFormat sends the types whose driver.Valuer returns a string as text.
+// In binary format pgx first fails to encode the string, and then parses it.
+func useTextFormat(_ context.Context, connection *pgx.Conn) error {
+	types := connection.TypeMap()
+	for _, name := range []string{"uuid", "date", "_uuid", "_text", "_date"} {
+		original, _ := types.TypeForName(name)
+		types.RegisterType(&pgtype.Type{Name: name, OID: original.OID, Codec: &pgtype.TextFormatOnlyCodec{Codec: original.Codec}})
+	}
+	return nil
+}
+
+// buildLiteralLimit writes the limit as a number. For a parameter, the cached plan of a prepared statement
+// assumes a tenth of the rows, and then walks the sort index even for a filter that matches one row.
+func buildLiteralLimit(limitClause clause.Clause, builder clause.Builder) {
+	if limit := limitClause.Expression.(clause.Limit); limit.Limit != nil && *limit.Limit >= 0 && limit.Offset == 0 {
+		_, _ = builder.WriteString("LIMIT " + strconv.Itoa(*limit.Limit))
+		return
+	}
+	limitClause.Build(builder)
 }
 
 // Use returns the transaction that ctx carries, or the pool outside a transaction.

@@ -57,6 +57,32 @@ func RequireAll(query *gorm.DB, table string, orgID uuid.UUID, ids UUIDArray) er
 	return nil
 }
 
+// ScanRows reads up to maxRowCount rows into the pointers that listTargets returns for a record.
+// It is for hot queries with many rows, where the reflection of GORM's Find costs more than the query.
+func ScanRows[Record any](query *gorm.DB, maxRowCount int, listTargets func(*Record) []any) ([]Record, error) {
+	rows, err := query.Limit(maxRowCount).Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer rows.Close()
+	records := make([]Record, 0, maxRowCount)
+	var record, zero Record
+	targets := listTargets(&record)
+	for ; rows.Next(); record = zero {
+		if err := rows.Scan(targets...); err != nil {
+			return nil, err
+		}
+		records = append(records, record)
+	}
+	return records, rows.Err()
+}
+
+// IsDeadlock reports whether PostgreSQL rolled the transaction back to end a deadlock.
+func IsDeadlock(err error) bool {
+	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
+	return isPostgresError && postgresError.Code == "40P01"
+}
+
 // MapConstraint returns problem when err violates the named constraint or unique index, and err otherwise.
 func MapConstraint(err error, constraintName string, problem *apperror.Problem) error {
 	if postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err); isPostgresError && postgresError.ConstraintName == constraintName {
