@@ -6,6 +6,7 @@ import (
 	"regexp"
 	"strings"
 	"time"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"golang.org/x/text/unicode/norm"
@@ -21,8 +22,13 @@ var (
 	errUsernameTaken   = apperror.Define(http.StatusConflict, "auth.username_taken", "Another account has this username")
 	errInvalidUsername = apperror.Define(http.StatusUnprocessableEntity, "auth.invalid_username", "username must be 3 to 40 letters, digits, dots, hyphens or underscores")
 
-	usernamePattern = regexp.MustCompile(`^[\p{L}\p{N}._-]{3,40}$`)
+	usernamePattern = regexp.MustCompile(`^[\p{L}\p{N}._-]+$`)
 )
+
+func isValidUsername(username string) bool {
+	length := utf8.RuneCountInString(username)
+	return length >= 3 && length <= 40 && usernamePattern.MatchString(username)
+}
 
 // Account is a sign-in identity, which may have a member in several organizations.
 type Account struct {
@@ -69,7 +75,7 @@ func (s *Service) CreateAccount(ctx context.Context, now time.Time, input Create
 		return result, err
 	}
 	account := Account{ID: uuid.New(), Username: normalizeUsername(input.Username), Email: input.Email, CreatedAt: now}
-	if !usernamePattern.MatchString(account.Username) {
+	if !isValidUsername(account.Username) {
 		return result, errInvalidUsername.WithField("username")
 	}
 	if account.PasswordHash, err = s.hashPassword("password", input.Password); err != nil {

@@ -26,7 +26,7 @@ type authorizationCode struct {
 // issueAuthorizationCode checks the credentials and returns a single-use code bound to the PKCE challenge.
 func (s *Service) issueAuthorizationCode(ctx context.Context, request authorizationRequest, username, password string) (string, error) {
 	username = normalizeUsername(username)
-	if !usernamePattern.MatchString(username) {
+	if !isValidUsername(username) {
 		return "", errWrongPassword
 	}
 	var account Account

@@ -10,7 +10,7 @@ import (
 	"time"
 
 	"github.com/hibiken/asynq"
-	"github.com/redis/go-redis/v9/logging"
+	"github.com/redis/go-redis/v9"
 
 	"growbench/server/internal/mail"
 )
@@ -28,16 +28,20 @@ type Queue struct {
 	periodicTasks []string
 }
 
-// The Redis client would print a line of plain text for every failed attempt; callers log the errors that matter.
-func init() { logging.Disable() }
+// discardLogger keeps the Redis client from printing a line for every failed attempt; callers log the errors that matter.
+type discardLogger struct{}
+
+func (discardLogger) Printf(context.Context, string, ...any) {}
+
+func init() { redis.SetLogger(discardLogger{}) }
 
 // NewQueue prepares a queue on the Redis server at redisURL. It does not connect yet.
 func NewQueue(redisURL string, sendMail mail.Sender) (*Queue, error) {
-	redis, err := asynq.ParseRedisURI(redisURL)
+	connection, err := asynq.ParseRedisURI(redisURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
 	}
-	queue := &Queue{redis: redis, client: asynq.NewClient(redis)}
+	queue := &Queue{redis: connection, client: asynq.NewClient(connection)}
 	queue.handlers.HandleFunc(mailTask, func(ctx context.Context, task *asynq.Task) error {
 		var message mail.Message
 		if err := json.Unmarshal(task.Payload(), &message); err != nil {
