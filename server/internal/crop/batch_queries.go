@@ -17,9 +17,6 @@ import (
 )
 
 const (
-	batchColumns = `id, org_id, product_id, code, normalized_code, quantity, location_id, stage, sown_on, potted_on, ready_week, ancestor_ids,
-		photo_key, search_text, updated_at, last_event_id, revision,
-		(SELECT coalesce(sum(qty), 0) FROM allocations WHERE batch_id = batches.id) AS allocated_qty`
 	eventColumns = `batch_events.*, (SELECT display_name FROM members WHERE id = member_id) AS member_name,
 		EXISTS (SELECT FROM batch_events AS reversals WHERE reversals.reversed_event_id = batch_events.id) AS is_reversed`
 	maxRelatedBatches = 200
@@ -62,23 +59,8 @@ type BatchChanges struct {
 	ServerTime time.Time    `json:"serverTime" doc:"Lets the device compare its own times with those of the events."`
 }
 
-func (s *Service) selectBatches(ctx context.Context, orgID uuid.UUID) *gorm.DB {
-	return s.db.Use(ctx).Table("batches").Select(batchColumns).Where("org_id = ?", orgID)
-}
-
 func (s *Service) selectEvents(ctx context.Context, orgID uuid.UUID) *gorm.DB {
 	return s.db.Use(ctx).Table("batch_events").Select(eventColumns).Where("org_id = ?", orgID)
-}
-
-// GetBatch returns one batch.
-func (s *Service) GetBatch(ctx context.Context, orgID, batchID uuid.UUID) (batch Batch, err error) {
-	err = s.selectBatches(ctx, orgID).Where("id = ?", batchID).Take(&batch).Error
-	return batch, err
-}
-
-func (s *Service) lockBatch(ctx context.Context, orgID, batchID uuid.UUID) (batch Batch, err error) {
-	err = s.selectBatches(ctx, orgID).Clauses(database.ForUpdate).Where("id = ?", batchID).Take(&batch).Error
-	return batch, err
 }
 
 // Apply adds the filter's conditions to a query on the batches table.
@@ -126,8 +108,8 @@ func (s *Service) SearchBatches(ctx context.Context, actor *access.Principal, fi
 	} else if hasCursor {
 		query = query.Where("normalized_code > ?", lastCode)
 	}
-	var batches []Batch
-	if err := query.Order("normalized_code").Limit(page.Limit + 1).Find(&batches).Error; err != nil {
+	batches, err := findBatches(query.Order("normalized_code"), page.Limit+1)
+	if err != nil {
 		return database.Page[Batch]{}, err
 	}
 	return database.NewPage(page, batches, func(batch Batch) string { return batch.NormalizedCode })
@@ -139,8 +121,8 @@ func (s *Service) GetBatchDetail(ctx context.Context, actor *access.Principal, b
 		return detail, err
 	}
 	rootID := detail.Batch.getRootID()
-	err = s.selectBatches(ctx, actor.OrgID).Where("(id = ? OR ancestor_ids[1] = ?) AND id <> ?", rootID, rootID, batchID).
-		Order("quantity = 0, normalized_code").Limit(maxRelatedBatches).Find(&detail.RelatedBatches).Error
+	detail.RelatedBatches, err = findBatches(s.selectBatches(ctx, actor.OrgID).
+		Where("(id = ? OR ancestor_ids[1] = ?) AND id <> ?", rootID, rootID, batchID).Order("quantity = 0, normalized_code"), maxRelatedBatches)
 	if err != nil {
 		return detail, err
 	}

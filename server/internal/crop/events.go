@@ -51,7 +51,7 @@ func (s *Service) RecordEvent(ctx context.Context, actor *access.Principal, batc
 // AdjustQuantity records a count with a free-text reason, whatever the batch's updatedAt. It joins the transaction in ctx.
 func (s *Service) AdjustQuantity(ctx context.Context, actor *access.Principal, batchID uuid.UUID, quantity int, reason string) error {
 	return s.db.Transact(ctx, func(ctx context.Context) error {
-		batch, err := s.lockBatch(ctx, actor.OrgID, batchID)
+		batch, err := s.lockProductAndBatch(ctx, actor.OrgID, batchID)
 		if err != nil {
 			return err
 		}
@@ -99,7 +99,7 @@ func (s *Service) applyEvent(ctx context.Context, actor *access.Principal, batch
 	if err := s.shareTargets(ctx, actor.OrgID, input); err != nil {
 		return result, err
 	}
-	batch, err := s.lockBatch(ctx, actor.OrgID, batchID)
+	batch, err := s.lockProductAndBatch(ctx, actor.OrgID, batchID)
 	if err != nil {
 		return result, err
 	}
@@ -242,7 +242,7 @@ func (s *Service) storeEvent(ctx context.Context, actor *access.Principal, batch
 }
 
 // requireUnarchived refuses a batch whose product or location is archived. It takes their locks after the batch's,
-// against the lock order: archiving locks no batch, and a deadlock with a concurrent rename rolls one of the two back.
+// against the lock order: archiving locks no batch, and a request that deadlocks with a rename is run again.
 func (s *Service) requireUnarchived(ctx context.Context, batch Batch) error {
 	if _, err := shareUnarchived[Product](ctx, s.db, batch.OrgID, "", batch.ProductID); err != nil {
 		return err

@@ -65,6 +65,9 @@ func (s *Service) lockReversalSteps(ctx context.Context, orgID, eventID uuid.UUI
 	if event.RelatedBatchID != nil {
 		batchIDs = append(batchIDs, *event.RelatedBatchID)
 	}
+	if err := s.db.Use(ctx).Exec(productLockSQL, orgID, event.BatchID).Error; err != nil {
+		return nil, err
+	}
 	batches, err := s.LockBatches(ctx, orgID, batchIDs)
 	if err != nil {
 		return nil, err

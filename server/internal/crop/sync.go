@@ -38,8 +38,10 @@ type syncCursor struct {
 
 type syncRow struct {
 	Batch
-	ChangeXID int64 `gorm:"column:changed_in"`
+	ChangeXID int64
 }
+
+func (r *syncRow) listScanTargets() []any { return append(r.Batch.listScanTargets(), &r.ChangeXID) }
 
 // SyncBatches returns the batches that changed since the cursor. It may repeat a change, and never misses one.
 func (s *Service) SyncBatches(ctx context.Context, actor *access.Principal, request BatchSyncRequest) (page BatchSyncPage, err error) {
@@ -65,8 +67,8 @@ func (s *Service) SyncBatches(ctx context.Context, actor *access.Principal, requ
 	if cursor.IsFullSync {
 		query = query.Where("quantity > 0")
 	}
-	var rows []syncRow
-	if err := query.Order("change_xid, id").Limit(request.Limit + 1).Find(&rows).Error; err != nil {
+	rows, err := database.ScanRows(query.Order("change_xid, id"), request.Limit+1, (*syncRow).listScanTargets)
+	if err != nil {
 		return page, err
 	}
 	if page.HasMore = len(rows) > request.Limit; page.HasMore {

@@ -1,6 +1,7 @@
 package sales_test
 
 import (
+	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -60,6 +61,21 @@ func TestALossAlertsAboutAnOrderThatHasNoBatchYet(t *testing.T) {
 	assert.Zero(t, f.getSummary(order).ShortQty)
 	assert.Equal(t, 40, f.getSummary(reservation).ShortQty)
 	assert.Equal(t, []uuid.UUID{reservation.ID}, f.listCommitmentIDs("isShort=true"))
+}
+
+func TestSimultaneousLossesOnSeveralBatchesAlertAboutTheirSum(t *testing.T) {
+	f := newFixture(t)
+	batches := []crop.Batch{f.createStock(100), f.createStock(100), f.createStock(100), f.createStock(100)}
+	order := f.CreateCommitment(f.productID, 365)
+
+	var group sync.WaitGroup
+	for _, batch := range batches {
+		loss := body{"clientId": uuid.New(), "kind": "loss", "qty": 10, "reason": "Frost", "baseUpdatedAt": batch.UpdatedAt}
+		group.Go(func() { f.Admin.Post("/batches/"+batch.ID.String()+"/events", loss) })
+	}
+	group.Wait()
+
+	assert.Equal(t, 5, f.getSummary(order).ShortQty)
 }
 
 func TestAllocationsFollowASplitWithoutAnAlert(t *testing.T) {
