@@ -36,6 +36,20 @@ CREATE INDEX clock_events_member_index ON clock_events (member_id, at, sequence)
 CREATE INDEX clock_events_unresolved_index ON clock_events (org_id, at)
     WHERE voided_at IS NULL AND ('unpaired' = ANY(flags) OR (resolved_at IS NULL AND flags && '{typed_time,retired_code}'));
 
+-- Locks a member and reads their latest event in one round trip. A plain statement would read with the snapshot
+-- that it took before waiting for the lock; each statement of a function takes a new one.
+-- +goose StatementBegin
+CREATE FUNCTION lock_clock_state(locked_member_id uuid, client_id uuid, OUT is_duplicate boolean, OUT latest_kind text, OUT latest_at timestamptz)
+LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM FROM members WHERE id = locked_member_id FOR NO KEY UPDATE;
+    is_duplicate := EXISTS (SELECT FROM clock_events WHERE id = client_id AND member_id = locked_member_id);
+    SELECT kind, at INTO latest_kind, latest_at FROM clock_events
+    WHERE member_id = locked_member_id AND voided_at IS NULL ORDER BY at DESC, sequence DESC LIMIT 1;
+END
+$$;
+-- +goose StatementEnd
+
 CREATE TABLE badges (
     id            uuid PRIMARY KEY,
     org_id        uuid NOT NULL,
@@ -53,4 +67,5 @@ CREATE TABLE badges (
 CREATE UNIQUE INDEX badges_member_unique ON badges (member_id) WHERE revoked_at IS NULL;
 
 -- +goose Down
+DROP FUNCTION lock_clock_state;
 DROP TABLE badges, clock_events;

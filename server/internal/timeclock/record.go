@@ -48,12 +48,7 @@ func (s *Service) RecordEvent(ctx context.Context, actor *access.Principal, inpu
 	event := buildEvent(actor, actor.MemberID, input.ClockTiming)
 	code, isSiteCode := organization.ParseSiteCode(input.Code)
 	err := s.db.Transact(ctx, func(ctx context.Context) error {
-		query := s.db.Use(ctx)
-		site, err := lockMemberAndFindSite(query, actor, code.SiteID)
-		if err != nil {
-			return err
-		}
-		return s.storeEvent(ctx, actor, &event, func() error {
+		return s.storeEvent(ctx, actor, &event, code.SiteID, func(site organization.Site) error {
 			switch {
 			case input.Code == "":
 				return nil
@@ -62,7 +57,7 @@ func (s *Service) RecordEvent(ctx context.Context, actor *access.Principal, inpu
 			case code.OrgID != actor.OrgID:
 				return ErrForeignCode
 			}
-			return applySiteCode(query, &event, code, site)
+			return applySiteCode(s.db.Use(ctx), &event, code, site)
 		})
 	})
 	if err == nil {
@@ -75,7 +70,7 @@ func (s *Service) RecordEvent(ctx context.Context, actor *access.Principal, inpu
 func (s *Service) RecordCrewEvent(ctx context.Context, actor *access.Principal, memberID uuid.UUID, input CrewClockEventInput) (ClockEvent, error) {
 	event := buildEvent(actor, memberID, input.ClockTiming)
 	err := s.changeSupervisedMember(ctx, actor, memberID, func(ctx context.Context) error {
-		return s.storeEvent(ctx, actor, &event, func() error {
+		return s.storeEvent(ctx, actor, &event, uuid.Nil, func(organization.Site) error {
 			// One's own badge proves nothing about where one is.
 			if input.BadgeID == nil || memberID == actor.MemberID {
 				return nil
@@ -125,31 +120,32 @@ func buildEvent(actor *access.Principal, memberID uuid.UUID, timing ClockTiming)
 	return event
 }
 
-// storeEvent needs the member's lock. For a repeated clientId it loads the stored row into event and does not call verifyScan.
-func (s *Service) storeEvent(ctx context.Context, actor *access.Principal, event *ClockEvent, verifyScan func() error) error {
+// storeEvent locks the member, and calls verifyScan with the site that siteID names.
+// For a repeated clientId it loads the stored row into event instead.
+func (s *Service) storeEvent(ctx context.Context, actor *access.Principal, event *ClockEvent, siteID uuid.UUID, verifyScan func(organization.Site) error) error {
 	query := s.db.Use(ctx)
-	latest, isDuplicate, err := findLatestEvent(query, event.MemberID, event.ID)
+	state, err := lockClockState(query, *event, siteID)
 	if err != nil {
 		return err
 	}
-	if isDuplicate {
+	if state.isDuplicate {
 		*event, err = database.Find[ClockEvent](query, actor.OrgID, event.ID)
 		return err
 	}
 	if err := validateEvent(*event, actor.Now); err != nil {
 		return err
 	}
-	if err := verifyScan(); err != nil {
+	if err := verifyScan(state.site); err != nil {
 		return err
 	}
-	if event.At.Before(latest.At) {
+	if event.At.Before(state.latest.At) {
 		if actor.Now.Sub(event.At) >= clockTolerance {
 			return s.insertEarlierEvent(ctx, actor, event)
 		}
 		// A live event follows the latest one even when that came from a clock that runs slightly ahead.
-		event.setAdjustedTime(latest.At)
+		event.setAdjustedTime(state.latest.At)
 	}
-	return s.appendEvent(ctx, actor, event, latest)
+	return s.appendEvent(ctx, actor, event, state.latest)
 }
 
 func (s *Service) appendEvent(ctx context.Context, actor *access.Principal, event *ClockEvent, latest ClockEvent) error {
@@ -178,25 +174,24 @@ func (s *Service) insertEarlierEvent(ctx context.Context, actor *access.Principa
 	return err
 }
 
-// findLatestEvent returns the kind and time of the member's latest event, or zero values, and whether clientID is stored.
-func findLatestEvent(query *gorm.DB, memberID, clientID uuid.UUID) (latest ClockEvent, isDuplicate bool, err error) {
-	var latestAt *time.Time
-	err = query.Raw(`SELECT EXISTS (SELECT FROM clock_events WHERE id = ? AND member_id = ?), coalesce(latest.kind, ''), latest.at
-		FROM (SELECT) AS single_row LEFT JOIN (
-			SELECT kind, at FROM clock_events WHERE member_id = ? AND voided_at IS NULL ORDER BY at DESC, sequence DESC LIMIT 1
-		) latest ON true`, clientID, memberID, memberID).Row().Scan(&isDuplicate, &latest.Kind, &latestAt)
-	if latestAt != nil {
-		latest.At = latestAt.UTC()
-	}
-	return latest, isDuplicate, err
+// clockState is what a new event is judged by.
+type clockState struct {
+	isDuplicate bool
+	// latest has the kind and time of the member's latest event, or zero values.
+	latest ClockEvent
+	// site has an empty secret when the organization has no such site.
+	site organization.Site
 }
 
-// lockMemberAndFindSite does both in one round trip. The site's secret is empty when the organization has no such site.
-func lockMemberAndFindSite(query *gorm.DB, actor *access.Principal, siteID uuid.UUID) (site organization.Site, err error) {
-	err = query.Raw(`SELECT coalesce(sites.qr_secret, ''), sites.archived_at
-		FROM members LEFT JOIN sites ON sites.org_id = members.org_id AND sites.id = ?
-		WHERE members.id = ? FOR NO KEY UPDATE OF members`, siteID, actor.MemberID).Row().Scan(&site.QRSecret, &site.ArchivedAt)
-	return site, err
+func lockClockState(query *gorm.DB, event ClockEvent, siteID uuid.UUID) (state clockState, err error) {
+	var latestAt *time.Time
+	err = query.Raw(`SELECT is_duplicate, coalesce(latest_kind, ''), latest_at, coalesce(qr_secret, ''), archived_at
+		FROM lock_clock_state(?, ?) LEFT JOIN sites ON org_id = ? AND id = ?`, event.MemberID, event.ID, event.OrgID, siteID).
+		Row().Scan(&state.isDuplicate, &state.latest.Kind, &latestAt, &state.site.QRSecret, &state.site.ArchivedAt)
+	if latestAt != nil {
+		state.latest.At = latestAt.UTC()
+	}
+	return state, err
 }
 
 func applySiteCode(query *gorm.DB, event *ClockEvent, code organization.SiteCode, site organization.Site) error {
