@@ -18,6 +18,7 @@ import (
 	"growbench/server/internal/access"
 	"growbench/server/internal/apperror"
 	"growbench/server/internal/calendar"
+	"growbench/server/internal/database"
 )
 
 // MaxJSONBytes is the default limit of a request body.
@@ -108,6 +109,7 @@ func (r *Router) Authorize(ctx context.Context, header string, permission access
 }
 
 // Register adds an operation. The permission is checked before the request is parsed.
+// A handler that loses a deadlock has been rolled back, and runs once more.
 func Register[Input, Result any](router *Router, operation Operation, handle func(context.Context, *access.Principal, *Input) (Result, error)) {
 	description := Describe(operation)
 	description.Middlewares = huma.Middlewares{func(request huma.Context, next func(huma.Context)) {
@@ -120,7 +122,11 @@ func Register[Input, Result any](router *Router, operation Operation, handle fun
 		next(huma.WithValue(request, principalKey{}, principal))
 	}}
 	huma.Register(router.API, description, func(ctx context.Context, input *Input) (*response[Result], error) {
-		result, err := handle(ctx, ctx.Value(principalKey{}).(*access.Principal), input)
+		principal := ctx.Value(principalKey{}).(*access.Principal)
+		result, err := handle(ctx, principal, input)
+		if database.IsDeadlock(err) {
+			result, err = handle(ctx, principal, input)
+		}
 		if err != nil {
 			return nil, apperror.Convert(err)
 		}

@@ -52,6 +52,20 @@ func TestInternalErrorHidesTheDatabasesMessage(t *testing.T) {
 	assert.Equal(t, *apperror.ErrInternal, nursery.Admin.Get("/areas").Problem())
 }
 
+func TestRequestThatLosesADeadlockRunsAgain(t *testing.T) {
+	t.Parallel()
+	nursery := apitest.NewServer(t).CreateOrganization()
+	// A sequence is not rolled back, so only the first attempt fails.
+	require.NoError(t, nursery.Server.DB.Use(context.Background()).Exec(`CREATE SEQUENCE attempts;
+		CREATE FUNCTION fail_once() RETURNS trigger LANGUAGE plpgsql AS $$
+		BEGIN IF nextval('attempts') = 1 THEN RAISE deadlock_detected; END IF; RETURN NEW; END $$;
+		CREATE TRIGGER fail_once BEFORE INSERT ON areas FOR EACH ROW EXECUTE FUNCTION fail_once()`).Error)
+
+	response := nursery.Admin.Post("/areas", apitest.Body{"clientId": uuid.New(), "name": "Field"})
+
+	assert.Equal(t, http.StatusOK, response.Status)
+}
+
 func TestServerIsNotReadyWithoutItsDatabase(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
