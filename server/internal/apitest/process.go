@@ -81,3 +81,9 @@ func (p *Process) MeasurePeakMemoryMiB() (float64, error) {
 	kibibytes, err := strconv.ParseFloat(string(peakMemoryPattern.FindSubmatch(status)[1]), 64)
 	return kibibytes / 1024, err
 }
+
+// KillAndMeasureCPUTime ends the process and returns the processor time that it has used since it started.
+func (p *Process) KillAndMeasureCPUTime() time.Duration {
+	p.Kill()
+	return p.command.ProcessState.UserTime() + p.command.ProcessState.SystemTime()
+}
