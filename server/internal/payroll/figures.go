@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"growbench/server/internal/access"
@@ -57,6 +58,23 @@ func sumPaidFigures(query *gorm.DB, actor *access.Principal, span dateRange, kin
 		Where("kind IN ? AND date BETWEEN ? AND ?", kinds, span.first, span.last).
 		Group("member_id, date, kind, leave_type_id").Having("sum(minutes) <> 0").Find(&figures).Error
 	return figures, err
+}
+
+// storeFigures sends one array per column, so that any number of figures takes one statement.
+func storeFigures(query *gorm.DB, period PayrollPeriod, figures []figure) error {
+	var memberIDs, leaveTypeIDs database.UUIDArray
+	var dates, kinds, shiftTimes pq.StringArray
+	var minutes pq.Int64Array
+	for _, item := range figures {
+		memberIDs, leaveTypeIDs = append(memberIDs, item.MemberID), append(leaveTypeIDs, item.LeaveTypeID.UUID)
+		dates, kinds, shiftTimes = append(dates, string(item.Date)), append(kinds, string(item.Kind)), append(shiftTimes, item.ShiftTimes)
+		minutes = append(minutes, int64(item.Minutes))
+	}
+	return query.Exec(`INSERT INTO payroll_figures (org_id, period_id, member_id, date, kind, leave_type_id, minutes, shift_times)
+		SELECT ?, ?, member_id, date, kind, nullif(leave_type_id, ?), minutes, shift_times
+		FROM unnest(CAST(? AS uuid[]), CAST(? AS date[]), CAST(? AS text[]), CAST(? AS uuid[]), CAST(? AS integer[]), CAST(? AS text[]))
+			AS figures (member_id, date, kind, leave_type_id, minutes, shift_times)`,
+		period.OrgID, period.ID, uuid.Nil, memberIDs, dates, kinds, leaveTypeIDs, minutes, shiftTimes).Error
 }
 
 // subtractFigures returns current less paid, leaving out amounts of 0.
@@ -123,18 +141,11 @@ func listRecordedFigures(query *gorm.DB, actor *access.Principal, weeks dateRang
 			isApproved[item.getMemberDate()], memberIDs = true, append(memberIDs, item.MemberID)
 		}
 	}
-	shiftsByMember, err := timeclock.LoadShifts(query, actor, timeclock.ShiftFilter{MemberIDs: memberIDs.Unique(), From: weeks.first, To: weeks.last})
-	shiftsByDay := map[memberDate][]timeclock.ClockShift{}
-	for memberID, memberShifts := range shiftsByMember {
-		for _, shift := range memberShifts.Shifts {
-			if shift.IsComplete() && isApproved[memberDate{memberID, shift.WorkDate.StartOfWeek(actor.WeekStartsOn)}] {
-				day := memberDate{memberID, shift.WorkDate}
-				shiftsByDay[day] = append(shiftsByDay[day], shift)
-			}
+	days, err := timeclock.LoadWorkedDays(query, actor, memberIDs.Unique(), weeks.first, weeks.last)
+	for _, day := range days {
+		if isApproved[memberDate{day.MemberID, day.Date.StartOfWeek(actor.WeekStartsOn)}] {
+			figures = append(figures, figure{MemberID: day.MemberID, Date: day.Date, Kind: recordedFigure, Minutes: day.Minutes, ShiftTimes: strings.Join(day.ShiftTimes, ", ")})
 		}
-	}
-	for day, shifts := range shiftsByDay {
-		figures = append(figures, figure{MemberID: day.memberID, Date: day.date, Kind: recordedFigure, Minutes: timeclock.SumMinutes(shifts), ShiftTimes: formatShiftTimes(actor, shifts)})
 	}
 	return figures, err
 }
@@ -168,14 +179,4 @@ func listRecordedAdjustments(query *gorm.DB, actor *access.Principal, firstDate 
 		differences[index].ShiftTimes = shiftTimesByDay[item.getMemberDate()]
 	}
 	return differences, err
-}
-
-// formatShiftTimes returns "07:00-12:00, 12:30-16:00".
-func formatShiftTimes(actor *access.Principal, shifts []timeclock.ClockShift) string {
-	const layout = "15:04"
-	times := make([]string, len(shifts))
-	for index, shift := range shifts {
-		times[index] = shift.In.At.In(actor.Zone).Format(layout) + "-" + shift.Out.At.In(actor.Zone).Format(layout)
-	}
-	return strings.Join(times, ", ")
 }

@@ -29,8 +29,6 @@ var adjustableKinds = []figureKind{approvedFigure, bankedFigure, holidayFigure, 
 
 // figure is one number of a period. Previews, paid periods and exports are all built from figures.
 type figure struct {
-	OrgID    uuid.UUID
-	PeriodID uuid.UUID
 	MemberID uuid.UUID
 	// Date is the week's first date for a figure that belongs to a whole week.
 	Date        calendar.Date

@@ -3,7 +3,6 @@ package payroll
 import (
 	"context"
 	"net/http"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -188,17 +187,6 @@ func requireAdjacentPeriod(query *gorm.DB, actor *access.Principal, weeks dateRa
 		}
 	}
 	return errPeriodLeavesGap
-}
-
-func storeFigures(query *gorm.DB, period PayrollPeriod, figures []figure) error {
-	if len(figures) == 0 {
-		return nil
-	}
-	rows := slices.Clone(figures)
-	for index := range rows {
-		rows[index].OrgID, rows[index].PeriodID = period.OrgID, period.ID
-	}
-	return query.Create(&rows).Error
 }
 
 // VoidPeriod undoes the latest payment mark. Earlier ones stay, because later adjustments were computed from them.

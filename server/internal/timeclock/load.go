@@ -65,17 +65,20 @@ func (s *Service) GetClockState(ctx context.Context, actor *access.Principal) (C
 	return ClockState{Events: events}, err
 }
 
-// loadEvents returns each member's events in [start, end), and the nearest one on either side, which pairing needs.
 func loadEvents(query *gorm.DB, orgID uuid.UUID, memberIDs database.UUIDArray, start, end time.Time, includeVoided bool) (events []ClockEvent, err error) {
-	err = query.Raw(`SELECT events.* FROM members CROSS JOIN LATERAL (
+	err = query.Table("(?) events", selectEvents(query, orgID, memberIDs, start, end, includeVoided)).Order("at, sequence").Scan(&events).Error
+	return events, err
+}
+
+// selectEvents selects each member's events in [start, end), and the nearest one on either side, which pairing needs.
+func selectEvents(query *gorm.DB, orgID uuid.UUID, memberIDs database.UUIDArray, start, end time.Time, includeVoided bool) *gorm.DB {
+	return query.Raw(`SELECT events.* FROM members CROSS JOIN LATERAL (
 			(SELECT * FROM clock_events WHERE member_id = members.id AND at < @start AND voided_at IS NULL ORDER BY at DESC, sequence DESC LIMIT 1)
 			UNION ALL
 			(SELECT * FROM clock_events WHERE member_id = members.id AND at >= @start AND at < @end AND (voided_at IS NULL OR @includeVoided))
 			UNION ALL
 			(SELECT * FROM clock_events WHERE member_id = members.id AND at >= @end AND voided_at IS NULL ORDER BY at, sequence LIMIT 1)
 		) events
-		WHERE members.org_id = @orgID AND members.id = ANY(@memberIDs)
-		ORDER BY events.at, events.sequence`,
-		map[string]any{"orgID": orgID, "memberIDs": memberIDs, "start": start, "end": end, "includeVoided": includeVoided}).Scan(&events).Error
-	return events, err
+		WHERE members.org_id = @orgID AND members.id = ANY(@memberIDs)`,
+		map[string]any{"orgID": orgID, "memberIDs": memberIDs, "start": start, "end": end, "includeVoided": includeVoided})
 }

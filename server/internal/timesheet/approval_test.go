@@ -9,10 +9,21 @@ import (
 
 	"growbench/server/internal/access"
 	"growbench/server/internal/apitest"
+	"growbench/server/internal/attendance"
 	"growbench/server/internal/database"
 	"growbench/server/internal/timeclock"
 	"growbench/server/internal/timesheet"
 )
+
+func TestPendingCountStopsAt100ButTheBoardsDoesNot(t *testing.T) {
+	f := newFixture(t)
+	err := f.Server.DB.Use(t.Context()).Exec(`INSERT INTO timesheets (org_id, member_id, week_start)
+		SELECT ?, ?, CAST(? AS date) - 7 * generate_series(1, 101)`, f.ID, f.worker.ID, firstWeek).Error
+	require.NoError(t, err)
+
+	assert.Equal(t, 100, apitest.Decode[timesheet.PendingTimesheetCount](f.supervisor.Get("/timesheet-approvals/count")).Count)
+	assert.Equal(t, 101, apitest.Decode[attendance.OnSiteBoard](f.supervisor.Get("/board")).Attention.PendingTimesheetCount)
+}
 
 func TestApprovalRecordsTheFigureAndNotifiesTheMember(t *testing.T) {
 	f := newFixture(t)

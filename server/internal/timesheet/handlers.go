@@ -24,7 +24,7 @@ type weekRequest[Body any] struct {
 
 // PendingTimesheetCount is the number of sheets that wait for the caller.
 type PendingTimesheetCount struct {
-	Count int `json:"count"`
+	Count int `json:"count" doc:"At most 100."`
 }
 
 // RegisterRoutes adds the operations for timesheets, their approval and members' reports.
@@ -72,7 +72,7 @@ func (s *Service) registerApproverRoutes(router *endpoint.Router) {
 		})
 	endpoint.Register(router, endpoint.Operation{ID: "getPendingTimesheetCount", Route: "GET /timesheet-approvals/count", Permission: permission, Tags: readTags},
 		func(ctx context.Context, actor *access.Principal, _ *endpoint.Empty) (PendingTimesheetCount, error) {
-			count, err := CountPending(s.db.Use(ctx), actor)
+			count, err := countPendingForBadge(s.db.Use(ctx), actor)
 			return PendingTimesheetCount{Count: count}, err
 		})
 	endpoint.Register(router, endpoint.Operation{ID: "approveCleanTimesheets", Route: "POST /timesheet-approvals", Permission: permission, Tags: tags},

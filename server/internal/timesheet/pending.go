@@ -12,6 +12,9 @@ import (
 	"growbench/server/internal/organization"
 )
 
+// maxBadgeCount is the lowest count that the app shows as "99+".
+const maxBadgeCount = 100
+
 // selectUndecided selects the sheets, other than the actor's own, that the actor may still have to act on.
 // Its last condition is the predicate of timesheets_undecided_index.
 func selectUndecided(query *gorm.DB, actor *access.Principal) *gorm.DB {
@@ -27,14 +30,18 @@ func selectPending(query *gorm.DB, actor *access.Principal) *gorm.DB {
 }
 
 // CountPending returns the number of sheets that wait for the actor's decision or have an unresolved report.
-// It is 0 for an actor who cannot manage time.
 func CountPending(query *gorm.DB, actor *access.Principal) (int, error) {
-	if !actor.Can(access.ManageTime) {
-		return 0, nil
-	}
-	var count int64
-	err := selectPending(query, actor).Count(&count).Error
-	return int(count), err
+	return countRows(query, selectPending(query, actor))
+}
+
+// countPendingForBadge is CountPending up to maxBadgeCount, so its cost does not grow with the organization.
+func countPendingForBadge(query *gorm.DB, actor *access.Principal) (int, error) {
+	return countRows(query, selectPending(query, actor).Order("timesheets.week_start").Limit(maxBadgeCount))
+}
+
+func countRows(query, selection *gorm.DB) (rowCount int, err error) {
+	err = query.Table("(?) selection", selection.Select("1")).Select("count(*)").Row().Scan(&rowCount)
+	return rowCount, err
 }
 
 // ListApprovals returns the pending sheets, or the rejected ones that wait for their member, by week and then name.
