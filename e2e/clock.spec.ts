@@ -26,7 +26,7 @@ async function scanSite(page: Page, code: string) {
   await scanCode(page, code);
 }
 
-test('acceptance check 2: a site code clocks in, and scanning it again clocks out', async ({ openApp, nursery }) => {
+test('acceptance check 2: one tap and a scan clock in, and scanning again clocks out', async ({ openApp, nursery }) => {
   const worker = await nursery.createMember('worker', 'Marta Kowalska');
   const code = await createSiteCode(nursery);
   const page = await openApp(worker);

@@ -83,6 +83,22 @@ test('an admin grants leave to an area at once', async ({ openApp, nursery }) =>
   expect((await worker.call('listLeaveBalances', {}))[0]?.minutes).toBe(168 * 60);
 });
 
+test('an admin reverses a mistaken grant from the ledger', async ({ openApp, nursery }) => {
+  const worker = await createWorker(nursery, 1600);
+  const page = await openApp(nursery.admin);
+
+  await openTab(page, 'Me');
+  await pressButton(page, 'Admin');
+  await pressButton(page, 'Leave balances');
+  await pressButton(page, /Marta Kowalska/);
+  await pressButton(page, /Grant/);
+  await fillField(page, 'Reason', 'One zero too many');
+  await pressButton(page, 'Reverse');
+
+  await expect(findText(page, 'Grant · reversed')).toBeVisible();
+  expect((await worker.call('listLeaveBalances', {}))[0]?.minutes).toBe(0);
+});
+
 test('a holiday that an admin adds costs no leave', async ({ openApp, nursery }) => {
   const worker = await createWorker(nursery, 8);
   const date = getDateFromMonday(NEXT_MONDAY);

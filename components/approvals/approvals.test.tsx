@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildProfile, createMemoryServer } from '@/dev/memoryServer';
-import { createClockRecords } from '@/dev/memoryServer/clock';
 import { buildTimesheetDetail, createHoursState } from '@/dev/memoryServer/hours';
 import type { Profile } from '@/services/api';
 import { fillField, pressButton, renderApp } from '@/test/renderApp';
@@ -75,15 +74,16 @@ test('without the leave module it shows timesheets and asks for no leave', async
 });
 
 test.each([
-  [0, /^Leave/],
-  [1, /^Timesheets/],
-])('with leave and %i timesheets pending, the board opens the segment %s', async (pendingTimesheetCount, name) => {
+  [0, 1, /^Leave/],
+  [1, 1, /^Timesheets/],
+  [100, 0, 'Timesheets 99+'],
+])('with %i timesheets and %i leave requests pending, the tile opens %s', async (timesheetCount, leaveCount, name) => {
   const server = createMemoryServer(buildProfile('supervisor'));
-  Object.assign(server.getState(createClockRecords).board.attention, { pendingTimesheetCount, pendingLeaveCount: 1 });
+  server.handle('getPendingTimesheetCount', () => ({ count: timesheetCount }));
+  server.handle('getPendingLeaveCount', () => ({ count: leaveCount }));
   await renderApp({ server });
 
-  await pressButton(/^On site/);
-  await pressButton(/to approve/i);
+  await pressButton(/Approvals.*\d/);
 
   expect(await screen.findByRole('tab', { name, selected: true })).toBeOnTheScreen();
 });

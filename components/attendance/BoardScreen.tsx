@@ -3,32 +3,28 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useBoardRoom, useSites } from '@/components/clock';
+import { useBoardRoom } from '@/components/clock';
 import {
-  Avatar,
   Chip,
   ChipRow,
   Columns,
   IconButton,
   List,
-  ListRow,
   Notice,
   Screen,
   StatTile,
-  Tag,
-  Text,
   useAction,
   useAreas,
   useFormat,
   useServices,
 } from '@/components/common';
-import { useGetBoardQuery, type BoardMember, type OnSiteBoard } from '@/services/api';
+import { useGetBoardQuery, type OnSiteBoard } from '@/services/api';
 import { useProfile } from '@/store';
 
 import { AttentionList } from './AttentionList';
-import { describeWork, groupAbsentMembers, groupByArea } from './groups';
+import { groupAbsentMembers, groupByArea } from './groups';
+import { MemberRow } from './MemberRow';
 import { renderRollCall } from './renderRollCall';
-import { useOpenTimesheet } from './useOpenTimesheet';
 
 function Totals({ board }: { board: OnSiteBoard }) {
   const { t } = useTranslation();
@@ -44,38 +40,6 @@ function Totals({ board }: { board: OnSiteBoard }) {
         <StatTile tone="info" label={t('attendance.onLeave')} value={formatNumber(board.onLeave.length)} />
       )}
     </Columns>
-  );
-}
-
-function MemberRow({ member }: { member: BoardMember }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { getSiteName } = useSites();
-  const openTimesheet = useOpenTimesheet();
-  const { memberId, displayName, clockedInAt, leaveUntil, work } = member;
-  return (
-    <ListRow
-      title={displayName}
-      subtitle={
-        leaveUntil
-          ? t('attendance.lastLeaveDay', { date: format.formatDay(leaveUntil) })
-          : describeWork(member, format) || getSiteName(member.siteId)
-      }
-      leading={<Avatar name={displayName} size={44} />}
-      trailing={
-        <View className="max-w-[45%] flex-row flex-wrap items-center justify-end gap-x-3">
-          {member.manual && <Tag tone="warning" label={t('clock.manual')} />}
-          {clockedInAt ? (
-            <Text variant="heading" isTabular>
-              {format.formatTime(clockedInAt)}
-            </Text>
-          ) : (
-            work && <Tag label={t('attendance.plannedAt', { time: work.plannedStart })} />
-          )}
-        </View>
-      }
-      onPress={() => openTimesheet(memberId, clockedInAt ?? Date.now())}
-    />
   );
 }
 
@@ -135,7 +99,7 @@ export function BoardScreen() {
         query={query}
         items={selectedGroup?.members}
         getKey={(member) => member.memberId}
-        renderItem={(member) => <MemberRow member={member} />}
+        renderItem={(member) => <MemberRow member={member} generatedAt={board?.generatedAt ?? ''} />}
         separator="line"
         skeleton="detail"
         header={header}

@@ -1,7 +1,5 @@
 import { t } from '@/i18n';
-import type { Formatter } from '@/i18n/format';
 import type { BoardMember, OnSiteBoard } from '@/services/api';
-import { joinParts } from '@/utils/text';
 
 export interface MemberGroup {
   key: string;
@@ -25,9 +23,4 @@ export function groupAbsentMembers({ notIn, onLeave }: OnSiteBoard): MemberGroup
     { key: 'notIn', title: t('attendance.notIn'), members: notIn },
     { key: 'onLeave', title: t('attendance.onLeave'), members: onLeave },
   ].filter((group) => group.members.length > 0);
-}
-
-/** "Potting · Tunnel 4", or "" without known work. */
-export function describeWork({ work }: BoardMember, { pickText }: Formatter): string {
-  return joinParts(pickText(work?.activityName), work?.locationName);
 }

@@ -5,7 +5,8 @@ import { getDateInZone } from '@/utils/dates';
 import { html, renderDocument, type Html } from '@/utils/html';
 import { joinParts } from '@/utils/text';
 
-import { describeWork, type MemberGroup } from './groups';
+import { describeWork } from './descriptions';
+import type { MemberGroup } from './groups';
 
 const STYLES = `
   table { table-layout: fixed; margin-top: 0; }
@@ -27,7 +28,7 @@ export function renderRollCall(
     html`<tr>
       <td class="tick"><div class="box"></div></td>
       <td><strong>${member.displayName}</strong></td>
-      <td>${describeWork(member, format)}</td>
+      <td>${member.work && describeWork(member.work, board.generatedAt, format)}</td>
       <td class="number time">${member.clockedInAt && formatInstant(member.clockedInAt)}</td>
     </tr>`;
   const groups = [...areaGroups, { title: t('attendance.rollCall.neverClockedOut'), members: board.overdueShifts }];

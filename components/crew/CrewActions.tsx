@@ -27,7 +27,7 @@ export function CrewActions({ members, isScanned = false, onClocked }: CrewActio
   });
   const clocking = useAction(clockMembers);
   const memberIds = members.map((member) => member.memberId);
-  const mainKind = countAffected('in') >= countAffected('out') ? 'in' : 'out';
+  const mainKind = members.filter(({ latestKind }) => latestKind === 'in').length > members.length / 2 ? 'out' : 'in';
 
   return (
     <>

@@ -13,6 +13,7 @@ import {
   IconButton,
   List,
   ListRow,
+  Notice,
   Screen,
   SearchField,
   SectionHeader,
@@ -20,7 +21,7 @@ import {
   useFormat,
   useNow,
 } from '@/components/common';
-import { usePermission } from '@/store';
+import { useIsOnline, usePermission } from '@/store';
 import { filterBySearch, joinParts } from '@/utils/text';
 
 import { CrewActions } from './CrewActions';
@@ -55,6 +56,8 @@ export function CrewScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { query, members, crews } = useRoster();
+  const isOnline = useIsOnline();
+  const hasClock = usePermission('time.manage');
   const [searchText, setSearchText] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const selectedMembers = members.filter(({ memberId }) => selectedIds.includes(memberId));
@@ -104,6 +107,7 @@ export function CrewScreen() {
         header={
           members.length > 0 && (
             <>
+              {hasClock && !isOnline && <Notice icon="history" message={t('crew.outdatedStates')} />}
               <SearchField placeholder={t('crew.search')} onSearch={setSearchText} />
               <ChipRow>
                 {[{ id: 'all', name: t('common.all'), memberIds: allIds }, ...crews].map(renderGroupChip)}

@@ -49,6 +49,33 @@ test('a crew clocked offline shows as pending', async () => {
   await waitFor(() => expect(screen.getAllByText(/^In since .* waiting to send$/)).toHaveLength(2));
 });
 
+test('offline, clocking a crew out includes members stored as clocked out', async () => {
+  const server = await renderCrew();
+  await screen.unmount();
+  server.isReachable = false;
+  await renderApp({ server, signsIn: false });
+  await pressButton(/^Crew/);
+  await screen.findByText(/this list may be out of date/);
+
+  await selectCrew();
+  await pressButton('Clock out (2)');
+
+  await waitFor(() => expect(screen.getAllByText('Clocked out · waiting to send')).toHaveLength(2));
+});
+
+test('offline, a crew is not clocked in twice from the same phone', async () => {
+  const server = await renderCrew();
+  server.isReachable = false;
+  await selectCrew();
+  await pressButton('Clock in (2)');
+  await screen.findByText(/this list may be out of date/);
+  await screen.findByRole('button', { name: 'Scan badges' });
+
+  await selectCrew();
+
+  expect(screen.getByRole('button', { name: 'Clock in (0)' })).toBeDisabled();
+});
+
 test('a scanned badge travels with the event', async () => {
   const server = await renderCrew();
 
@@ -61,6 +88,18 @@ test('a scanned badge travels with the event', async () => {
       { memberId: 'ion', crewClockEventInput: { badgeId: BADGE_ID } },
     ]),
   );
+});
+
+test.each([
+  ['Log work', 'Log work for a crew'],
+  ['Safety briefing', 'No safety instructions yet'],
+])('"%s" opens its screen', async (buttonName, expectedText) => {
+  await renderCrew();
+
+  await selectCrew();
+  await pressButton(buttonName);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a revoked badge picks nobody', async () => {

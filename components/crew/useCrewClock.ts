@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { needsFinishQuestion, useEnqueueClockEvent, type ClockKind, type OpenShift } from '@/components/clock';
 import { showSuccess, useNow } from '@/components/common';
-import { useProfile } from '@/store';
+import { useIsOnline, useProfile } from '@/store';
 
 import type { CrewMember } from './useRoster';
 
@@ -21,12 +21,18 @@ export function useCrewClock({ members, isScanned, onDone }: CrewClockOptions) {
   const { timeZone } = useProfile().organization;
   const enqueueEvent = useEnqueueClockEvent();
   const now = useNow();
+  const isOnline = useIsOnline();
   const [questionedShifts, setQuestionedShifts] = useState<OpenShift[]>([]);
 
   const isQuestionable = ({ latestKind, latestAt = '' }: CrewMember) =>
     latestKind === 'in' && needsFinishQuestion(latestAt, now, timeZone);
+  // Offline, a member may have clocked on another phone since the roster was stored. Skipping them would lose the
+  // time, whereas the server rejects or flags a redundant event.
+  const isStateKnown = (member: CrewMember) => isOnline || member.isPending;
   const listAffected = (kind: ClockKind) =>
-    members.filter((member) => (member.latestKind ?? 'out') !== kind || isQuestionable(member));
+    members.filter(
+      (member) => (member.latestKind ?? 'out') !== kind || !isStateKnown(member) || isQuestionable(member),
+    );
   const describeScan = ({ memberId, badgeId }: CrewMember) => ({ memberId, badgeId: isScanned ? badgeId : undefined });
 
   function askAbout(shifts: OpenShift[]) {

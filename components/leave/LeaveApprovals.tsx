@@ -4,20 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Avatar,
-  Button,
-  Card,
-  Chip,
-  ChipRow,
-  List,
-  ListRow,
-  OptionSheet,
-  Tag,
-  Text,
-  toMemberOption,
-  useColleagues,
-} from '@/components/common';
+import { Avatar, Button, Card, Chip, ChipRow, List, ListRow, Tag, Text } from '@/components/common';
 import type { LeaveRequestSummary } from '@/services/api';
 import { useIsOnline } from '@/store';
 import { getFirstName, joinParts } from '@/utils/text';
@@ -83,32 +70,12 @@ function ApprovalCard({ request }: { request: LeaveRequestSummary }) {
   );
 }
 
-function ColleagueSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { supervisedColleagues } = useColleagues();
-  const openLeave = (memberId: string) => {
-    onClose();
-    navigation.navigate('Leave', { memberId });
-  };
-  return (
-    <OptionSheet
-      title={t('leave.balancesAndRequests')}
-      options={supervisedColleagues.map(toMemberOption)}
-      selectedValues={[]}
-      onSelect={openLeave}
-      onClose={onClose}
-    />
-  );
-}
-
 /** The leave that a supervisor decides or has approved. It fills a `<Screen isScrollable={false}>`. */
 export function LeaveApprovals() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [status, setStatus] = useState<'pending' | 'approved'>('pending');
-  const [isPickingColleague, setIsPickingColleague] = useState(false);
   const requests = approvalPages.usePages({ status });
   const isPending = status === 'pending';
   const header = isOnline && (
@@ -116,7 +83,6 @@ export function LeaveApprovals() {
       <ChipRow>
         <Chip role="radio" label={t('leave.toDecide')} isSelected={isPending} onPress={() => setStatus('pending')} />
         <Chip role="radio" label={t('leave.upcoming')} isSelected={!isPending} onPress={() => setStatus('approved')} />
-        <Chip label={t('leave.person')} trailingIcon="chevron-down" onPress={() => setIsPickingColleague(true)} />
       </ChipRow>
       <Button
         label={t('leave.record')}
@@ -127,21 +93,18 @@ export function LeaveApprovals() {
     </>
   );
   return (
-    <>
-      <List
-        requiresConnection
-        query={requests}
-        items={requests.currentData}
-        getKey={(request) => request.id}
-        renderItem={(request) => <ApprovalCard request={request} />}
-        header={header}
-        empty={{
-          picture: beach,
-          title: isPending ? t('leave.noRequests') : t('leave.noUpcoming'),
-          message: isPending ? t('leave.noApprovalsMessage') : t('leave.noUpcomingMessage'),
-        }}
-      />
-      {isPickingColleague && <ColleagueSheet onClose={() => setIsPickingColleague(false)} />}
-    </>
+    <List
+      requiresConnection
+      query={requests}
+      items={requests.currentData}
+      getKey={(request) => request.id}
+      renderItem={(request) => <ApprovalCard request={request} />}
+      header={header}
+      empty={{
+        picture: beach,
+        title: isPending ? t('leave.noRequests') : t('leave.noUpcoming'),
+        message: isPending ? t('leave.noApprovalsMessage') : t('leave.noUpcomingMessage'),
+      }}
+    />
   );
 }

@@ -13,16 +13,14 @@ import {
   StatTile,
   SwitchField,
   TextField,
-  toMemberOption,
-  useColleagues,
   useFormat,
   useQueryFallback,
   type RouteProps,
 } from '@/components/common';
 import { useListLeaveTypesQuery, type LeaveQuote, type LeaveType } from '@/services/api';
-import { useProfile } from '@/store';
 
 import { useLeaveForm } from './useLeaveForm';
+import { useSupervisedOptions } from './useSupervisedOptions';
 
 interface LeaveFormParams {
   /** A supervisor records approved leave for another member, instead of asking for their own. */
@@ -56,8 +54,7 @@ function LeaveForm({ title, leaveTypes, ...params }: LeaveFormParams & { title: 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pickText } = useFormat();
-  const { member } = useProfile();
-  const { supervisedColleagues } = useColleagues();
+  const memberOptions = useSupervisedOptions();
   const form = useLeaveForm({ ...params, defaultTypeId: leaveTypes[0]?.id ?? '', onSaved: () => navigation.goBack() });
   const { values, quote } = form;
   return (
@@ -73,7 +70,7 @@ function LeaveForm({ title, leaveTypes, ...params }: LeaveFormParams & { title: 
           label={t('leave.person')}
           icon="account-outline"
           hint={t('leave.recordHint')}
-          options={supervisedColleagues.filter(({ id }) => id !== member.id).map(toMemberOption)}
+          options={memberOptions}
           {...form.getField('memberId')}
         />
       )}

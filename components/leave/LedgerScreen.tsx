@@ -1,5 +1,6 @@
 import ledger from '@iconify-icons/fluent-emoji-flat/ledger';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,16 +16,17 @@ import {
   type IconName,
   type RouteProps,
 } from '@/components/common';
-import { useListLeaveBalancesQuery, type LeaveLedgerEntry } from '@/services/api';
+import { useListLeaveBalancesQuery, type LeaveLedgerItem } from '@/services/api';
 import { usePermission, useProfile } from '@/store';
 import { addDays } from '@/utils/dates';
 import { joinParts } from '@/utils/text';
 
+import { ReversalSheet } from './admin/ReversalSheet';
 import { BalanceCard } from './BalanceCards';
 import { ledgerPages } from './queries';
 import { useLeaveFormat } from './useLeaveFormat';
 
-const entryIcons: Record<LeaveLedgerEntry['kind'], IconName> = {
+const entryIcons: Record<LeaveLedgerItem['kind'], IconName> = {
   grant: 'plus',
   leave: 'beach',
   cancellation: 'undo',
@@ -32,18 +34,20 @@ const entryIcons: Record<LeaveLedgerEntry['kind'], IconName> = {
   correction: 'pencil-outline',
   expiry: 'timer-sand-complete',
   payout: 'cash',
+  reversal: 'undo',
 };
 
-function EntryRow({ entry }: { entry: LeaveLedgerEntry }) {
+function EntryRow({ entry, onReverse }: { entry: LeaveLedgerItem; onReverse: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDuration, formatPeriod, formatSignedDuration } = useLeaveFormat();
   const { kind, date, requestId } = entry;
   const isIncrease = entry.minutes > 0;
   const period = formatPeriod({ from: date, to: kind === 'toil' ? addDays(date, 6) : date });
+  const openRequest = requestId ? () => navigation.navigate('LeaveRequest', { requestId }) : undefined;
   return (
     <ListRow
-      title={t(`leave.entryKinds.${kind}`)}
+      title={joinParts(t(`leave.entryKinds.${kind}`), entry.isReversed && t('leave.reversed'))}
       subtitle={joinParts(period, entry.actorName, entry.note)}
       leading={<IconDisc name={entryIcons[kind]} tone={isIncrease ? 'success' : 'neutral'} />}
       trailing={
@@ -56,7 +60,7 @@ function EntryRow({ entry }: { entry: LeaveLedgerEntry }) {
           </Text>
         </View>
       }
-      onPress={requestId ? () => navigation.navigate('LeaveRequest', { requestId }) : undefined}
+      onPress={entry.canReverse ? onReverse : openRequest}
     />
   );
 }
@@ -70,6 +74,7 @@ export function LedgerScreen({ route }: RouteProps<{ leaveTypeId: string; member
   const canAdjust = usePermission('leave.administer');
   const balance = useListLeaveBalancesQuery({ memberId }).currentData?.find((item) => item.leaveTypeId === leaveTypeId);
   const entries = ledgerPages.usePages({ leaveTypeId, memberId });
+  const [reversedEntry, setReversedEntry] = useState<LeaveLedgerItem>();
   const openAdjustment = () => navigation.navigate('LeaveAdjustment', { leaveTypeId, memberId: memberId ?? member.id });
   return (
     <Screen
@@ -81,7 +86,7 @@ export function LedgerScreen({ route }: RouteProps<{ leaveTypeId: string; member
         query={entries}
         items={entries.currentData}
         getKey={(entry) => String(entry.id)}
-        renderItem={(entry) => <EntryRow entry={entry} />}
+        renderItem={(entry) => <EntryRow entry={entry} onReverse={() => setReversedEntry(entry)} />}
         separator="line"
         header={
           <>
@@ -91,6 +96,7 @@ export function LedgerScreen({ route }: RouteProps<{ leaveTypeId: string; member
         }
         empty={{ picture: ledger, title: t('leave.noEntries'), message: t('leave.noEntriesMessage') }}
       />
+      {reversedEntry && <ReversalSheet entry={reversedEntry} onClose={() => setReversedEntry(undefined)} />}
     </Screen>
   );
 }

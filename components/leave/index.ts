@@ -1,2 +1,3 @@
 export { LeaveApprovals } from './LeaveApprovals';
 export { usePendingLeaveCount } from './queries';
+export { useSupervisedOptions } from './useSupervisedOptions';

@@ -79,24 +79,29 @@ CREATE TABLE leave_ledger_entries (
     minutes       integer NOT NULL,
     balance_min   integer NOT NULL,
     -- The first date of the leave, the start of the week that earned time off in lieu, or the date of an adjustment.
+    -- A reversal has the date of the entry that it reverses.
     date          date NOT NULL,
     note          text NOT NULL,
     request_id    uuid,
     client_id     uuid,
+    reversed_id   bigint CHECK ((reversed_id IS NOT NULL) = (kind = 'reversal')),
     actor_id      uuid NOT NULL,
     at            timestamptz NOT NULL,
+    UNIQUE (org_id, id),
+    FOREIGN KEY (org_id, reversed_id) REFERENCES leave_ledger_entries (org_id, id),
     FOREIGN KEY (org_id, member_id) REFERENCES members (org_id, id),
     FOREIGN KEY (org_id, leave_type_id) REFERENCES leave_types (org_id, id),
     FOREIGN KEY (org_id, request_id) REFERENCES leave_requests (org_id, id),
     FOREIGN KEY (org_id, actor_id) REFERENCES members (org_id, id),
     CHECK ((kind IN ('grant', 'cancellation') AND minutes > 0)
         OR (kind IN ('leave', 'expiry', 'payout') AND minutes < 0)
-        OR (kind IN ('toil', 'correction') AND minutes <> 0))
+        OR (kind IN ('toil', 'correction', 'reversal') AND minutes <> 0))
 );
 CREATE INDEX leave_ledger_entries_member_index ON leave_ledger_entries (member_id, leave_type_id, id);
 CREATE INDEX leave_ledger_entries_payout_index ON leave_ledger_entries (org_id, date) WHERE kind = 'payout';
 CREATE UNIQUE INDEX leave_ledger_entries_client_unique ON leave_ledger_entries (client_id, member_id) WHERE client_id IS NOT NULL;
 CREATE UNIQUE INDEX leave_ledger_entries_request_unique ON leave_ledger_entries (request_id, kind) WHERE request_id IS NOT NULL;
+CREATE UNIQUE INDEX leave_ledger_entries_reversed_unique ON leave_ledger_entries (reversed_id) WHERE reversed_id IS NOT NULL;
 
 -- The sum of the ledger, written in the same transaction as each entry.
 CREATE TABLE leave_balances (

@@ -43,7 +43,7 @@ function BalanceList({ leaveTypeId, search }: { leaveTypeId: string; search: str
       renderItem={({ id, displayName, active, areaIds, minutes }) => (
         <ListRow
           title={displayName}
-          subtitle={joinParts(!active && t('leave.admin.deactivated'), ...areaIds.map(getAreaName))}
+          subtitle={joinParts(!active && t('hours.deactivated'), ...areaIds.map(getAreaName))}
           leading={<Avatar name={displayName} />}
           trailing={
             <Text isTabular variant="heading" color={minutes < 0 ? 'danger' : 'ink'}>

@@ -1,8 +1,11 @@
 package apitest
 
 import (
+	"fmt"
+
 	"github.com/google/uuid"
 
+	"growbench/server/internal/database"
 	"growbench/server/internal/leave"
 	"growbench/server/internal/translation"
 )
@@ -46,6 +49,17 @@ func (m *Member) BuildAdjustmentBody(kind leave.EntryKind, typeName string, minu
 // AdjustLeave has the admin post a grant, correction, expiry or payout for the member, dated today.
 func (m *Member) AdjustLeave(kind leave.EntryKind, typeName string, minutes int) {
 	m.Organization.Admin.Post("/leave-adjustments", m.BuildAdjustmentBody(kind, typeName, minutes)).RequireOK()
+}
+
+// ListLeaveLedger returns the member's entries of a paid type as the admin sees them, newest first.
+func (m *Member) ListLeaveLedger(typeName string) []leave.LeaveLedgerItem {
+	path := fmt.Sprintf("/leave-types/%s/ledger?limit=200&memberId=%s", m.Organization.GetLeaveTypeID(typeName), m.ID)
+	return Decode[database.Page[leave.LeaveLedgerItem]](m.Organization.Admin.Get(path)).Items
+}
+
+// ReverseLeaveEntry has the admin reverse a ledger entry.
+func (o *Organization) ReverseLeaveEntry(entry leave.LeaveLedgerItem) Response {
+	return o.Admin.Post(fmt.Sprintf("/leave-ledger/%d/reversal", entry.ID), Body{"reason": "Wrong person"})
 }
 
 // RequestLeave stores a pending request of the member. A paid type needs a grant first.

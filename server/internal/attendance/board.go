@@ -26,14 +26,21 @@ type OnSiteBoard struct {
 
 // BoardMember is one row of the board.
 type BoardMember struct {
-	MemberID    uuid.UUID      `json:"memberId"`
-	DisplayName string         `json:"displayName"`
-	AreaID      *uuid.UUID     `json:"areaId,omitempty"`
-	ClockedInAt *time.Time     `json:"clockedInAt,omitempty"`
-	Manual      bool           `json:"manual"`
-	SiteID      *uuid.UUID     `json:"siteId,omitempty"`
-	Work        *BoardWork     `json:"work,omitempty"`
-	LeaveUntil  *calendar.Date `json:"leaveUntil,omitempty"`
+	MemberID    uuid.UUID   `json:"memberId"`
+	DisplayName string      `json:"displayName"`
+	AreaID      *uuid.UUID  `json:"areaId,omitempty"`
+	ClockedInAt *time.Time  `json:"clockedInAt,omitempty"`
+	Manual      bool        `json:"manual"`
+	SiteID      *uuid.UUID  `json:"siteId,omitempty"`
+	Work        *BoardWork  `json:"work,omitempty" doc:"The work nearest to generatedAt; in notIn, the first assignment."`
+	Leave       *BoardLeave `json:"leave,omitempty"`
+}
+
+// BoardLeave is the approved leave that covers today.
+type BoardLeave struct {
+	MemberID   uuid.UUID     `json:"-"`
+	LastDate   calendar.Date `json:"lastDate"`
+	PartDayMin *int          `json:"partDayMin,omitempty"`
 }
 
 type memberState struct {
@@ -62,23 +69,24 @@ func (s *Service) GetBoard(ctx context.Context, actor *access.Principal) (board 
 	if err != nil {
 		return board, err
 	}
-	leaveEnds, err := loadLeaveEnds(query, actor)
+	leaveByMember, err := loadLeave(query, actor)
 	if err != nil {
 		return board, err
 	}
 	board.GeneratedAt = actor.Now
 	for _, state := range states {
-		board.addMember(actor, state, workByMember[state.ID], leaveEnds[state.ID])
+		board.addMember(actor, state, workByMember[state.ID], leaveByMember[state.ID])
 	}
 	board.Attention, err = s.loadAttention(ctx, actor)
 	return board, err
 }
 
-func (b *OnSiteBoard) addMember(actor *access.Principal, state memberState, work *BoardWork, leaveUntil *calendar.Date) {
-	member := BoardMember{MemberID: state.ID, DisplayName: state.DisplayName, AreaID: state.selectArea(actor, work), Work: work}
+func (b *OnSiteBoard) addMember(actor *access.Principal, state memberState, work workList, leave *BoardLeave) {
+	assignments := work.filterAssignments()
+	member := BoardMember{MemberID: state.ID, DisplayName: state.DisplayName, AreaID: state.selectArea(actor, assignments.selectCurrent(actor.Now))}
 	if state.Kind != nil && *state.Kind == timeclock.KindIn {
 		clockedIn := member
-		clockedIn.ClockedInAt, clockedIn.Manual, clockedIn.SiteID = state.At, state.Manual, state.SiteID
+		clockedIn.ClockedInAt, clockedIn.Manual, clockedIn.SiteID, clockedIn.Work = state.At, state.Manual, state.SiteID, work.selectCurrent(actor.Now)
 		if !timeclock.IsOverdue(*state.At, actor.Now) {
 			b.OnSite = append(b.OnSite, clockedIn)
 			return
@@ -88,18 +96,19 @@ func (b *OnSiteBoard) addMember(actor *access.Principal, state memberState, work
 	hasClockedToday := state.At != nil && calendar.DateOf(*state.At, actor.Zone) == actor.Today()
 	switch {
 	case !state.Active:
-	case leaveUntil != nil:
-		member.LeaveUntil, member.Work = leaveUntil, nil
+	case leave != nil:
+		member.Leave = leave
 		b.OnLeave = append(b.OnLeave, member)
-	case work != nil && work.PlannedStart != "" && !hasClockedToday:
+	case len(assignments) > 0 && !hasClockedToday:
+		member.Work = assignments[0]
 		b.NotIn = append(b.NotIn, member)
 	}
 }
 
 // selectArea prefers the area of today's plan, then the member's own area in which they scanned, then one shared with the actor.
-func (m memberState) selectArea(actor *access.Principal, work *BoardWork) *uuid.UUID {
-	if work != nil && work.AreaID != nil {
-		return work.AreaID
+func (m memberState) selectArea(actor *access.Principal, assignment *BoardWork) *uuid.UUID {
+	if assignment != nil {
+		return assignment.AreaID
 	}
 	if m.SiteAreaID != nil && (len(m.AreaIDs) == 0 || slices.Contains(m.AreaIDs, *m.SiteAreaID)) {
 		return m.SiteAreaID
@@ -112,20 +121,18 @@ func (m memberState) selectArea(actor *access.Principal, work *BoardWork) *uuid.
 	return nil
 }
 
-// loadLeaveEnds returns, by member id, the last date of the approved leave that covers today.
-func loadLeaveEnds(query *gorm.DB, actor *access.Principal) (map[uuid.UUID]*calendar.Date, error) {
+// loadLeave returns today's approved leave by member id. Part days are summed.
+func loadLeave(query *gorm.DB, actor *access.Principal) (map[uuid.UUID]*BoardLeave, error) {
+	leaveByMember := map[uuid.UUID]*BoardLeave{}
 	if !actor.HasModule(access.LeaveModule) {
-		return map[uuid.UUID]*calendar.Date{}, nil
+		return leaveByMember, nil
 	}
-	var requests []struct {
-		MemberID uuid.UUID
-		ToDate   calendar.Date
+	var rows []*BoardLeave
+	err := query.Table("leave_requests").Select("member_id, max(to_date) AS last_date, sum(part_day_min) AS part_day_min").
+		Where("org_id = ? AND status = 'approved' AND to_date >= ? AND from_date <= ?", actor.OrgID, actor.Today(), actor.Today()).
+		Group("member_id").Scan(&rows).Error
+	for _, row := range rows {
+		leaveByMember[row.MemberID] = row
 	}
-	err := query.Table("leave_requests").Select("member_id, to_date").
-		Where("org_id = ? AND status = 'approved' AND to_date >= ? AND from_date <= ?", actor.OrgID, actor.Today(), actor.Today()).Scan(&requests).Error
-	leaveEnds := map[uuid.UUID]*calendar.Date{}
-	for _, request := range requests {
-		leaveEnds[request.MemberID] = &request.ToDate
-	}
-	return leaveEnds, err
+	return leaveByMember, err
 }

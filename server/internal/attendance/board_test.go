@@ -79,12 +79,46 @@ func TestPlannedMemberIsNotInUntilTheyClock(t *testing.T) {
 	assert.Empty(t, getBoard(supervisor).NotIn)
 }
 
-func TestBoardShowsAssignmentThatBeganLast(t *testing.T) {
+func TestMissingMemberIsDueAtTheirFirstAssignment(t *testing.T) {
+	supervisor, worker := createTeam(t)
+	planWork(worker, "06:00", "07:45")
+
+	assert.WithinDuration(t, apitest.ParseLocalTime(today+" 06:00"), getBoard(supervisor).NotIn[0].Work.StartAt, 0)
+}
+
+func TestBoardShowsTheCurrentThenTheNextThenTheLastAssignment(t *testing.T) {
 	supervisor, worker := createTeam(t)
 	planWork(worker, "06:00", "07:30", "13:00")
-	worker.SendClockEvent(timeclock.KindIn).RequireOK()
+	worker.RecordClockEvent(timeclock.KindIn, today+" 06:00")
 
-	assert.Equal(t, "Work from 07:30", getBoard(supervisor).OnSite[0].Work.ActivityName["en"])
+	for localTime, expectedStart := range map[string]string{"07:59": "07:30", "08:00": "13:00", "15:00": "13:00"} {
+		worker.Server.SetNow(apitest.ParseLocalTime(today + " " + localTime))
+		assert.Equal(t, "Work from "+expectedStart, getBoard(supervisor).OnSite[0].Work.ActivityName["en"], localTime)
+	}
+}
+
+func TestLoggedWorkReplacesThePlanFor30Minutes(t *testing.T) {
+	supervisor, worker := createTeam(t)
+	worker.Organization.CreateAssignment(today, []uuid.UUID{worker.ID}, apitest.Body{"start": "06:00", "durationMin": 480})
+	worker.Organization.PublishPlan(today)
+	worker.RecordClockEvent(timeclock.KindIn, today+" 06:00")
+	period := apitest.Body{"start": apitest.ParseLocalTime(today + " 07:00"), "end": apitest.ParseLocalTime(today + " 08:00")}
+	worker.Server.SetNow(apitest.ParseLocalTime(today + " 08:29"))
+	worker.Post("/activity-entries", worker.Organization.BuildActivityEntryBody(period)).RequireOK()
+	assert.True(t, getBoard(supervisor).OnSite[0].Work.IsLogged)
+
+	worker.Server.SetNow(apitest.ParseLocalTime(today + " 08:30"))
+
+	assert.False(t, getBoard(supervisor).OnSite[0].Work.IsLogged)
+}
+
+func TestPartDaysOfLeaveAreSummed(t *testing.T) {
+	supervisor, worker := createTeam(t)
+	for range 2 {
+		worker.RecordLeave("Unpaid leave", today, today, apitest.Body{"partDayMin": 60})
+	}
+
+	assert.Equal(t, new(120), getBoard(supervisor).OnLeave[0].Leave.PartDayMin)
 }
 
 func TestNightAssignmentStaysOnTheBoardUntilItEnds(t *testing.T) {
@@ -108,7 +142,7 @@ func TestMemberOnLeaveIsNotMissing(t *testing.T) {
 	board := getBoard(supervisor)
 
 	require.Len(t, board.OnLeave, 1)
-	assert.EqualValues(t, "2027-02-03", *board.OnLeave[0].LeaveUntil)
+	assert.EqualValues(t, "2027-02-03", board.OnLeave[0].Leave.LastDate)
 	assert.Empty(t, board.NotIn)
 }
 

@@ -1,6 +1,7 @@
 package httpserver_test
 
 import (
+	"fmt"
 	"net/http"
 
 	"github.com/google/uuid"
@@ -56,6 +57,11 @@ var leaveAccessCases = []accessCase{
 	}},
 	{operationID: "adjustLeaveBalances", roles: adminRoles, modules: leaveModules, build: func(actor *apitest.Member) request {
 		return request{http.MethodPost, "/leave-adjustments", actor.BuildAdjustmentBody(leave.GrantEntry, apitest.AnnualLeave, 480)}
+	}},
+	{operationID: "reverseLeaveAdjustment", roles: adminRoles, modules: leaveModules, build: func(actor *apitest.Member) request {
+		actor.AdjustLeave(leave.GrantEntry, apitest.AnnualLeave, 480)
+		path := fmt.Sprintf("/leave-ledger/%d/reversal", actor.ListLeaveLedger(apitest.AnnualLeave)[0].ID)
+		return request{http.MethodPost, path, apitest.Body{"reason": "Wrong person"}}
 	}},
 	{operationID: "getLeaveQuote", roles: staffRoles, modules: leaveModules, build: func(actor *apitest.Member) request {
 		return request{http.MethodGet, "/leave-quote?from=2027-02-15&to=2027-02-16&leaveTypeId=" + actor.Organization.GetLeaveTypeID(apitest.AnnualLeave).String(), nil}

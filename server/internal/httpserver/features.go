@@ -47,6 +47,7 @@ func (s *Server) addFeatures() {
 	s.Timeclock.SetChangeListener(s.Timesheets.HandleClockChange)
 	s.Organizations.AddCalendarListener(s.Timesheets.RegroupWeeks)
 	s.Organizations.AddDeactivationListener(s.Planning.RemoveMember)
+	s.Organizations.AddDeactivationListener(s.Leave.CancelFutureLeave)
 
 	s.Provisioning.AddDefaults(s.Crop.CreateDefaults)
 	s.Provisioning.AddDefaults(s.Planning.CreateDefaults)

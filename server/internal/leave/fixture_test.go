@@ -38,8 +38,8 @@ func (f fixture) postRequest(typeName, from, to string, overrides ...body) apite
 
 func (f fixture) getAnnualMinutes() int { return f.worker.GetLeaveBalance(annual).Minutes }
 
-func (f fixture) listLedger(typeName string) []leave.LeaveLedgerEntry {
-	return apitest.Decode[database.Page[leave.LeaveLedgerEntry]](f.worker.Get("/leave-types/" + f.GetLeaveTypeID(typeName).String() + "/ledger?limit=200")).Items
+func (f fixture) listLedger(typeName string) []leave.LeaveLedgerItem {
+	return f.worker.ListLeaveLedger(typeName)
 }
 
 func getRequestPath(request leave.LeaveRequest) string {

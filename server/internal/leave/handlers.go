@@ -13,7 +13,7 @@ import (
 
 var (
 	leaveTags   = []string{"Leave"}
-	requestTags = []string{"Leave", "Approvals", "Board", "Plans"}
+	requestTags = []string{"Leave", "Approvals", "Board", "Plans", "Timesheets"}
 )
 
 // MemberFilter selects whose leave an operation reads.
@@ -95,7 +95,7 @@ func (s *Service) registerBalanceRoutes(router *endpoint.Router) {
 			LeaveTypeID uuid.UUID `path:"leaveTypeId"`
 			MemberFilter
 			database.PageRequest
-		}) (database.Page[LeaveLedgerEntry], error) {
+		}) (database.Page[LeaveLedgerItem], error) {
 			return s.ListLedger(ctx, actor, input.MemberID, input.LeaveTypeID, input.PageRequest)
 		})
 	endpoint.Register(router, endpoint.Operation{ID: "listMemberLeaveBalances", Route: "GET /leave-types/{leaveTypeId}/balances", Permission: access.AdministerLeave, Tags: leaveTags},
@@ -104,9 +104,17 @@ func (s *Service) registerBalanceRoutes(router *endpoint.Router) {
 		}) ([]LeaveBalance, error) {
 			return s.ListMemberBalances(ctx, actor, input.LeaveTypeID)
 		})
-	endpoint.Register(router, endpoint.Operation{ID: "adjustLeaveBalances", Route: "POST /leave-adjustments", Permission: access.AdministerLeave, Tags: []string{"Leave", "Timesheets"}},
+	tags := []string{"Leave", "Timesheets"}
+	endpoint.Register(router, endpoint.Operation{ID: "adjustLeaveBalances", Route: "POST /leave-adjustments", Permission: access.AdministerLeave, Tags: tags},
 		func(ctx context.Context, actor *access.Principal, input *struct{ Body LeaveAdjustmentInput }) (LeaveAdjustmentResult, error) {
 			return s.AdjustBalances(ctx, actor, input.Body)
+		})
+	endpoint.Register(router, endpoint.Operation{ID: "reverseLeaveAdjustment", Route: "POST /leave-ledger/{entryId}/reversal", Permission: access.AdministerLeave, Tags: tags},
+		func(ctx context.Context, actor *access.Principal, input *struct {
+			EntryID int64 `path:"entryId"`
+			Body    LeaveReversalInput
+		}) (endpoint.Empty, error) {
+			return endpoint.Empty{}, s.ReverseAdjustment(ctx, actor, input.EntryID, input.Body)
 		})
 }
 

@@ -20,6 +20,17 @@ type LeaveBalanceSummary struct {
 	LeaveType  LeaveType `json:"leaveType" gorm:"embedded;embeddedPrefix:type_"`
 }
 
+// LeaveLedgerItem is a ledger entry with the values needed to show it.
+type LeaveLedgerItem struct {
+	LeaveLedgerEntry
+	ActorName  string `json:"actorName"`
+	IsReversed bool   `json:"isReversed"`
+	CanReverse bool   `json:"canReverse" gorm:"-"`
+}
+
+// isReversedCondition holds for a row of leave_ledger_entries that has a reversal.
+const isReversedCondition = "EXISTS (SELECT FROM leave_ledger_entries reversals WHERE reversals.reversed_id = leave_ledger_entries.id)"
+
 // ListBalances returns a member's balance of each type that has one. An archived type is left out once its balance is 0.
 func (s *Service) ListBalances(ctx context.Context, actor *access.Principal, memberID uuid.UUID) ([]LeaveBalanceSummary, error) {
 	member, err := findAccessibleMember(s.db.Use(ctx), actor, memberID)
@@ -42,7 +53,7 @@ func (s *Service) ListMemberBalances(ctx context.Context, actor *access.Principa
 }
 
 // ListLedger returns the entries behind one balance, newest first.
-func (s *Service) ListLedger(ctx context.Context, actor *access.Principal, memberID, leaveTypeID uuid.UUID, page database.PageRequest) (result database.Page[LeaveLedgerEntry], err error) {
+func (s *Service) ListLedger(ctx context.Context, actor *access.Principal, memberID, leaveTypeID uuid.UUID, page database.PageRequest) (result database.Page[LeaveLedgerItem], err error) {
 	query := s.db.Use(ctx)
 	member, err := findAccessibleMember(query, actor, memberID)
 	if err != nil {
@@ -59,13 +70,17 @@ func (s *Service) ListLedger(ctx context.Context, actor *access.Principal, membe
 	if hasCursor {
 		query = query.Where("leave_ledger_entries.id < ?", lastID)
 	}
-	var entries []LeaveLedgerEntry
-	err = query.Select("leave_ledger_entries.*, actors.display_name AS actor_name").Joins("JOIN members actors ON actors.id = actor_id").
-		Where("member_id = ? AND leave_type_id = ?", member.ID, leaveTypeID).Order("leave_ledger_entries.id DESC").Limit(page.Limit + 1).Find(&entries).Error
+	var items []LeaveLedgerItem
+	err = query.Model(&LeaveLedgerEntry{}).Select("leave_ledger_entries.*, actors.display_name AS actor_name, "+isReversedCondition+" AS is_reversed").
+		Joins("JOIN members actors ON actors.id = actor_id").
+		Where("member_id = ? AND leave_type_id = ?", member.ID, leaveTypeID).Order("leave_ledger_entries.id DESC").Limit(page.Limit + 1).Scan(&items).Error
 	if err != nil {
 		return result, err
 	}
-	return database.NewPage(page, entries, func(entry LeaveLedgerEntry) int64 { return entry.ID })
+	for index, item := range items {
+		items[index].CanReverse = actor.Can(access.AdministerLeave) && item.isAdjustment() && !item.IsReversed
+	}
+	return database.NewPage(page, items, func(item LeaveLedgerItem) int64 { return item.ID })
 }
 
 func selectBalances(query *gorm.DB, orgID, memberID uuid.UUID) *gorm.DB {
@@ -107,6 +122,7 @@ func postEntries(query *gorm.DB, actor *access.Principal, leaveTypeID uuid.UUID,
 		balance := balances[entry.MemberID]
 		balance.OrgID, balance.MemberID, balance.LeaveTypeID = actor.OrgID, entry.MemberID, leaveTypeID
 		balance.Minutes += entry.Minutes
+		balance.GrantedMin = max(0, balance.GrantedMin+entry.grantedChangeMin)
 		if entry.Kind == GrantEntry {
 			balance.GrantedMin = balance.Minutes
 		}

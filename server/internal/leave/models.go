@@ -84,6 +84,7 @@ const (
 	CorrectionEntry   EntryKind = "correction"
 	ExpiryEntry       EntryKind = "expiry"
 	PayoutEntry       EntryKind = "payout"
+	ReversalEntry     EntryKind = "reversal"
 )
 
 // LeaveLedgerEntry is one change to a balance. Entries are never updated.
@@ -92,16 +93,18 @@ type LeaveLedgerEntry struct {
 	OrgID       uuid.UUID     `json:"-"`
 	MemberID    uuid.UUID     `json:"memberId"`
 	LeaveTypeID uuid.UUID     `json:"leaveTypeId"`
-	Kind        EntryKind     `json:"kind" enum:"grant,leave,cancellation,toil,correction,expiry,payout"`
+	Kind        EntryKind     `json:"kind" enum:"grant,leave,cancellation,toil,correction,expiry,payout,reversal"`
 	Minutes     int           `json:"minutes" doc:"Negative for a deduction."`
 	BalanceMin  int           `json:"balanceMin" doc:"The balance after this entry."`
-	Date        calendar.Date `json:"date" doc:"The first date of the leave, the start of the week that earned time off in lieu, or the date of an adjustment."`
+	Date        calendar.Date `json:"date" doc:"The first date of the leave, the start of the week that earned time off in lieu, or the date of an adjustment. A reversal has the date of the entry that it reverses."`
 	Note        string        `json:"note"`
 	RequestID   *uuid.UUID    `json:"requestId,omitempty"`
 	ClientID    *uuid.UUID    `json:"-"`
+	ReversedID  *int64        `json:"-"`
 	ActorID     uuid.UUID     `json:"-"`
-	ActorName   string        `json:"actorName" gorm:"->"`
 	At          time.Time     `json:"at"`
+	// grantedChangeMin is added to LeaveBalance.GrantedMin when the entry is posted.
+	grantedChangeMin int
 }
 
 // LeaveBalance is the sum of a member's ledger entries of one type.

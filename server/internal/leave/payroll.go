@@ -50,39 +50,19 @@ func (s *Service) PostToil(ctx context.Context, actor *access.Principal, changes
 	})
 }
 
-// GetToilBalance returns a member's time off in lieu in minutes.
-func (s *Service) GetToilBalance(ctx context.Context, orgID, memberID uuid.UUID) (minutes int, err error) {
-	err = s.db.Use(ctx).Model(&LeaveBalance{}).Select("minutes").
-		Where("member_id = ? AND leave_type_id = (SELECT id FROM leave_types WHERE org_id = ? AND is_toil)", memberID, orgID).Scan(&minutes).Error
-	return minutes, err
-}
-
-// employedOnDate is false for days.date from the day after a deactivation until the reactivation and its start date.
-// members.start_date belongs to the latest reactivation only.
-const employedOnDate = `coalesce((
-	SELECT changes.kind = 'reactivation' AND (changes.at < members.activated_at OR members.start_date <= days.date)
-	FROM member_changes changes JOIN members ON members.id = changes.member_id JOIN organizations ON organizations.id = members.org_id
-	WHERE changes.member_id = requests.member_id AND CASE changes.kind
-		WHEN 'deactivation' THEN (changes.at AT TIME ZONE organizations.time_zone)::date < days.date
-		WHEN 'reactivation' THEN (changes.at AT TIME ZONE organizations.time_zone)::date <= days.date
-	END
-	ORDER BY changes.id DESC LIMIT 1
-), true)`
-
 // ListApprovedLeave returns the approved minutes per member, date and type between two dates, inclusive.
-// It leaves out the dates after a member's deactivation.
 func (s *Service) ListApprovedLeave(ctx context.Context, orgID uuid.UUID, from, to calendar.Date) (days []MemberLeaveDay, err error) {
 	err = s.db.Use(ctx).Table("leave_request_days days").Select("member_id, leave_type_id, date, sum(days.minutes) AS minutes").
 		Joins("JOIN leave_requests requests ON requests.id = days.request_id").
-		Where("days.org_id = ? AND date BETWEEN ? AND ? AND status = 'approved'", orgID, from, to).Where(employedOnDate).
+		Where("days.org_id = ? AND date BETWEEN ? AND ? AND status = 'approved'", orgID, from, to).
 		Group("member_id, date, leave_type_id").Order("member_id, date, leave_type_id").Scan(&days).Error
 	return days, err
 }
 
-// ListPayouts returns the minutes paid out per member, date and type between two dates, inclusive.
+// ListPayouts returns the minutes paid out per member, date and type between two dates, inclusive, without reversed payouts.
 func (s *Service) ListPayouts(ctx context.Context, orgID uuid.UUID, from, to calendar.Date) (payouts []MemberLeaveDay, err error) {
 	err = s.db.Use(ctx).Model(&LeaveLedgerEntry{}).Select("member_id, leave_type_id, date, -sum(minutes) AS minutes").
-		Where("org_id = ? AND date BETWEEN ? AND ? AND kind = 'payout'", orgID, from, to).
+		Where("org_id = ? AND date BETWEEN ? AND ? AND kind = 'payout'", orgID, from, to).Not(isReversedCondition).
 		Group("member_id, date, leave_type_id").Order("member_id, date, leave_type_id").Scan(&payouts).Error
 	return payouts, err
 }

@@ -42,19 +42,22 @@ func (s *Service) GetQuote(ctx context.Context, actor *access.Principal, memberI
 	if err != nil {
 		return LeaveQuote{}, err
 	}
-	return s.buildQuote(ctx, member, leaveType, period)
+	return s.buildQuote(ctx, actor, member, leaveType, period)
 }
 
-func (s *Service) buildQuote(ctx context.Context, member organization.Member, leaveType LeaveType, period LeavePeriod) (quote LeaveQuote, err error) {
+func (s *Service) buildQuote(ctx context.Context, actor *access.Principal, member organization.Member, leaveType LeaveType, period LeavePeriod) (quote LeaveQuote, err error) {
 	if quote.Refusal = checkPeriod(leaveType, period); quote.Refusal != nil {
 		return quote, nil
+	}
+	query := s.db.Use(ctx)
+	if quote.Refusal, err = checkDeactivation(query, member, actor.Zone, period); err != nil || quote.Refusal != nil {
+		return quote, err
 	}
 	holidays, err := s.ListHolidays(ctx, member.OrgID, period.From, period.To)
 	if err != nil {
 		return quote, err
 	}
 	quote = calculateCost(member, holidays, period)
-	query := s.db.Use(ctx)
 	if !leaveType.IsUnpaid {
 		balance, err := getBalance(query, leaveType, member.ID)
 		if err != nil {

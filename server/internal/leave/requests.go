@@ -93,19 +93,15 @@ func (s *Service) CancelRequest(ctx context.Context, actor *access.Principal, re
 		case !isOwn && reason == "":
 			return apperror.ErrRequired.WithField("reason")
 		}
-		request.Status, request.CancelledBy, request.CancelledAt, request.CancellationReason = Cancelled, &actor.MemberID, &actor.Now, reason
-		if wasApproved {
-			if err := change.postEntry(CancellationEntry, request.Minutes); err != nil {
-				return err
-			}
-		}
-		if !isOwn {
-			return change.saveAndNotifyMember(cancelledNotification)
-		}
-		if err := change.save(); err != nil || !wasApproved {
+		switch err := change.cancel(reason); {
+		case err != nil:
 			return err
+		case !isOwn:
+			return change.notify([]uuid.UUID{request.MemberID}, cancelledNotification)
+		case wasApproved:
+			return change.notifySupervisors(withdrawnNotification)
 		}
-		return change.notifySupervisors(withdrawnNotification)
+		return nil
 	})
 }
 
@@ -129,7 +125,7 @@ func (s *Service) createRequest(ctx context.Context, actor *access.Principal, me
 		if change.leaveType, err = database.Find[LeaveType](change.query, actor.OrgID, input.LeaveTypeID); err != nil {
 			return err
 		}
-		quote, err := s.buildQuote(ctx, change.member, change.leaveType, input.LeavePeriod)
+		quote, err := s.buildQuote(ctx, actor, change.member, change.leaveType, input.LeavePeriod)
 		if err != nil {
 			return err
 		}
@@ -210,6 +206,17 @@ func (c *requestChange) approve(kind notification.Kind) error {
 		return err
 	}
 	return c.saveAndNotifyMember(kind)
+}
+
+// cancel restores what approval deducted.
+func (c *requestChange) cancel(reason string) error {
+	if c.request.Status == Approved {
+		if err := c.postEntry(CancellationEntry, c.request.Minutes); err != nil {
+			return err
+		}
+	}
+	c.request.Status, c.request.CancelledBy, c.request.CancelledAt, c.request.CancellationReason = Cancelled, &c.actor.MemberID, &c.actor.Now, reason
+	return c.save()
 }
 
 func (c *requestChange) postEntry(kind EntryKind, minutes int) error {

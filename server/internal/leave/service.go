@@ -31,6 +31,8 @@ var (
 	errToilRequired         = apperror.Define(http.StatusConflict, "leave.toil_required", "The time-off-in-lieu type cannot be archived")
 	errDeductionOverBalance = apperror.Define(http.StatusConflict, "leave.deduction_over_balance", "minutes exceeds the balanceMin of memberName")
 	errNothingToDeduct      = apperror.Define(http.StatusConflict, "leave.nothing_to_deduct", "No selected member has a balance above remainingMin")
+	errNotReversible        = apperror.Define(http.StatusConflict, "leave.not_reversible", "Only a grant, correction, expiry or payout can be reversed")
+	errAfterDeactivation    = apperror.Define(http.StatusUnprocessableEntity, "leave.after_deactivation", "to is later than date, on which the member was deactivated")
 	errDuplicateHoliday     = apperror.Define(http.StatusConflict, "leave.duplicate_holiday", "Another holiday has this date")
 
 	requestedNotification = notification.DefineKind("leave.requested")

@@ -16,7 +16,7 @@ const maxTypeNameLength = 60
 //go:embed messages.json
 var messageFiles embed.FS
 
-var defaultTypeNames = translation.MustLoadCatalog(messageFiles, "messages.json")
+var messages = translation.MustLoadCatalog(messageFiles, "messages.json")
 
 // CreateLeaveTypeInput is the request to add a leave type.
 type CreateLeaveTypeInput struct {
@@ -36,10 +36,10 @@ type UpdateLeaveTypeInput struct {
 // CreateDefaults stores the leave types of a new organization.
 func (s *Service) CreateDefaults(ctx context.Context, orgID uuid.UUID) error {
 	return s.db.Use(ctx).Create([]LeaveType{
-		{ID: uuid.New(), OrgID: orgID, Name: defaultTypeNames["annual"], IconName: "beach"},
-		{ID: uuid.New(), OrgID: orgID, Name: defaultTypeNames["toil"], IconName: "stopwatch", IsToil: true},
-		{ID: uuid.New(), OrgID: orgID, Name: defaultTypeNames["unpaid"], IconName: "calendar", IsUnpaid: true},
-		{ID: uuid.New(), OrgID: orgID, Name: defaultTypeNames["sick"], IconName: "thermometer", IsUnpaid: true},
+		{ID: uuid.New(), OrgID: orgID, Name: messages["annual"], IconName: "beach"},
+		{ID: uuid.New(), OrgID: orgID, Name: messages["toil"], IconName: "stopwatch", IsToil: true},
+		{ID: uuid.New(), OrgID: orgID, Name: messages["unpaid"], IconName: "calendar", IsUnpaid: true},
+		{ID: uuid.New(), OrgID: orgID, Name: messages["sick"], IconName: "thermometer", IsUnpaid: true},
 	}).Error
 }
 

@@ -8,6 +8,7 @@ import (
 	"growbench/server/internal/access"
 	"growbench/server/internal/apitest"
 	"growbench/server/internal/calendar"
+	"growbench/server/internal/leave"
 	"growbench/server/internal/payroll"
 )
 
@@ -69,4 +70,13 @@ func (f fixture) requireAdjustment() payroll.PayrollAmounts {
 
 func (f fixture) deactivateWorker() {
 	f.Admin.Post("/members/"+f.worker.ID.String()+"/deactivation", apitest.Body{"reason": "Season ended"}).RequireOK()
+}
+
+// postPayout pays out annual leave in firstWeek, and returns its ledger entry.
+func (f fixture) postPayout(minutes int) leave.LeaveLedgerItem {
+	defer f.Server.SetNow(f.Server.Now())
+	f.Server.SetNow(apitest.ParseLocalTime("2027-02-03 09:00"))
+	f.worker.AdjustLeave(leave.GrantEntry, apitest.AnnualLeave, minutes)
+	f.worker.AdjustLeave(leave.PayoutEntry, apitest.AnnualLeave, minutes)
+	return f.worker.ListLeaveLedger(apitest.AnnualLeave)[0]
 }

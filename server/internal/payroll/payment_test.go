@@ -69,6 +69,16 @@ func TestLeaveCancelledAfterPaymentIsAdjusted(t *testing.T) {
 	assert.Equal(t, -480, f.requireAdjustment().LeaveMin[request.LeaveTypeID])
 }
 
+func TestPayoutReversedAfterPaymentIsAdjusted(t *testing.T) {
+	f := newFixture(t)
+	payout := f.postPayout(300)
+	f.payFebruary()
+
+	f.ReverseLeaveEntry(payout).RequireOK()
+
+	assert.Equal(t, -300, f.requireAdjustment().PayoutMin[payout.LeaveTypeID])
+}
+
 func TestHolidayAddedAfterPaymentIsAdjusted(t *testing.T) {
 	f := newFixture(t)
 	f.payFebruary()

@@ -97,11 +97,16 @@ func TestLeaveCountsOnlyWhileTheMemberIsEmployed(t *testing.T) {
 	f.Server.SetNow(apitest.ParseLocalTime("2027-02-02 00:30"))
 
 	f.deactivateWorker()
-	assert.Equal(t, 2*480, f.getFebruary().Total.LeaveMin[request.LeaveTypeID])
 
-	f.Server.SetNow(apitest.ParseLocalTime("2027-02-08 16:00"))
-	f.Admin.Post("/members/"+f.worker.ID.String()+"/reactivation", apitest.Body{"startDate": "2027-02-12"}).RequireOK()
-	assert.Equal(t, 3*480, f.getFebruary().Total.LeaveMin[request.LeaveTypeID])
+	assert.Equal(t, 2*480, f.getFebruary().Total.LeaveMin[request.LeaveTypeID])
+}
+
+func TestReversedPayoutIsNotCounted(t *testing.T) {
+	f := newFixture(t)
+
+	f.ReverseLeaveEntry(f.postPayout(300)).RequireOK()
+
+	assert.Empty(t, f.getFebruary().Total.PayoutMin)
 }
 
 func TestPayoutFallsInTheWeekOfItsDate(t *testing.T) {

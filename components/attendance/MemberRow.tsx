@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSites } from '@/components/clock';
+import { Avatar, ListRow, Tag, Text, useFormat } from '@/components/common';
+import type { BoardMember } from '@/services/api';
+import { useProfile } from '@/store';
+import { joinParts } from '@/utils/text';
+
+import { describeActivity, describeLeave, describeWork } from './descriptions';
+import { useOpenTimesheet } from './useOpenTimesheet';
+
+export function MemberRow({ member, generatedAt }: { member: BoardMember; generatedAt: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { getSiteName } = useSites();
+  const hasPlanning = useProfile().organization.modules.includes('planning');
+  const openTimesheet = useOpenTimesheet();
+  const { memberId, displayName, clockedInAt, leave, work } = member;
+
+  function describeMember(): string {
+    if (leave) return describeLeave(leave, format);
+    if (!work) return joinParts(getSiteName(member.siteId), hasPlanning && t('attendance.work.none'));
+    return clockedInAt ? describeWork(work, generatedAt, format) : describeActivity(work, format);
+  }
+
+  return (
+    <ListRow
+      title={displayName}
+      subtitle={describeMember()}
+      leading={<Avatar name={displayName} size={44} />}
+      trailing={
+        <View className="max-w-[40%] items-end gap-1">
+          {clockedInAt ? (
+            <Text variant="heading" isTabular>
+              {format.formatTime(clockedInAt)}
+            </Text>
+          ) : (
+            work && <Tag label={t('attendance.plannedAt', { time: format.formatTime(work.startAt) })} />
+          )}
+          {member.manual && <Tag tone="warning" label={t('clock.manual')} />}
+        </View>
+      }
+      onPress={() => openTimesheet(memberId, clockedInAt ?? generatedAt)}
+    />
+  );
+}
