@@ -1008,6 +1008,18 @@ components:
         - pendingLeaveCount
         - overdueReviewLists
       type: object
+    BoardLeave:
+      additionalProperties: false
+      properties:
+        lastDate:
+          format: date
+          type: string
+        partDayMin:
+          format: int64
+          type: integer
+      required:
+        - lastDate
+      type: object
     BoardMember:
       additionalProperties: false
       properties:
@@ -1019,9 +1031,8 @@ components:
           type: string
         displayName:
           type: string
-        leaveUntil:
-          format: date
-          type: string
+        leave:
+          $ref: "#/components/schemas/BoardLeave"
         manual:
           type: boolean
         memberId:
@@ -1032,6 +1043,7 @@ components:
           type: string
         work:
           $ref: "#/components/schemas/BoardWork"
+          description: The work nearest to generatedAt; in notIn, the first assignment.
       required:
         - memberId
         - displayName
@@ -1056,13 +1068,22 @@ components:
             uk:
               type: string
           type: object
+        endAt:
+          format: date-time
+          type: string
+        isLogged:
+          description: False for an assignment, which the member may not be following.
+          type: boolean
         locationName:
           type: string
-        plannedStart:
-          description: A local time such as 07:00. Absent for work that was logged without being planned.
+        startAt:
+          format: date-time
           type: string
       required:
         - activityName
+        - startAt
+        - endAt
+        - isLogged
       type: object
     BriefingInput:
       additionalProperties: false
@@ -3369,7 +3390,7 @@ components:
         - minutes
         - grantedMin
       type: object
-    LeaveLedgerEntry:
+    LeaveLedgerItem:
       additionalProperties: false
       properties:
         actorName:
@@ -3381,13 +3402,17 @@ components:
           description: The balance after this entry.
           format: int64
           type: integer
+        canReverse:
+          type: boolean
         date:
-          description: The first date of the leave, the start of the week that earned time off in lieu, or the date of an adjustment.
+          description: The first date of the leave, the start of the week that earned time off in lieu, or the date of an adjustment. A reversal has the date of the entry that it reverses.
           format: date
           type: string
         id:
           format: int64
           type: integer
+        isReversed:
+          type: boolean
         kind:
           enum:
             - grant
@@ -3397,6 +3422,7 @@ components:
             - correction
             - expiry
             - payout
+            - reversal
           type: string
         leaveTypeId:
           format: uuid
@@ -3414,6 +3440,9 @@ components:
           format: uuid
           type: string
       required:
+        - actorName
+        - isReversed
+        - canReverse
         - id
         - memberId
         - leaveTypeId
@@ -3422,7 +3451,6 @@ components:
         - balanceMin
         - date
         - note
-        - actorName
         - at
       type: object
     LeaveQuote:
@@ -3804,6 +3832,15 @@ components:
         - createdAt
         - rejectionReason
         - cancellationReason
+      type: object
+    LeaveReversalInput:
+      additionalProperties: false
+      properties:
+        reason:
+          maxLength: 500
+          type: string
+      required:
+        - reason
       type: object
     LeaveType:
       additionalProperties: false
@@ -4373,12 +4410,12 @@ components:
       required:
         - items
       type: object
-    PageLeaveLedgerEntry:
+    PageLeaveLedgerItem:
       additionalProperties: false
       properties:
         items:
           items:
-            $ref: "#/components/schemas/LeaveLedgerEntry"
+            $ref: "#/components/schemas/LeaveLedgerItem"
           type: array
         nextCursor:
           description: Absent on the last page.
@@ -4781,6 +4818,7 @@ components:
       additionalProperties: false
       properties:
         count:
+          description: At most 100.
           format: int64
           type: integer
       required:
@@ -5131,12 +5169,14 @@ components:
             - hours.period_too_long
             - hours.timesheet_changed
             - knowledge.stale_edit
+            - leave.after_deactivation
             - leave.already_decided
             - leave.deduction_over_balance
             - leave.duplicate_holiday
             - leave.end_before_start
             - leave.insufficient_balance
             - leave.no_working_time
+            - leave.not_reversible
             - leave.nothing_to_deduct
             - leave.overlap
             - leave.part_day_on_range
@@ -10133,6 +10173,41 @@ paths:
       tags:
         - Leave
       x-permission: leave.request
+  /leave-ledger/{entryId}/reversal:
+    post:
+      operationId: reverseLeaveAdjustment
+      parameters:
+        - in: path
+          name: entryId
+          required: true
+          schema:
+            format: int64
+            type: integer
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LeaveReversalInput"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Empty"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      tags:
+        - Leave
+        - Timesheets
+      x-permission: leave.administer
   /leave-quote:
     get:
       operationId: getLeaveQuote
@@ -10267,6 +10342,7 @@ paths:
         - Approvals
         - Board
         - Plans
+        - Timesheets
       x-permission: leave.request
   /leave-requests/{requestId}:
     get:
@@ -10326,6 +10402,7 @@ paths:
         - Approvals
         - Board
         - Plans
+        - Timesheets
       x-permission: leave.manage
   /leave-requests/{requestId}/cancellation:
     post:
@@ -10363,6 +10440,7 @@ paths:
         - Approvals
         - Board
         - Plans
+        - Timesheets
       x-permission: leave.request
   /leave-requests/{requestId}/rejection:
     post:
@@ -10400,6 +10478,7 @@ paths:
         - Approvals
         - Board
         - Plans
+        - Timesheets
       x-permission: leave.manage
   /leave-types:
     get:
@@ -10556,7 +10635,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/PageLeaveLedgerEntry"
+                $ref: "#/components/schemas/PageLeaveLedgerItem"
           description: OK
         default:
           content:
@@ -11313,6 +11392,7 @@ paths:
         - Approvals
         - Board
         - Plans
+        - Timesheets
       x-permission: leave.manage
   /members/{memberId}/reactivation:
     post:

@@ -30,7 +30,7 @@ export function MemberRow({ member, generatedAt }: { member: BoardMember; genera
       subtitle={describeMember()}
       leading={<Avatar name={displayName} size={44} />}
       trailing={
-        <View className="max-w-[40%] items-end gap-1">
+        <View className="items-end gap-1">
           {clockedInAt ? (
             <Text variant="heading" isTabular>
               {format.formatTime(clockedInAt)}

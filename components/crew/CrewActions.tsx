@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { MissedFinishSheet } from '@/components/clock';
 import { Button, Columns, useAction } from '@/components/common';
@@ -32,18 +31,17 @@ export function CrewActions({ members, isScanned = false, onClocked }: CrewActio
   return (
     <>
       {permissions.includes('time.manage') && (
-        <View className="flex-row gap-2">
+        <Columns>
           {(['in', 'out'] as const).map((kind) => (
             <Button
               key={kind}
               label={`${t(`clock.action.${kind}`)} (${countAffected(kind)})`}
               variant={kind === mainKind ? 'primary' : 'secondary'}
-              className="flex-1"
               isDisabled={countAffected(kind) === 0 || clocking.isRunning}
               onPress={() => clocking.run(kind)}
             />
           ))}
-        </View>
+        </Columns>
       )}
       <Columns>
         {permissions.includes('planning.manage') && (

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button, ReasonSheet, showSuccess, useAction } from '@/components/common';
+import { Button, Columns, ReasonSheet, showSuccess, useAction } from '@/components/common';
 import {
   useApproveLeaveRequestMutation,
   useRejectLeaveRequestMutation,
@@ -28,9 +27,11 @@ export function DecisionButtons({ request }: { request: LeaveRequestSummary }) {
     showSuccess(t('leave.rejectedToast'));
   };
   return (
-    <View className="flex-row gap-2.5">
-      <Button label={t('leave.reject')} variant="outline" className="flex-1" onPress={() => setIsRejecting(true)} />
-      <Button label={t('leave.approve')} className="flex-1" isLoading={approval.isRunning} onPress={approval.run} />
+    <>
+      <Columns>
+        <Button label={t('leave.reject')} variant="outline" onPress={() => setIsRejecting(true)} />
+        <Button label={t('leave.approve')} isLoading={approval.isRunning} onPress={approval.run} />
+      </Columns>
       {isRejecting && (
         <ReasonSheet
           title={t('leave.rejectTitle')}
@@ -40,6 +41,6 @@ export function DecisionButtons({ request }: { request: LeaveRequestSummary }) {
           onClose={() => setIsRejecting(false)}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -922,6 +922,17 @@ const injectedRtkApi = api
         }),
         providesTags: ["Leave"],
       }),
+      reverseLeaveAdjustment: build.mutation<
+        ReverseLeaveAdjustmentApiResponse,
+        ReverseLeaveAdjustmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leave-ledger/${queryArg.entryId}/reversal`,
+          method: "POST",
+          body: queryArg.leaveReversalInput,
+        }),
+        invalidatesTags: ["Leave", "Timesheets"],
+      }),
       getLeaveQuote: build.query<GetLeaveQuoteApiResponse, GetLeaveQuoteApiArg>(
         {
           query: (queryArg) => ({
@@ -958,7 +969,13 @@ const injectedRtkApi = api
             method: "POST",
             body: queryArg.leaveRequestInput,
           }),
-          invalidatesTags: ["Leave", "Approvals", "Board", "Plans"],
+          invalidatesTags: [
+            "Leave",
+            "Approvals",
+            "Board",
+            "Plans",
+            "Timesheets",
+          ],
         },
       ),
       getLeaveRequest: build.query<
@@ -976,7 +993,7 @@ const injectedRtkApi = api
           url: `/leave-requests/${queryArg.requestId}/approval`,
           method: "POST",
         }),
-        invalidatesTags: ["Leave", "Approvals", "Board", "Plans"],
+        invalidatesTags: ["Leave", "Approvals", "Board", "Plans", "Timesheets"],
       }),
       cancelLeaveRequest: build.mutation<
         CancelLeaveRequestApiResponse,
@@ -987,7 +1004,7 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.leaveReasonInput,
         }),
-        invalidatesTags: ["Leave", "Approvals", "Board", "Plans"],
+        invalidatesTags: ["Leave", "Approvals", "Board", "Plans", "Timesheets"],
       }),
       rejectLeaveRequest: build.mutation<
         RejectLeaveRequestApiResponse,
@@ -998,7 +1015,7 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.leaveReasonInput,
         }),
-        invalidatesTags: ["Leave", "Approvals", "Board", "Plans"],
+        invalidatesTags: ["Leave", "Approvals", "Board", "Plans", "Timesheets"],
       }),
       listLeaveTypes: build.query<
         ListLeaveTypesApiResponse,
@@ -1276,7 +1293,7 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.leaveRequestInput,
         }),
-        invalidatesTags: ["Leave", "Approvals", "Board", "Plans"],
+        invalidatesTags: ["Leave", "Approvals", "Board", "Plans", "Timesheets"],
       }),
       reactivateMember: build.mutation<
         ReactivateMemberApiResponse,
@@ -2436,6 +2453,11 @@ export type ListLeaveBalancesApiArg = {
   /** A member whom the caller supervises. Defaults to the caller. */
   memberId?: string;
 };
+export type ReverseLeaveAdjustmentApiResponse = /** status 200 OK */ Empty;
+export type ReverseLeaveAdjustmentApiArg = {
+  entryId: number;
+  leaveReversalInput: LeaveReversalInput;
+};
 export type GetLeaveQuoteApiResponse = /** status 200 OK */ LeaveQuote;
 export type GetLeaveQuoteApiArg = {
   /** A member whom the caller supervises. Defaults to the caller. */
@@ -2494,7 +2516,7 @@ export type ListMemberLeaveBalancesApiArg = {
   leaveTypeId: string;
 };
 export type ListLeaveLedgerApiResponse =
-  /** status 200 OK */ PageLeaveLedgerEntry;
+  /** status 200 OK */ PageLeaveLedgerItem;
 export type ListLeaveLedgerApiArg = {
   leaveTypeId: string;
   /** A member whom the caller supervises. Defaults to the caller. */
@@ -2995,12 +3017,14 @@ export type Problem = {
     | "hours.period_too_long"
     | "hours.timesheet_changed"
     | "knowledge.stale_edit"
+    | "leave.after_deactivation"
     | "leave.already_decided"
     | "leave.deduction_over_balance"
     | "leave.duplicate_holiday"
     | "leave.end_before_start"
     | "leave.insufficient_balance"
     | "leave.no_working_time"
+    | "leave.not_reversible"
     | "leave.nothing_to_deduct"
     | "leave.overlap"
     | "leave.part_day_on_range"
@@ -3674,6 +3698,10 @@ export type BoardAttention = {
   pendingLeaveCount: number;
   pendingTimesheetCount: number;
 };
+export type BoardLeave = {
+  lastDate: string;
+  partDayMin?: number;
+};
 export type BoardWork = {
   activityName: {
     en?: string;
@@ -3683,18 +3711,21 @@ export type BoardWork = {
     ro?: string;
     uk?: string;
   };
+  endAt: string;
+  /** False for an assignment, which the member may not be following. */
+  isLogged: boolean;
   locationName?: string;
-  /** A local time such as 07:00. Absent for work that was logged without being planned. */
-  plannedStart?: string;
+  startAt: string;
 };
 export type BoardMember = {
   areaId?: string;
   clockedInAt?: string;
   displayName: string;
-  leaveUntil?: string;
+  leave?: BoardLeave;
   manual: boolean;
   memberId: string;
   siteId?: string;
+  /** The work nearest to generatedAt; in notIn, the first assignment. */
   work?: BoardWork;
 };
 export type OnSiteBoard = {
@@ -4418,6 +4449,9 @@ export type LeaveBalanceSummary = {
   minutes: number;
   pendingMin: number;
 };
+export type LeaveReversalInput = {
+  reason: string;
+};
 export type LeaveRequestDay = {
   date: string;
   minutes: number;
@@ -4537,14 +4571,16 @@ export type LeaveBalance = {
   memberId: string;
   minutes: number;
 };
-export type LeaveLedgerEntry = {
+export type LeaveLedgerItem = {
   actorName: string;
   at: string;
   /** The balance after this entry. */
   balanceMin: number;
-  /** The first date of the leave, the start of the week that earned time off in lieu, or the date of an adjustment. */
+  canReverse: boolean;
+  /** The first date of the leave, the start of the week that earned time off in lieu, or the date of an adjustment. A reversal has the date of the entry that it reverses. */
   date: string;
   id: number;
+  isReversed: boolean;
   kind:
     | "grant"
     | "leave"
@@ -4552,7 +4588,8 @@ export type LeaveLedgerEntry = {
     | "toil"
     | "correction"
     | "expiry"
-    | "payout";
+    | "payout"
+    | "reversal";
   leaveTypeId: string;
   memberId: string;
   /** Negative for a deduction. */
@@ -4560,8 +4597,8 @@ export type LeaveLedgerEntry = {
   note: string;
   requestId?: string;
 };
-export type PageLeaveLedgerEntry = {
-  items: LeaveLedgerEntry[];
+export type PageLeaveLedgerItem = {
+  items: LeaveLedgerItem[];
   /** Absent on the last page. */
   nextCursor?: string;
 };
@@ -5422,6 +5459,7 @@ export type BulkApprovalInput = {
   timesheets: TimesheetReference[];
 };
 export type PendingTimesheetCount = {
+  /** At most 100. */
   count: number;
 };
 export type ReceivedUpdate = {
@@ -5581,6 +5619,7 @@ export const {
   useLazyGetPendingLeaveCountQuery,
   useListLeaveBalancesQuery,
   useLazyListLeaveBalancesQuery,
+  useReverseLeaveAdjustmentMutation,
   useGetLeaveQuoteQuery,
   useLazyGetLeaveQuoteQuery,
   useListLeaveRequestsQuery,

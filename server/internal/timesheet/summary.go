@@ -142,8 +142,8 @@ func listPlannedDays(query *gorm.DB, actor *access.Principal, filter timeclock.S
 	if !actor.HasModule(access.PlanningModule) {
 		return nil, nil
 	}
-	err = query.Table("published_assignments, unnest(member_ids) AS member_id").Select("member_id, date, sum(duration_min) AS minutes").
-		Where("org_id = ? AND date BETWEEN ? AND ? AND member_ids && ? AND member_id = ANY(?)", actor.OrgID, filter.From, filter.To, filter.MemberIDs, filter.MemberIDs).
-		Group("member_id, date").Scan(&days).Error
+	err = query.Table("assignment_members own").Joins("JOIN published_assignments ON id = own.assignment_id").
+		Select("member_id, own.date, sum(duration_min) AS minutes").
+		Where("member_id = ANY(?) AND own.date BETWEEN ? AND ?", filter.MemberIDs, filter.From, filter.To).Group("member_id, own.date").Scan(&days).Error
 	return days, err
 }
