@@ -66,9 +66,9 @@ export function BatchDefaults({ summary, options, onChange }: BatchDefaultsProps
       {summary.needsReadyWeek && (
         <WeekField
           label={t('transfer.fields.readyWeek')}
-          value={options.defaultReadyWeek}
-          onChange={(defaultReadyWeek) => onChange({ defaultReadyWeek })}
-          onClear={() => onChange({ defaultReadyWeek: undefined })}
+          value={options.clearsReadyWeek ? undefined : (options.defaultReadyWeek ?? summary.defaultReadyWeek)}
+          onChange={(defaultReadyWeek) => onChange({ defaultReadyWeek, clearsReadyWeek: false })}
+          onClear={() => onChange({ defaultReadyWeek: undefined, clearsReadyWeek: true })}
         />
       )}
       {isSheetOpen && (

@@ -32,7 +32,7 @@ function ImportProgress({ percent }: { percent: number }) {
         <EmptyState
           isCompact
           picture={inboxTray}
-          title={t('transfer.importing')}
+          title={percent === 0 ? t('transfer.reading') : t('transfer.importing')}
           message={t('transfer.allOrNothing')}
         />
         <ProgressBar value={percent} total={100} />
@@ -49,7 +49,7 @@ export function PreviewStep({ draft, summary, percent, errorMessage, onChange, o
   if (percent !== undefined) return <ImportProgress percent={percent} />;
 
   const { options, error, isLoading } = draft;
-  const { created, changed, newProducts, newLocations, newAreas, reducedForecasts, refusedCount } = summary;
+  const { created, changed, newProducts, newLocations, newAreas, newStages, reducedForecasts, refusedCount } = summary;
   const hasChanges = [created, changed, newProducts, newLocations].some((list) => list.count > 0);
   const ignoredHeaders = summary.columns.flatMap(({ header, field }) => (field === 'ignored' && header ? header : []));
   const footer = error ? (
@@ -86,8 +86,8 @@ export function PreviewStep({ draft, summary, percent, errorMessage, onChange, o
         <SwitchField
           label={t('transfer.preview.keepForecasts')}
           hint={t('transfer.preview.keepForecastsHint')}
-          value={options.keepsForecasts ?? false}
-          onChange={(keepsForecasts) => onChange({ keepsForecasts })}
+          value={options.forecasts ? options.forecasts === 'keep' : summary.keepsForecasts}
+          onChange={(keepsForecasts) => onChange({ forecasts: keepsForecasts ? 'keep' : 'reduce' })}
         />
       )}
       <ChangeSection title={t('transfer.preview.changed')} list={changed} />
@@ -95,6 +95,7 @@ export function PreviewStep({ draft, summary, percent, errorMessage, onChange, o
       <ChangeSection title={t('transfer.preview.newProducts')} list={newProducts} />
       <ChangeSection title={t('transfer.preview.newLocations')} list={newLocations} />
       <ChangeSection title={t('transfer.preview.newAreas')} list={newAreas} />
+      <ChangeSection title={t('transfer.preview.newStages')} list={newStages} />
       {ignoredHeaders.length > 0 && (
         <Notice tone="info" title={t('transfer.preview.ignoredColumns')} message={ignoredHeaders.join(', ')} />
       )}

@@ -28,7 +28,9 @@ const summary: ImportSummary = {
   newProducts: emptyList,
   newLocations: emptyList,
   newAreas: emptyList,
+  newStages: emptyList,
   reducedForecasts: emptyList,
+  keepsForecasts: false,
   needsReadyWeek: false,
   createdMemberIds: [],
 };

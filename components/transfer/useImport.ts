@@ -1,10 +1,9 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showError, showSuccess, useAction, useServices, useSocketEvent, useToday } from '@/components/common';
+import { showError, showSuccess, useAction, useServices, useSocketEvent } from '@/components/common';
 import { usePreviewImportMutation, useRunImportMutation, type ImportSummary } from '@/services/api';
 import type { PickedDocument } from '@/services/device/adapters';
-import { getWeekOfDate } from '@/utils/dates';
 
 import type { ImportKind } from './kinds';
 import { buildUpload, type ImportOptions } from './uploads';
@@ -26,7 +25,6 @@ export type ChangeOptions = (changes: Partial<ImportOptions>) => void;
 export function useImport(kind: ImportKind) {
   const { t } = useTranslation();
   const { documents } = useServices().adapters;
-  const currentWeek = getWeekOfDate(useToday());
   const [previewImport] = usePreviewImportMutation();
   const [runImport] = useRunImportMutation();
   const [draft, setDraft] = useState<ImportDraft>();
@@ -52,7 +50,7 @@ export function useImport(kind: ImportKind) {
       showError(t('common.errors.body_too_large', { limitMb: MAX_FILE_MEGABYTES }));
       return;
     }
-    void loadPreview(file, { kind, defaultReadyWeek: kind === 'batches' ? currentWeek : undefined });
+    void loadPreview(file, { kind });
   });
 
   const changeOptions: ChangeOptions = (changes) => {

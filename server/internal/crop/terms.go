@@ -14,7 +14,8 @@ import (
 	"growbench/server/internal/translation"
 )
 
-const maxTermLength = 40
+// MaxTermLength is the limit of a growth stage's or a reason's name, in characters.
+const MaxTermLength = 40
 
 //go:embed messages.json
 var messageFiles embed.FS
@@ -74,7 +75,7 @@ func (s *Service) ListTerms(ctx context.Context, actor *access.Principal) (terms
 
 // CreateTerm adds a growth stage or a reason, and returns all terms.
 func (s *Service) CreateTerm(ctx context.Context, actor *access.Principal, input CreateTermInput) (CropTerms, error) {
-	name, err := input.Name.TrimRequired("name", maxTermLength)
+	name, err := input.Name.TrimRequired("name", MaxTermLength)
 	if err != nil {
 		return CropTerms{}, err
 	}
@@ -96,7 +97,7 @@ func (s *Service) CreateTerm(ctx context.Context, actor *access.Principal, input
 
 // UpdateTerm edits a growth stage or a reason, and returns all terms.
 func (s *Service) UpdateTerm(ctx context.Context, actor *access.Principal, termID uuid.UUID, input UpdateTermInput) (CropTerms, error) {
-	name, err := input.Name.TrimRequired("name", maxTermLength)
+	name, err := input.Name.TrimRequired("name", MaxTermLength)
 	if err != nil {
 		return CropTerms{}, err
 	}

@@ -18,7 +18,7 @@ type Service struct {
 // NewService creates the service.
 func NewService(db *database.DB) *Service { return &Service{db: db} }
 
-// Export returns the sheets that can be imported again and, with history, a sheet for each of the organization's tables.
+// Export returns the sheets that can be imported again and, with history, sheets of the organization's other records.
 func (s *Service) Export(ctx context.Context, actor *access.Principal, includesHistory bool) (file endpoint.File, err error) {
 	err = s.db.Transact(ctx, func(ctx context.Context) error {
 		query := s.db.Use(ctx)
@@ -26,13 +26,17 @@ func (s *Service) Export(ctx context.Context, actor *access.Principal, includesH
 		if err := query.Exec("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY").Error; err != nil {
 			return err
 		}
-		sheets := buildImportableSheets(query, actor)
+		builder := &sheetBuilder{query: query, actor: actor}
+		sheets, err := builder.buildImportableSheets()
+		if err != nil {
+			return err
+		}
 		if includesHistory {
-			tableSheets, err := buildTableSheets(query, actor)
+			historySheets, err := builder.buildHistorySheets()
 			if err != nil {
 				return err
 			}
-			sheets = append(sheets, tableSheets...)
+			sheets = append(sheets, historySheets...)
 		}
 		file, err = spreadsheet.WriteXLSX("Growbench "+string(actor.Today()), sheets...)
 		return err

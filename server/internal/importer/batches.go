@@ -3,20 +3,16 @@ package importer
 import (
 	"cmp"
 	"context"
-	"fmt"
 	"slices"
 	"strings"
 	"time"
 
 	"github.com/google/uuid"
 
-	"growbench/server/internal/apperror"
 	"growbench/server/internal/calendar"
 	"growbench/server/internal/crop"
+	"growbench/server/internal/database"
 )
-
-// bulkSize is the number of rows that one step stores, which is also how often progress advances.
-const bulkSize = 1000
 
 // batchRow is an accepted row. Its location and stage ids are uuid.Nil when the cells are empty.
 type batchRow struct {
@@ -28,13 +24,11 @@ type batchRow struct {
 
 // planBatches reads a stock list: a row that matches a stored batch corrects it, and any other row creates one.
 func (p *plan) planBatches(ctx context.Context, records []*record) error {
-	terms, err := p.crop.ListTerms(ctx, p.actor)
-	if err != nil {
+	if err := p.loadStages(ctx); err != nil {
 		return err
 	}
-	stages := slices.DeleteFunc(terms.Stages, func(stage crop.GrowthStage) bool { return stage.ArchivedAt != nil })
-	var batches []crop.Batch
-	if err := p.db.Use(ctx).Where("org_id = ?", p.actor.OrgID).Order("normalized_code").Find(&batches).Error; err != nil {
+	batches, err := p.loadCandidateBatches(ctx, records)
+	if err != nil {
 		return err
 	}
 	batchesByCode := make(map[string]*crop.Batch, len(batches))
@@ -43,7 +37,7 @@ func (p *plan) planBatches(ctx context.Context, records []*record) error {
 	}
 	var rows []*batchRow
 	for _, r := range records {
-		if row := p.readBatch(r, stages, batchesByCode); r.refusal == nil {
+		if row := p.readBatch(r, batchesByCode); r.refusal == nil {
 			rows = append(rows, row)
 		}
 	}
@@ -55,7 +49,7 @@ func (p *plan) planBatches(ctx context.Context, records []*record) error {
 			p.addBatchUpdate(row)
 		} else if row.input.Quantity == 0 {
 			p.summary.UnchangedCount++
-		} else if p.applyBatchDefaults(row, stages); row.refusal == nil {
+		} else if p.applyBatchDefaults(row); row.refusal == nil {
 			p.summary.Created.add(row.change)
 			inputs = append(inputs, row.input)
 		}
@@ -66,32 +60,59 @@ func (p *plan) planBatches(ctx context.Context, records []*record) error {
 	// Batches with a code go first, so that no generated code takes one of theirs.
 	slices.SortStableFunc(inputs, func(left, right crop.CreateBatchInput) int { return min(len(right.Code), 1) - min(len(left.Code), 1) })
 	for chunk := range slices.Chunk(inputs, bulkSize) {
-		addCall(p, p.crop.CreateBatches, chunk)
+		p.addStep(len(chunk), func(ctx context.Context) error {
+			_, err := p.crop.CreateBatches(ctx, p.actor, chunk)
+			return err
+		})
 	}
 	return nil
 }
 
-func (p *plan) readBatch(r *record, stages []crop.GrowthStage, batchesByCode map[string]*crop.Batch) *batchRow {
+// loadCandidateBatches returns the batches that a row could match: by its code or, when it has none, by its product.
+func (p *plan) loadCandidateBatches(ctx context.Context, records []*record) (batches []crop.Batch, err error) {
+	var codes database.TextArray[string]
+	var productIDs database.UUIDArray
+	for _, r := range records {
+		if code := r.getText("batchCode"); code != "" {
+			codes = append(codes, crop.NormalizeSearchText(code))
+			continue
+		}
+		if product := p.productsBySKU[strings.ToLower(r.getText("sku"))]; product != nil {
+			productIDs = append(productIDs, product.ID)
+		}
+		for _, product := range p.productsByName[normalizeName(r.getText("product"), r.getText("size"))] {
+			productIDs = append(productIDs, product.ID)
+		}
+	}
+	err = p.db.Use(ctx).Omit("org_id", "ancestor_ids", "photo_key", "search_text", "last_event_id", "allocated_qty").
+		Where("org_id = ? AND (normalized_code = ANY(?) OR product_id = ANY(?))", p.actor.OrgID, codes, productIDs.Unique()).
+		Order("normalized_code").Find(&batches).Error
+	return batches, err
+}
+
+func (p *plan) readBatch(r *record, batchesByCode map[string]*crop.Batch) *batchRow {
 	product := p.readProduct(r)
 	row := &batchRow{record: r, input: crop.CreateBatchInput{
 		ClientID: uuid.New(), Code: r.readText("batchCode"), Quantity: r.readRequiredInteger("quantity", 0, crop.MaxQuantity),
-		Stage: p.readStage(r, stages), SownOn: r.readDate("sownOn"), PottedOn: r.readDate("pottedOn"), ReadyWeek: r.readWeek("readyWeek"),
+		SownOn: r.readDate("sownOn"), PottedOn: r.readDate("pottedOn"), ReadyWeek: r.readWeek("readyWeek"),
 	}}
 	r.checkDateOrder(row.input.SownOn, row.input.PottedOn)
 	var location crop.Location
 	if name, code := r.readText("location"), r.readText("locationCode"); name != "" || code != "" {
 		location = p.findLocation(r, name, code)
 	}
-	if code := crop.NormalizeSearchText(row.input.Code); code != "" {
-		if row.stored = batchesByCode[code]; row.stored != nil && row.stored.ProductID != product.ID {
-			r.refuse("batchCode", errDifferentProduct)
-		}
+	code := crop.NormalizeSearchText(row.input.Code)
+	if row.stored = batchesByCode[code]; row.stored != nil && row.stored.ProductID != product.ID {
+		r.refuse("batchCode", errDifferentProduct)
+	}
+	stageID := p.findStage(r, row.stored)
+	if code != "" {
 		r.claim("batchCode", code)
 	}
 	if r.refusal != nil {
 		return row
 	}
-	row.input.ProductID = p.ensureProduct(r, product, &p.summary.NewProducts).ID
+	row.input.ProductID, row.input.Stage = p.ensureProduct(r, product, &p.summary.NewProducts).ID, p.ensureStage(r, stageID)
 	if location.Name != "" {
 		row.input.LocationID = p.ensureLocation(r, location, &p.summary.NewLocations).ID
 	}
@@ -109,37 +130,23 @@ func (r *record) checkDateOrder(sownOn, pottedOn *calendar.Date) bool {
 	return r.refusal == nil
 }
 
-func (p *plan) readStage(r *record, stages []crop.GrowthStage) uuid.UUID {
-	text := normalizeName(r.readText("stage"))
-	if text == "" {
-		return uuid.Nil
-	}
-	var choices []string
-	for _, stage := range stages {
-		for _, name := range stage.Name {
-			if normalizeName(name) == text {
-				return stage.ID
-			}
-		}
-		choices = append(choices, p.actor.Localize(stage.Name))
-	}
-	r.refuse("stage", errUnknownChoice.WithParameters(apperror.Parameters{"choices": strings.Join(choices, ", ")}))
-	return uuid.Nil
+// batchKey matches a row without a code to a stored batch. uuid.Nil matches any location, and anyQuantity any quantity.
+type batchKey struct {
+	productID, locationID uuid.UUID
+	quantity              int
 }
+
+const anyQuantity = -1
 
 // matchRowsWithoutCode pairs each such row with an active batch of its product and, when the row names one, its location.
 // Rows whose quantity is unchanged choose first, so that reordering a file changes nothing.
 func matchRowsWithoutCode(rows []*batchRow, batches []crop.Batch) {
-	formatKey := func(productID, locationID uuid.UUID, quantity int) string {
-		return fmt.Sprint(productID, locationID, quantity)
-	}
-	const anyQuantity = -1
-	candidates := newPool[crop.Batch]()
+	candidates := newPool[batchKey, crop.Batch]()
 	for index, batch := range batches {
 		// An empty batch matches only a row of 0, which would otherwise empty another batch on each import.
-		candidates.add(&batches[index], formatKey(batch.ProductID, batch.LocationID, batch.Quantity), formatKey(batch.ProductID, uuid.Nil, batch.Quantity))
+		candidates.add(&batches[index], batchKey{batch.ProductID, batch.LocationID, batch.Quantity}, batchKey{batch.ProductID, uuid.Nil, batch.Quantity})
 		if batch.Quantity > 0 {
-			candidates.add(&batches[index], formatKey(batch.ProductID, batch.LocationID, anyQuantity), formatKey(batch.ProductID, uuid.Nil, anyQuantity))
+			candidates.add(&batches[index], batchKey{batch.ProductID, batch.LocationID, anyQuantity}, batchKey{batch.ProductID, uuid.Nil, anyQuantity})
 		}
 	}
 	for _, row := range rows {
@@ -154,27 +161,33 @@ func matchRowsWithoutCode(rows []*batchRow, batches []crop.Batch) {
 			if pass.isExact {
 				quantity = row.input.Quantity
 			}
-			row.stored = candidates.take(formatKey(row.input.ProductID, row.input.LocationID, quantity))
+			row.stored = candidates.take(batchKey{row.input.ProductID, row.input.LocationID, quantity})
 		}
 	}
 }
 
-func (p *plan) applyBatchDefaults(row *batchRow, stages []crop.GrowthStage) {
+func (p *plan) applyBatchDefaults(row *batchRow) {
 	if row.input.LocationID == uuid.Nil {
 		location := p.findLocation(row.record, cmp.Or(strings.TrimSpace(p.options.DefaultLocation), FormatTitle(p.actor.DefaultLanguage, "defaultPlace")), "")
 		p.summary.DefaultLocation, row.input.LocationID = location.Name, p.ensureLocation(row.record, location, &p.summary.NewLocations).ID
 	}
 	if row.input.ReadyWeek == nil {
-		p.summary.NeedsReadyWeek = true
-		if p.options.DefaultReadyWeek != "" {
-			row.input.ReadyWeek, row.change.Week = &p.options.DefaultReadyWeek, &p.options.DefaultReadyWeek
-		}
+		week := p.chooseDefaultReadyWeek()
+		p.summary.NeedsReadyWeek, p.summary.DefaultReadyWeek, row.input.ReadyWeek, row.change.Week = true, week, week, week
 	}
-	if row.input.Stage == uuid.Nil {
-		row.input.Stage = stages[0].ID
-		if row.input.ReadyWeek != nil && *row.input.ReadyWeek <= p.parser.currentWeek {
-			row.input.Stage = stages[len(stages)-1].ID
-		}
+	row.input.Stage = cmp.Or(row.input.Stage, p.chooseDefaultStage(row.input.ReadyWeek))
+}
+
+// chooseDefaultReadyWeek takes a plain stock list for plants that are ready now.
+// In a file that has ready weeks, an empty cell means that the week is not known.
+func (p *plan) chooseDefaultReadyWeek() *calendar.Week {
+	switch {
+	case p.options.DefaultReadyWeek != "":
+		return &p.options.DefaultReadyWeek
+	case p.options.ClearsReadyWeek || p.hasColumn("readyWeek"):
+		return nil
+	default:
+		return &p.parser.currentWeek
 	}
 }
 
@@ -203,7 +216,7 @@ func (p *plan) addBatchUpdate(row *batchRow) {
 	}
 	row.change.Detail = stored.Code
 	p.summary.Changed.add(row.change)
-	p.steps = append(p.steps, func(ctx context.Context) error {
+	p.addStep(updateCost*max(len(events), 1), func(ctx context.Context) error {
 		for _, event := range events {
 			event.ClientID, event.BaseUpdatedAt = uuid.New(), formatVersion(stored)
 			result, err := p.crop.RecordEvent(ctx, p.actor, stored.ID, event)

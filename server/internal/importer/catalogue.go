@@ -20,7 +20,7 @@ func (p *plan) planProducts(_ context.Context, records []*record) error {
 		product.UnitsPerTray = cmp.Or(r.readInteger("unitsPerTray", 1, maxUnitsPerTray), stored.UnitsPerTray)
 		product.IconName = cmp.Or(r.readText("picture"), stored.IconName)
 		product.SKU = cmp.Or(stored.SKU, r.readText("sku"))
-		if name, size := cmp.Or(r.readName("product"), stored.Name), r.readText("size"); normalizeName(name, size) != normalizeName(stored.Name, stored.Size) {
+		if name, size := cmp.Or(r.readText("product"), stored.Name), r.readText("size"); normalizeName(name, size) != normalizeName(stored.Name, stored.Size) {
 			product.Name, product.Size = name, cmp.Or(size, stored.Size)
 		}
 		if product.SKU != "" {
@@ -40,7 +40,7 @@ func (p *plan) planProducts(_ context.Context, records []*record) error {
 
 func (p *plan) planLocations(_ context.Context, records []*record) error {
 	for _, r := range records {
-		name, code, areaName := r.readName("location"), r.readText("locationCode"), r.readText("area")
+		name, code, areaName := r.readName("location", "locationCode"), r.readText("locationCode"), r.readText("area")
 		if name == "" && code == "" {
 			requireValue[string](r, "location", nil)
 		}
@@ -50,7 +50,7 @@ func (p *plan) planLocations(_ context.Context, records []*record) error {
 			continue
 		}
 		location := stored
-		if areaName != "" {
+		if areaName != "" && normalizeName(areaName) != p.archivedAreaNames[stored.AreaID] {
 			location.AreaID = p.ensureArea(r, areaName)
 		}
 		if stored.ID == uuid.Nil {

@@ -17,12 +17,14 @@ import (
 
 // directory finds the areas, products and locations that rows name, those that the plan will create included.
 type directory struct {
-	areaIDsByName   map[string]uuid.UUID
-	productsByID    map[uuid.UUID]*crop.Product
-	productsBySKU   map[string]*crop.Product
-	productsByName  map[string][]*crop.Product
-	locationsByCode map[string]*crop.Location
-	locationsByName map[string][]*crop.Location
+	areaIDsByName map[string]uuid.UUID
+	// archivedAreaNames are by id. A record that is still in such an area stays there.
+	archivedAreaNames map[uuid.UUID]string
+	productsByID      map[uuid.UUID]*crop.Product
+	productsBySKU     map[string]*crop.Product
+	productsByName    map[string][]*crop.Product
+	locationsByCode   map[string]*crop.Location
+	locationsByName   map[string][]*crop.Location
 	// firstProductsBySKU holds each SKU's product as the file first spelled it.
 	firstProductsBySKU map[string]crop.Product
 	// reservedLocationCodes are those that some row may name, which a generated code must not take.
@@ -38,7 +40,7 @@ func normalizeName(parts ...string) string {
 
 func (p *plan) loadDirectory(ctx context.Context, rows []spreadsheet.Row) error {
 	p.directory = directory{
-		areaIDsByName: map[string]uuid.UUID{}, productsByID: map[uuid.UUID]*crop.Product{},
+		areaIDsByName: map[string]uuid.UUID{}, archivedAreaNames: map[uuid.UUID]string{}, productsByID: map[uuid.UUID]*crop.Product{},
 		productsBySKU: map[string]*crop.Product{}, productsByName: map[string][]*crop.Product{},
 		locationsByCode: map[string]*crop.Location{}, locationsByName: map[string][]*crop.Location{},
 		firstProductsBySKU: map[string]crop.Product{}, reservedLocationCodes: map[string]bool{strings.ToLower(p.options.DefaultLocation): true},
@@ -56,6 +58,8 @@ func (p *plan) loadDirectory(ctx context.Context, rows []spreadsheet.Row) error 
 	for _, area := range areas {
 		if area.ArchivedAt == nil {
 			p.areaIDsByName[normalizeName(area.Name)] = area.ID
+		} else {
+			p.archivedAreaNames[area.ID] = normalizeName(area.Name)
 		}
 	}
 	products, err := p.crop.ListProducts(ctx, p.actor)
@@ -77,10 +81,8 @@ func (d directory) indexProduct(product *crop.Product) {
 	if product.SKU != "" {
 		d.productsBySKU[strings.ToLower(product.SKU)] = product
 	}
-	if product.ArchivedAt == nil {
-		name := normalizeName(product.Name, product.Size)
-		d.productsByName[name] = append(d.productsByName[name], product)
-	}
+	name := normalizeName(product.Name, product.Size)
+	d.productsByName[name] = append(d.productsByName[name], product)
 }
 
 func (d directory) indexLocation(location *crop.Location) {
@@ -104,7 +106,7 @@ func (p *plan) ensureArea(r *record, name string) uuid.UUID {
 
 // readProduct returns the stored product that the row names, or a new one without an id, for ensureProduct.
 func (p *plan) readProduct(r *record) crop.Product {
-	named := crop.Product{Name: r.readName("product"), Size: r.readText("size"), SKU: r.readText("sku")}
+	named := crop.Product{Name: r.readName("product", "sku", "batchCode"), Size: r.readText("size"), SKU: r.readText("sku")}
 	p.checkSKU(r, named)
 	if stored := p.productsBySKU[strings.ToLower(named.SKU)]; stored != nil {
 		if stored.ArchivedAt != nil {
@@ -121,13 +123,16 @@ func (p *plan) readProduct(r *record) crop.Product {
 	candidates := slices.DeleteFunc(slices.Clone(p.productsByName[normalizeName(named.Name, named.Size)]), func(product *crop.Product) bool {
 		return named.SKU != "" && product.SKU != ""
 	})
-	if len(candidates) > 1 {
+	candidates = narrowNamesakes(r, candidates, func(product *crop.Product) (uuid.UUID, bool) { return product.ID, product.ArchivedAt == nil })
+	if len(candidates) == 0 {
+		return named
+	}
+	if candidates[0].ArchivedAt != nil {
+		r.refuse("product", errArchivedRecord)
+	} else if len(candidates) > 1 {
 		r.refuse("product", errAmbiguousRecord)
 	}
-	if len(candidates) > 0 {
-		return *candidates[0]
-	}
-	return named
+	return *candidates[0]
 }
 
 // checkSKU refuses a row that gives an earlier row's SKU to another plant, which would be read as the first one.
@@ -146,7 +151,7 @@ func (p *plan) checkSKU(r *record, named crop.Product) {
 // ensureProduct plans to create a product that has no id yet, and lists it in created.
 func (p *plan) ensureProduct(r *record, product crop.Product, created *ImportChangeList) crop.Product {
 	if product.ID == uuid.Nil {
-		product.ID = uuid.New()
+		product.ID = r.generateID()
 		p.indexProduct(&product)
 		created.add(ImportChange{Row: r.row.Number, Label: product.FormatName(), Detail: product.SKU})
 		addCall(p, p.crop.CreateProduct, crop.CreateProductInput{ClientID: product.ID, ProductInput: toProductInput(product)})

@@ -29,13 +29,16 @@ var Kinds = []Kind{"members", "products", "locations", "batches", "forecasts", "
 
 // fieldsByKind is in the order of a template's columns. An alias that fits two fields goes to the earlier one.
 var fieldsByKind = map[Kind][]Field{
-	"members":     {"name", "lastName", "roles", "area", "startDate", "language", "contractHours", "workingHours", "payrollNumber"},
-	"products":    {"product", "size", "sku", "botanicalName", "unitsPerTray", "picture"},
+	"members":     {"name", "lastName", "roles", "area", "startDate", "language", "contractHours", "workingHours", "payrollNumber", "namesakeTag"},
+	"products":    {"product", "size", "sku", "botanicalName", "unitsPerTray", "picture", "namesakeTag"},
 	"locations":   {"location", "locationCode", "area"},
-	"batches":     {"batchCode", "product", "size", "sku", "quantity", "location", "locationCode", "stage", "sownOn", "pottedOn", "readyWeek"},
-	"forecasts":   {"product", "size", "sku", "week", "quantity"},
-	"commitments": {"customer", "product", "size", "sku", "week", "quantity", "type", "reference"},
+	"batches":     {"batchCode", "product", "size", "sku", "quantity", "location", "locationCode", "stage", "sownOn", "pottedOn", "readyWeek", "namesakeTag"},
+	"forecasts":   {"product", "size", "sku", "week", "quantity", "namesakeTag"},
+	"commitments": {"customer", "product", "size", "sku", "week", "quantity", "type", "reference", "assignedBatches", "namesakeTag"},
 }
+
+// fieldsOutsideTemplates are read when a file has them, but nobody needs to type them.
+var fieldsOutsideTemplates = []Field{"lastName", "assignedBatches", "namesakeTag"}
 
 var requiredFieldsByKind = map[Kind][]Field{
 	"members":     {"name"},
@@ -140,7 +143,7 @@ func FormatTitle(language translation.Language, key string) string {
 func BuildTemplate(kind Kind, language translation.Language) spreadsheet.Sheet {
 	sheet := spreadsheet.Sheet{Name: FormatTitle(language, string(kind))}
 	for _, field := range fieldsByKind[kind] {
-		if field != "lastName" {
+		if !slices.Contains(fieldsOutsideTemplates, field) {
 			sheet.Header = append(sheet.Header, FormatTitle(language, string(field)))
 		}
 	}

@@ -14,6 +14,9 @@ import (
 	"growbench/server/internal/importer"
 )
 
+// currentWeek is the week of apitest.StartTime, which a plain stock list gets as its ready week.
+const currentWeek = "2027-W05"
+
 const cleanStockList = "Batch code,Product,Quantity,Ready week\n00417,Salvia,1200,2027-W14\n00418,Érica,80,2027-W15\n"
 
 func encodeText(t *testing.T, textEncoding encoding.Encoding, text string) string {
@@ -96,7 +99,7 @@ func TestGroupedQuantityIsReadAndFractionIsRefused(t *testing.T) {
 
 	summary := createOrganization(t).PreviewImport("batches", "product;quantity\nSalvia;1.250\nThyme;12,5\n")
 
-	assert.Equal(t, []string{"Salvia||1250"}, formatChanges(summary.Created))
+	assert.Equal(t, []string{"Salvia|" + currentWeek + "|1250"}, formatChanges(summary.Created))
 	assert.Equal(t, []string{"3|quantity|12,5|transfer.not_whole"}, formatRefusals(summary))
 }
 
@@ -167,7 +170,7 @@ func TestQuoteInsideCellIsText(t *testing.T) {
 
 	summary := createOrganization(t).PreviewImport("batches", "product,size,qty\nSalvia,4\" pot,10\nThyme \"Silver\",,20\n")
 
-	assert.Equal(t, []string{`Salvia 4" pot||10`, `Thyme "Silver"||20`}, formatChanges(summary.Created))
+	assert.Equal(t, []string{`Salvia 4" pot|` + currentWeek + "|10", `Thyme "Silver"|` + currentWeek + "|20"}, formatChanges(summary.Created))
 }
 
 func TestUnclosedQuoteRefusesTheFile(t *testing.T) {
@@ -191,7 +194,7 @@ func TestUnknownHeadersBelowTitleCanBeMapped(t *testing.T) {
 	mapped := organization.PreviewImport("batches&columns=product,quantity,ignored", content)
 
 	assert.Equal(t, []importer.Field{"product", "quantity"}, proposed.MissingFields)
-	assert.Equal(t, []string{"Salvia||10"}, formatChanges(mapped.Created))
+	assert.Equal(t, []string{"Salvia|" + currentWeek + "|10"}, formatChanges(mapped.Created))
 }
 
 func TestTitleAboveSingleColumnIsNotItsHeader(t *testing.T) {

@@ -14,7 +14,7 @@ import (
 
 const maxFileMegabytes = 10
 
-var changedTags = []string{"Members", "Areas", "Products", "Locations", "Batches", "Availability", "Commitments"}
+var changedTags = []string{"Members", "Areas", "Products", "Locations", "CropTerms", "Batches", "Availability", "Commitments"}
 
 // importRequest carries the file in the part "file". The server keeps nothing between the preview and the import.
 type importRequest struct {

@@ -29,20 +29,21 @@ func (p *plan) planMembers(ctx context.Context, records []*record) error {
 		}
 	}
 	for _, r := range records {
-		name, number := strings.TrimSpace(r.readName("name")+" "+r.readText("lastName")), r.readText("payrollNumber")
+		name, number := strings.TrimSpace(r.readName("name", "roles")+" "+r.readText("lastName")), r.readText("payrollNumber")
 		if name == "" {
 			r.refuse("name", apperror.ErrRequired)
 		}
 		r.checkLength("name", name, maxLengthsByField["name"])
-		candidates := membersByNumber[number]
+		candidates := narrowNamesakes(r, membersByNumber[number], describeMember)
 		if len(candidates) == 0 {
 			// A namesake with another payroll number is another person.
 			candidates = slices.DeleteFunc(slices.Clone(membersByName[normalizeName(name)]), func(member organization.Member) bool {
 				return number != "" && member.PayrollNumber != ""
 			})
+			candidates = narrowNamesakes(r, candidates, describeMember)
 		}
 		stored := organization.Member{Roles: []access.Role{access.Worker}, StartDate: p.actor.Today()}
-		key := cmp.Or(number, "name:"+normalizeName(name))
+		key := cmp.Or(r.readNamesakeTag(), number, "name:"+normalizeName(name))
 		if len(candidates) > 1 {
 			r.refuse("name", errAmbiguousRecord)
 		} else if len(candidates) == 1 {
@@ -55,6 +56,10 @@ func (p *plan) planMembers(ctx context.Context, records []*record) error {
 		}
 	}
 	return nil
+}
+
+func describeMember(member organization.Member) (id uuid.UUID, isInUse bool) {
+	return member.ID, member.Active
 }
 
 func toMemberInput(member organization.Member) organization.MemberInput {
@@ -113,10 +118,10 @@ func (p *valueParser) parseWorkingWeek(text string) (workingMinutes []int32, err
 
 func (p *plan) readAreaNames(r *record) []string {
 	// The name of a stored area may itself contain a comma.
-	if text := r.readText("area"); p.areaIDsByName[normalizeName(text)] != uuid.Nil {
+	text, names := r.readText("area"), r.readList("area")
+	if len(names) > 1 && p.areaIDsByName[normalizeName(text)] != uuid.Nil {
 		return []string{text}
 	}
-	names := r.readList("area")
 	for _, name := range names {
 		r.checkLength("area", name, maxAreaNameLength)
 	}
@@ -125,7 +130,7 @@ func (p *plan) readAreaNames(r *record) []string {
 
 func (p *plan) addMember(r *record, stored organization.Member, input organization.MemberInput, areaNames []string) {
 	if len(areaNames) > 0 {
-		input.AreaIDs = nil
+		input.AreaIDs = slices.DeleteFunc(slices.Clone(stored.AreaIDs), func(id uuid.UUID) bool { return p.archivedAreaNames[id] == "" })
 		for _, name := range areaNames {
 			input.AreaIDs = append(input.AreaIDs, p.ensureArea(r, name))
 		}
@@ -140,7 +145,7 @@ func (p *plan) addMember(r *record, stored organization.Member, input organizati
 		addUpdate(p, !reflect.DeepEqual(input, toMemberInput(stored)), change, p.organizations.UpdateMember, stored.ID, input)
 		return
 	}
-	id := uuid.New()
+	id := r.generateID()
 	p.summary.Created.add(change)
 	p.summary.CreatedMemberIDs = append(p.summary.CreatedMemberIDs, id)
 	addCall(p, p.organizations.CreateMember, organization.CreateMemberInput{ClientID: id, MemberInput: input})

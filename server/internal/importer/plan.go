@@ -1,7 +1,7 @@
 package importer
 
 import (
-	"context"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -54,15 +54,15 @@ type ImportSummary struct {
 	NewProducts      ImportChangeList `json:"newProducts" doc:"Products that the rows name and that do not exist yet."`
 	NewLocations     ImportChangeList `json:"newLocations"`
 	NewAreas         ImportChangeList `json:"newAreas"`
+	NewStages        ImportChangeList `json:"newStages"`
 	ReducedForecasts ImportChangeList `json:"reducedForecasts"`
+	KeepsForecasts   bool             `json:"keepsForecasts" doc:"True when reducedForecasts is not applied."`
 
-	DefaultLocation  string      `json:"defaultLocation,omitempty" doc:"Present when a new batch has no location of its own."`
-	NeedsReadyWeek   bool        `json:"needsReadyWeek" doc:"True when a new batch has no ready week of its own."`
-	CreatedMemberIDs []uuid.UUID `json:"createdMemberIds"`
+	DefaultLocation  string         `json:"defaultLocation,omitempty" doc:"Present when a new batch has no location of its own."`
+	NeedsReadyWeek   bool           `json:"needsReadyWeek" doc:"True when a new batch has no ready week of its own."`
+	DefaultReadyWeek *calendar.Week `json:"defaultReadyWeek,omitempty" doc:"The ready week that such a batch gets."`
+	CreatedMemberIDs []uuid.UUID    `json:"createdMemberIds"`
 }
-
-// step is one call to a feature's service.
-type step func(ctx context.Context) error
 
 // plan turns rows into steps without writing anything, so that the preview and the import are the same code.
 type plan struct {
@@ -76,6 +76,7 @@ type plan struct {
 	summary   ImportSummary
 	steps     []step
 	rowsByKey map[string]int
+	stages    stageDirectory
 	directory
 }
 
@@ -85,23 +86,4 @@ func (p *plan) addRefusal(refusal ImportRefusal) {
 	}
 }
 
-// addCall adds a step that calls a service method and discards its result.
-func addCall[Input, Result any](p *plan, call func(context.Context, *access.Principal, Input) (Result, error), input Input) {
-	p.steps = append(p.steps, func(ctx context.Context) error {
-		_, err := call(ctx, p.actor, input)
-		return err
-	})
-}
-
-// addUpdate is addCall for a stored record, which is counted as changed, or as unchanged unless isChanged.
-func addUpdate[Input, Result any](p *plan, isChanged bool, change ImportChange, update func(context.Context, *access.Principal, uuid.UUID, Input) (Result, error), id uuid.UUID, input Input) {
-	if !isChanged {
-		p.summary.UnchangedCount++
-		return
-	}
-	p.summary.Changed.add(change)
-	p.steps = append(p.steps, func(ctx context.Context) error {
-		_, err := update(ctx, p.actor, id, input)
-		return err
-	})
-}
+func (p *plan) hasColumn(field Field) bool { return slices.Contains(p.fields, field) }

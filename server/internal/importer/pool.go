@@ -1,23 +1,23 @@
 package importer
 
 // pool matches rows that carry no identifier to stored records, each record at most once.
-type pool[Record any] struct {
-	recordsByKey map[string][]*Record
+type pool[Key comparable, Record any] struct {
+	recordsByKey map[Key][]*Record
 	isTaken      map[*Record]bool
 }
 
-func newPool[Record any]() pool[Record] {
-	return pool[Record]{recordsByKey: map[string][]*Record{}, isTaken: map[*Record]bool{}}
+func newPool[Key comparable, Record any]() pool[Key, Record] {
+	return pool[Key, Record]{recordsByKey: map[Key][]*Record{}, isTaken: map[*Record]bool{}}
 }
 
-func (p pool[Record]) add(record *Record, keys ...string) {
+func (p pool[Key, Record]) add(record *Record, keys ...Key) {
 	for _, key := range keys {
 		p.recordsByKey[key] = append(p.recordsByKey[key], record)
 	}
 }
 
 // take returns the first record under key that has not been taken under any key, or nil.
-func (p pool[Record]) take(key string) *Record {
+func (p pool[Key, Record]) take(key Key) *Record {
 	for len(p.recordsByKey[key]) > 0 {
 		record := p.recordsByKey[key][0]
 		p.recordsByKey[key] = p.recordsByKey[key][1:]

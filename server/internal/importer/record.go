@@ -47,30 +47,36 @@ func (r *record) checkLength(field Field, text string, maxLength int) {
 	}
 }
 
+// getText returns a cell without checking it.
+func (r *record) getText(field Field) string { return r.row.GetCell(r.findColumn(field)).Text }
+
 func (r *record) readText(field Field) string {
-	text := r.row.GetCell(r.findColumn(field)).Text
+	text := r.getText(field)
 	r.checkLength(field, text, cmp.Or(maxLengthsByField[field], defaultMaxLength))
 	return text
 }
 
 // readName is readText for the cell that names a record, which a total or a repeated header must not become.
-func (r *record) readName(field Field) string {
+// Neither has a value for one of recordOnlyFields, so a person named Suma or a customer named Total passes.
+func (r *record) readName(field Field, recordOnlyFields ...Field) string {
 	name := r.readText(field)
-	if _, isTotal := matchKey(name, "total"); isTotal || (name != "" && name == r.plan.header.GetCell(r.findColumn(field)).Text) {
+	isSummary := name != "" && (r.repeatsHeader(field) || isTotal(name))
+	if isSummary && !slices.ContainsFunc(recordOnlyFields, func(other Field) bool { return r.getText(other) != "" && !r.repeatsHeader(other) }) {
 		r.refuse(field, errSummaryRow)
 	}
 	return name
 }
 
-// readList splits a cell such as "Tunnels, Dispatch".
-func (r *record) readList(field Field) (items []string) {
-	for item := range strings.FieldsFuncSeq(r.readText(field), func(character rune) bool { return character == ',' || character == ';' }) {
-		if item = strings.TrimSpace(item); item != "" {
-			items = append(items, item)
-		}
-	}
-	return items
+func (r *record) repeatsHeader(field Field) bool {
+	return r.getText(field) == r.plan.header.GetCell(r.findColumn(field)).Text
 }
+
+func isTotal(name string) bool {
+	_, isFound := matchKey(name, "total")
+	return isFound
+}
+
+func (r *record) readList(field Field) []string { return parseList(r.readText(field)) }
 
 func readValue[Value any](r *record, index int, parse func(text string) (Value, error)) *Value {
 	text := r.row.GetCell(index).Value

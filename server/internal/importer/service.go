@@ -5,7 +5,6 @@ package importer
 import (
 	"context"
 	"slices"
-	"time"
 
 	"github.com/danielgtaylor/huma/v2"
 
@@ -19,8 +18,6 @@ import (
 	"growbench/server/internal/sales"
 	"growbench/server/internal/spreadsheet"
 )
-
-const progressInterval = 500 * time.Millisecond
 
 var kindRules = map[Kind]struct {
 	permission access.Permission
@@ -44,8 +41,9 @@ type ImportOptions struct {
 	ReadsDecimals    bool          `query:"readsDecimals" doc:"Read 1.250 as one and a quarter."`
 	WeekYear         int           `query:"weekYear" minimum:"2000" maximum:"2199" doc:"The year of weeks that have none."`
 	DefaultLocation  string        `query:"defaultLocation" maxLength:"120"`
-	DefaultReadyWeek calendar.Week `query:"defaultReadyWeek"`
-	KeepsForecasts   bool          `query:"keepsForecasts" doc:"New batches do not reduce forecasts."`
+	DefaultReadyWeek calendar.Week `query:"defaultReadyWeek" doc:"Absent means this week, or none when the file has a column of ready weeks."`
+	ClearsReadyWeek  bool          `query:"clearsReadyWeek" doc:"New batches without a ready week get none."`
+	Forecasts        string        `query:"forecasts" enum:"reduce,keep" doc:"What new batches do to forecasts. Absent means reduce, unless the workbook has a sheet of forecasts."`
 	SkipsRefusedRows bool          `query:"skipsRefusedRows"`
 }
 
@@ -92,19 +90,14 @@ func (s *Service) Import(ctx context.Context, actor *access.Principal, upload Up
 		case summary.RefusedCount > 0 && !options.SkipsRefusedRows:
 			return errRefusedRows
 		}
-		reportedAt := time.Now()
-		for index, runStep := range planned.steps {
-			if err := runStep(ctx); err != nil {
-				return err
-			}
-			if time.Since(reportedAt) > progressInterval {
-				reportedAt = time.Now()
-				progress := map[string]int{"percent": 100 * (index + 1) / len(planned.steps)}
-				// Waiting for a free connection here could deadlock, and a lost progress event does no harm.
-				go func() {
-					_ = realtime.Publish(outsideTransaction, realtime.FormatRoom(realtime.SessionRoom, actor.SessionID), "import:progress", progress)
-				}()
-			}
+		err = runSteps(ctx, planned.steps, func(percent int) {
+			// Waiting for a free connection here could deadlock, and a lost progress event does no harm.
+			go func() {
+				_ = realtime.Publish(outsideTransaction, realtime.FormatRoom(realtime.SessionRoom, actor.SessionID), "import:progress", map[string]int{"percent": percent})
+			}()
+		})
+		if err != nil {
+			return err
 		}
 		return realtime.PublishChange(s.db.Use(ctx), realtime.FormatRoom(realtime.OrganizationRoom, actor.OrgID), changedTags...)
 	})
@@ -142,8 +135,7 @@ func (s *Service) buildPlan(ctx context.Context, actor *access.Principal, upload
 func (p *plan) readTable(upload Upload) ([]spreadsheet.Row, error) {
 	options := p.options
 	table, err := spreadsheet.Read(upload.Name, upload.Content, spreadsheet.ReadOptions{Encoding: options.Encoding, IsPreferredSheet: func(name string) bool {
-		_, isNamedAfterKind := matchKey(name, options.Kind)
-		return name == options.Sheet || (options.Sheet == "" && isNamedAfterKind)
+		return name == options.Sheet || (options.Sheet == "" && isNamedAfter(name, options.Kind))
 	}})
 	if err != nil {
 		return nil, err
@@ -171,8 +163,17 @@ func (p *plan) readTable(upload Upload) ([]spreadsheet.Row, error) {
 		return nil, err
 	}
 	p.summary.SheetName, p.summary.SheetNames, p.summary.IsMonthFirst = table.SheetName, table.SheetNames, p.parser.isMonthFirst
+	// Forecasts that are listed beside the batches, as in an export, already leave those batches out.
+	p.summary.KeepsForecasts = options.Forecasts == "keep" || (options.Forecasts == "" && slices.ContainsFunc(table.SheetNames, func(name string) bool {
+		return isNamedAfter(name, "forecasts")
+	}))
 	p.summary.Columns, p.summary.MissingFields = describeColumns(p.header, rows, p.fields), listMissingFields(options.Kind, p.fields)
 	return rows, nil
+}
+
+func isNamedAfter(sheetName string, kind Kind) bool {
+	_, isFound := matchKey(sheetName, kind)
+	return isFound
 }
 
 func (p *plan) chooseFields() error {

@@ -18,9 +18,10 @@ const (
 	xlsxContentType = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 	byteOrderMark   = "\uFEFF"
 	// formulaPrefixes are the first characters that make a spreadsheet evaluate a CSV cell.
-	formulaPrefixes = "=+-@\t\r"
-	minColumnWidth  = 14
-	maxColumnWidth  = 50
+	formulaPrefixes  = "=+-@\t\r"
+	measuredRowCount = 100
+	minColumnWidth   = 14
+	maxColumnWidth   = 50
 )
 
 // Sheet is one table. A cell is a string, an int, an int64, a float64 or nil. A string always stays text.
@@ -29,7 +30,7 @@ type Sheet struct {
 	Name   string
 	Header []string
 	Rows   [][]any
-	// StreamRows, when set, adds the rows of an XLSX sheet that is too large to hold in Rows.
+	// StreamRows, when set, adds the rows of an XLSX sheet that is too large to hold in Rows. addRow may keep its argument.
 	StreamRows func(addRow func(row []any) error) error
 }
 
@@ -56,45 +57,73 @@ func addSheet(workbook *excelize.File, sheet Sheet) error {
 	if _, err := workbook.NewSheet(sheet.Name); err != nil {
 		return err
 	}
+	stream, err := workbook.NewStreamWriter(sheet.Name)
+	if err != nil {
+		return err
+	}
 	boldStyle, err := workbook.NewStyle(&excelize.Style{Font: &excelize.Font{Bold: true}})
 	if err != nil {
 		return err
 	}
-	writer, err := workbook.NewStreamWriter(sheet.Name)
-	if err != nil {
-		return err
-	}
-	if err := writer.SetPanes(&excelize.Panes{Freeze: true, YSplit: 1, TopLeftCell: "A2", ActivePane: "bottomLeft"}); err != nil {
-		return err
-	}
-	header := make([]any, len(sheet.Header))
-	for index, title := range sheet.Header {
-		header[index] = excelize.Cell{StyleID: boldStyle, Value: title}
-		if err := writer.SetColWidth(index+1, index+1, measureColumn(sheet, index)); err != nil {
-			return err
-		}
-	}
-	rowCount := 0
-	addRow := func(row []any) error {
-		rowCount++
-		return writer.SetRow("A"+strconv.Itoa(rowCount), row)
-	}
-	for _, row := range append([][]any{header}, sheet.Rows...) {
-		if err := addRow(row); err != nil {
-			return err
-		}
-	}
+	writer := &sheetWriter{sheet: sheet, stream: stream, boldStyle: boldStyle}
 	if sheet.StreamRows != nil {
-		if err := sheet.StreamRows(addRow); err != nil {
+		if err := sheet.StreamRows(writer.addRow); err != nil {
 			return err
 		}
 	}
-	return writer.Flush()
+	if writer.rowCount == 0 {
+		if err := writer.writeFirstRows(); err != nil {
+			return err
+		}
+	}
+	return stream.Flush()
+}
+
+// sheetWriter holds the first streamed rows back in sheet.Rows, because the column widths that they decide precede them in the file.
+type sheetWriter struct {
+	sheet     Sheet
+	stream    *excelize.StreamWriter
+	boldStyle int
+	rowCount  int
+}
+
+func (w *sheetWriter) addRow(row []any) error {
+	if w.rowCount > 0 {
+		return w.writeRow(row)
+	}
+	if w.sheet.Rows = append(w.sheet.Rows, row); len(w.sheet.Rows) < measuredRowCount {
+		return nil
+	}
+	return w.writeFirstRows()
+}
+
+func (w *sheetWriter) writeFirstRows() error {
+	if err := w.stream.SetPanes(&excelize.Panes{Freeze: true, YSplit: 1, TopLeftCell: "A2", ActivePane: "bottomLeft"}); err != nil {
+		return err
+	}
+	header := make([]any, len(w.sheet.Header))
+	for index, title := range w.sheet.Header {
+		header[index] = excelize.Cell{StyleID: w.boldStyle, Value: title}
+		if err := w.stream.SetColWidth(index+1, index+1, measureColumn(w.sheet, index)); err != nil {
+			return err
+		}
+	}
+	for _, row := range append([][]any{header}, w.sheet.Rows...) {
+		if err := w.writeRow(row); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (w *sheetWriter) writeRow(row []any) error {
+	w.rowCount++
+	return w.stream.SetRow("A"+strconv.Itoa(w.rowCount), row)
 }
 
 func measureColumn(sheet Sheet, index int) float64 {
 	width := len([]rune(sheet.Header[index]))
-	for _, row := range sheet.Rows[:min(len(sheet.Rows), 100)] {
+	for _, row := range sheet.Rows[:min(len(sheet.Rows), measuredRowCount)] {
 		if index < len(row) {
 			width = max(width, len([]rune(fmt.Sprint(row[index]))))
 		}
