@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/lib/pq"
 
 	"growbench/server/internal/access"
 	"growbench/server/internal/apperror"
@@ -61,11 +62,7 @@ func (s *Service) CreateBatches(ctx context.Context, actor *access.Principal, in
 		if batches, err = s.buildBatches(ctx, actor, inputs); err != nil {
 			return err
 		}
-		events := make([]BatchEvent, len(batches))
-		for index := range batches {
-			events[index] = newFirstEvent(actor, CreateEvent, &batches[index])
-		}
-		if err := s.insertBatches(ctx, batches, events); err != nil {
+		if err := s.insertCreatedBatches(ctx, actor, batches); err != nil {
 			return err
 		}
 		for index, input := range inputs {
@@ -132,7 +129,7 @@ func (s *Service) buildBatches(ctx context.Context, actor *access.Principal, inp
 		}
 		batch := Batch{
 			ID: input.ClientID, OrgID: actor.OrgID, ProductID: input.ProductID, LocationID: input.LocationID, Stage: input.Stage,
-			Quantity: input.Quantity, ReadyWeek: input.ReadyWeek, UpdatedAt: actor.Now, Revision: 1,
+			Quantity: input.Quantity, ReadyWeek: input.ReadyWeek, UpdatedAt: actor.Now, LastEventID: new(uuid.New()), Revision: 1,
 		}
 		if err := batch.setDates(input.SownOn, input.PottedOn); err != nil {
 			return nil, err
@@ -176,11 +173,31 @@ func (s *Service) fillBlankCodes(ctx context.Context, orgID uuid.UUID, codes []s
 	return nil
 }
 
-func (s *Service) insertBatches(ctx context.Context, batches []Batch, firstEvents []BatchEvent) error {
-	if err := s.db.Use(ctx).Create(&batches).Error; err != nil {
-		return mapBatchError(err)
+// insertCreatedBatches stores batches with their create events. It binds one array per column,
+// because binding each value of each row was most of the cost of an import.
+func (s *Service) insertCreatedBatches(ctx context.Context, actor *access.Principal, batches []Batch) error {
+	var ids, eventIDs, productIDs, locationIDs, stageIDs database.UUIDArray
+	var codes, normalizedCodes, searchTexts database.TextArray[string]
+	var quantities pq.Int64Array
+	var sownDates, pottedDates []*calendar.Date
+	var readyWeeks []*calendar.Week
+	for _, batch := range batches {
+		ids, eventIDs, productIDs = append(ids, batch.ID), append(eventIDs, *batch.LastEventID), append(productIDs, batch.ProductID)
+		locationIDs, stageIDs, quantities = append(locationIDs, batch.LocationID), append(stageIDs, batch.Stage), append(quantities, int64(batch.Quantity))
+		codes, normalizedCodes, searchTexts = append(codes, batch.Code), append(normalizedCodes, batch.NormalizedCode), append(searchTexts, batch.SearchText)
+		sownDates, pottedDates, readyWeeks = append(sownDates, batch.SownOn), append(pottedDates, batch.PottedOn), append(readyWeeks, batch.ReadyWeek)
 	}
-	return s.db.Use(ctx).Create(&firstEvents).Error
+	return mapBatchError(s.db.Use(ctx).Exec(`WITH created AS (
+			INSERT INTO batches (org_id, updated_at, id, last_event_id, product_id, location_id, stage, quantity,
+				code, normalized_code, search_text, sown_on, potted_on, ready_week)
+			SELECT ?, ?, input.* FROM unnest(?::uuid[], ?::uuid[], ?::uuid[], ?::uuid[], ?::uuid[], ?::integer[],
+				?::text[], ?::text[], ?::text[], ?::date[], ?::date[], ?::text[]) AS input
+			RETURNING *
+		)
+		INSERT INTO batch_events (id, org_id, batch_id, kind, delta, quantity_after, to_location_id, stage, ready_week, batch_updated_at, member_id, at)
+		SELECT last_event_id, org_id, id, 'create', quantity, quantity, location_id, stage, ready_week, updated_at, ?, updated_at FROM created`,
+		actor.OrgID, actor.Now, ids, eventIDs, productIDs, locationIDs, stageIDs, quantities,
+		codes, normalizedCodes, searchTexts, pq.Array(sownDates), pq.Array(pottedDates), pq.Array(readyWeeks), actor.MemberID).Error)
 }
 
 type archivable interface {

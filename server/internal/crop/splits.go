@@ -40,7 +40,10 @@ func (s *Service) splitBatch(ctx context.Context, actor *access.Principal, paren
 	isPottingOn := input.PottingOn != nil
 	arrival := newFirstEvent(actor, SplitEvent, &child)
 	arrival.At, arrival.FromLocationID, arrival.RelatedBatchID, arrival.IsPottingOn = event.At, new(parent.LocationID), &parent.ID, isPottingOn
-	if err := s.insertBatches(ctx, []Batch{child}, []BatchEvent{arrival}); err != nil {
+	if err := s.db.Use(ctx).Create(&child).Error; err != nil {
+		return result, mapBatchError(err)
+	}
+	if err := s.db.Use(ctx).Create(&arrival).Error; err != nil {
 		return result, err
 	}
 	event.Delta, event.RelatedBatchID, event.IsPottingOn = new(-*input.Qty), &child.ID, isPottingOn

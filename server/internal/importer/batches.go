@@ -60,12 +60,21 @@ func (p *plan) planBatches(ctx context.Context, records []*record) error {
 	// Batches with a code go first, so that no generated code takes one of theirs.
 	slices.SortStableFunc(inputs, func(left, right crop.CreateBatchInput) int { return min(len(right.Code), 1) - min(len(left.Code), 1) })
 	for chunk := range slices.Chunk(inputs, bulkSize) {
-		p.addStep(len(chunk), func(ctx context.Context) error {
+		p.addStep(estimateCreationCost(chunk), func(ctx context.Context) error {
 			_, err := p.crop.CreateBatches(ctx, p.actor, chunk)
 			return err
 		})
 	}
 	return nil
+}
+
+func estimateCreationCost(inputs []crop.CreateBatchInput) (cost int) {
+	for _, input := range inputs {
+		if cost++; input.IsInForecast {
+			cost += 2 * createCost
+		}
+	}
+	return cost
 }
 
 // loadCandidateBatches returns the batches that a row could match: by its code or, when it has none, by its product.
