@@ -2829,6 +2829,7 @@ components:
         field:
           enum:
             - area
+            - assignedBatches
             - batchCode
             - botanicalName
             - contractHours
@@ -2839,6 +2840,7 @@ components:
             - location
             - locationCode
             - name
+            - namesakeTag
             - payrollNumber
             - picture
             - pottedOn
@@ -2904,11 +2906,16 @@ components:
         defaultLocation:
           description: Present when a new batch has no location of its own.
           type: string
+        defaultReadyWeek:
+          description: The ready week that such a batch gets.
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
         fields:
           description: The fields that a column can be mapped to.
           items:
             enum:
               - area
+              - assignedBatches
               - batchCode
               - botanicalName
               - contractHours
@@ -2919,6 +2926,7 @@ components:
               - location
               - locationCode
               - name
+              - namesakeTag
               - payrollNumber
               - picture
               - pottedOn
@@ -2941,11 +2949,15 @@ components:
           type: array
         isMonthFirst:
           type: boolean
+        keepsForecasts:
+          description: True when reducedForecasts is not applied.
+          type: boolean
         missingFields:
           description: Required fields without a column. No row is read until there are none.
           items:
             enum:
               - area
+              - assignedBatches
               - batchCode
               - botanicalName
               - contractHours
@@ -2956,6 +2968,7 @@ components:
               - location
               - locationCode
               - name
+              - namesakeTag
               - payrollNumber
               - picture
               - pottedOn
@@ -2986,6 +2999,8 @@ components:
         newProducts:
           $ref: "#/components/schemas/ImportChangeList"
           description: Products that the rows name and that do not exist yet.
+        newStages:
+          $ref: "#/components/schemas/ImportChangeList"
         reducedForecasts:
           $ref: "#/components/schemas/ImportChangeList"
         refusals:
@@ -3019,7 +3034,9 @@ components:
         - newProducts
         - newLocations
         - newAreas
+        - newStages
         - reducedForecasts
+        - keepsForecasts
         - needsReadyWeek
         - createdMemberIds
       type: object
@@ -5220,7 +5237,9 @@ components:
             - transfer.missing_columns
             - transfer.not_a_date
             - transfer.not_a_number
+            - transfer.not_a_tag
             - transfer.not_a_week
+            - transfer.not_an_allocation
             - transfer.not_seven_days
             - transfer.not_whole
             - transfer.own_admin_role
@@ -5229,6 +5248,8 @@ components:
             - transfer.summary_row
             - transfer.too_many_columns
             - transfer.too_many_rows
+            - transfer.too_many_stages
+            - transfer.unknown_batch
             - transfer.unknown_choice
             - transfer.unknown_sku
             - transfer.unpacks_too_large
@@ -9569,19 +9590,31 @@ paths:
           schema:
             maxLength: 120
             type: string
-        - explode: false
+        - description: Absent means this week, or none when the file has a column of ready weeks.
+          explode: false
           in: query
           name: defaultReadyWeek
           schema:
+            description: Absent means this week, or none when the file has a column of ready weeks.
             pattern: ^2\d{3}-W\d{2}$
             type: string
-        - description: New batches do not reduce forecasts.
+        - description: New batches without a ready week get none.
           explode: false
           in: query
-          name: keepsForecasts
+          name: clearsReadyWeek
           schema:
-            description: New batches do not reduce forecasts.
+            description: New batches without a ready week get none.
             type: boolean
+        - description: What new batches do to forecasts. Absent means reduce, unless the workbook has a sheet of forecasts.
+          explode: false
+          in: query
+          name: forecasts
+          schema:
+            description: What new batches do to forecasts. Absent means reduce, unless the workbook has a sheet of forecasts.
+            enum:
+              - reduce
+              - keep
+            type: string
         - explode: false
           in: query
           name: skipsRefusedRows
@@ -9622,6 +9655,7 @@ paths:
         - Areas
         - Products
         - Locations
+        - CropTerms
         - Batches
         - Availability
         - Commitments
@@ -9702,19 +9736,31 @@ paths:
           schema:
             maxLength: 120
             type: string
-        - explode: false
+        - description: Absent means this week, or none when the file has a column of ready weeks.
+          explode: false
           in: query
           name: defaultReadyWeek
           schema:
+            description: Absent means this week, or none when the file has a column of ready weeks.
             pattern: ^2\d{3}-W\d{2}$
             type: string
-        - description: New batches do not reduce forecasts.
+        - description: New batches without a ready week get none.
           explode: false
           in: query
-          name: keepsForecasts
+          name: clearsReadyWeek
           schema:
-            description: New batches do not reduce forecasts.
+            description: New batches without a ready week get none.
             type: boolean
+        - description: What new batches do to forecasts. Absent means reduce, unless the workbook has a sheet of forecasts.
+          explode: false
+          in: query
+          name: forecasts
+          schema:
+            description: What new batches do to forecasts. Absent means reduce, unless the workbook has a sheet of forecasts.
+            enum:
+              - reduce
+              - keep
+            type: string
         - explode: false
           in: query
           name: skipsRefusedRows

@@ -737,7 +737,8 @@ const injectedRtkApi = api
             weekYear: queryArg.weekYear,
             defaultLocation: queryArg.defaultLocation,
             defaultReadyWeek: queryArg.defaultReadyWeek,
-            keepsForecasts: queryArg.keepsForecasts,
+            clearsReadyWeek: queryArg.clearsReadyWeek,
+            forecasts: queryArg.forecasts,
             skipsRefusedRows: queryArg.skipsRefusedRows,
           },
         }),
@@ -746,6 +747,7 @@ const injectedRtkApi = api
           "Areas",
           "Products",
           "Locations",
+          "CropTerms",
           "Batches",
           "Availability",
           "Commitments",
@@ -769,7 +771,8 @@ const injectedRtkApi = api
             weekYear: queryArg.weekYear,
             defaultLocation: queryArg.defaultLocation,
             defaultReadyWeek: queryArg.defaultReadyWeek,
-            keepsForecasts: queryArg.keepsForecasts,
+            clearsReadyWeek: queryArg.clearsReadyWeek,
+            forecasts: queryArg.forecasts,
             skipsRefusedRows: queryArg.skipsRefusedRows,
           },
         }),
@@ -2337,9 +2340,12 @@ export type RunImportApiArg = {
   /** The year of weeks that have none. */
   weekYear?: number;
   defaultLocation?: string;
+  /** Absent means this week, or none when the file has a column of ready weeks. */
   defaultReadyWeek?: string;
-  /** New batches do not reduce forecasts. */
-  keepsForecasts?: boolean;
+  /** New batches without a ready week get none. */
+  clearsReadyWeek?: boolean;
+  /** What new batches do to forecasts. Absent means reduce, unless the workbook has a sheet of forecasts. */
+  forecasts?: "reduce" | "keep";
   skipsRefusedRows?: boolean;
   body: {
     /** filename of the file being uploaded */
@@ -2368,9 +2374,12 @@ export type PreviewImportApiArg = {
   /** The year of weeks that have none. */
   weekYear?: number;
   defaultLocation?: string;
+  /** Absent means this week, or none when the file has a column of ready weeks. */
   defaultReadyWeek?: string;
-  /** New batches do not reduce forecasts. */
-  keepsForecasts?: boolean;
+  /** New batches without a ready week get none. */
+  clearsReadyWeek?: boolean;
+  /** What new batches do to forecasts. Absent means reduce, unless the workbook has a sheet of forecasts. */
+  forecasts?: "reduce" | "keep";
   skipsRefusedRows?: boolean;
   body: {
     /** filename of the file being uploaded */
@@ -3068,7 +3077,9 @@ export type Problem = {
     | "transfer.missing_columns"
     | "transfer.not_a_date"
     | "transfer.not_a_number"
+    | "transfer.not_a_tag"
     | "transfer.not_a_week"
+    | "transfer.not_an_allocation"
     | "transfer.not_seven_days"
     | "transfer.not_whole"
     | "transfer.own_admin_role"
@@ -3077,6 +3088,8 @@ export type Problem = {
     | "transfer.summary_row"
     | "transfer.too_many_columns"
     | "transfer.too_many_rows"
+    | "transfer.too_many_stages"
+    | "transfer.unknown_batch"
     | "transfer.unknown_choice"
     | "transfer.unknown_sku"
     | "transfer.unpacks_too_large"
@@ -4109,6 +4122,7 @@ export type ImportColumn = {
   example: string;
   field:
     | "area"
+    | "assignedBatches"
     | "batchCode"
     | "botanicalName"
     | "contractHours"
@@ -4119,6 +4133,7 @@ export type ImportColumn = {
     | "location"
     | "locationCode"
     | "name"
+    | "namesakeTag"
     | "payrollNumber"
     | "picture"
     | "pottedOn"
@@ -4153,9 +4168,12 @@ export type ImportSummary = {
   createdMemberIds: string[];
   /** Present when a new batch has no location of its own. */
   defaultLocation?: string;
+  /** The ready week that such a batch gets. */
+  defaultReadyWeek?: string;
   /** The fields that a column can be mapped to. */
   fields: (
     | "area"
+    | "assignedBatches"
     | "batchCode"
     | "botanicalName"
     | "contractHours"
@@ -4166,6 +4184,7 @@ export type ImportSummary = {
     | "location"
     | "locationCode"
     | "name"
+    | "namesakeTag"
     | "payrollNumber"
     | "picture"
     | "pottedOn"
@@ -4186,9 +4205,12 @@ export type ImportSummary = {
     | "workingHours"
   )[];
   isMonthFirst: boolean;
+  /** True when reducedForecasts is not applied. */
+  keepsForecasts: boolean;
   /** Required fields without a column. No row is read until there are none. */
   missingFields: (
     | "area"
+    | "assignedBatches"
     | "batchCode"
     | "botanicalName"
     | "contractHours"
@@ -4199,6 +4221,7 @@ export type ImportSummary = {
     | "location"
     | "locationCode"
     | "name"
+    | "namesakeTag"
     | "payrollNumber"
     | "picture"
     | "pottedOn"
@@ -4224,6 +4247,7 @@ export type ImportSummary = {
   newLocations: ImportChangeList;
   /** Products that the rows name and that do not exist yet. */
   newProducts: ImportChangeList;
+  newStages: ImportChangeList;
   reducedForecasts: ImportChangeList;
   refusals: ImportRefusal[];
   refusedCount: number;
