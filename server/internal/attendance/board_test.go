@@ -217,8 +217,8 @@ func TestBoardRoomHearsOfClockEvents(t *testing.T) {
 
 func TestBoardRoomHearsOfUnplannedWorkAndItsVoiding(t *testing.T) {
 	supervisor, worker := createTeam(t)
-	socket := supervisor.ConnectSocket()
 	body := worker.Organization.BuildActivityEntryBody()
+	socket := supervisor.ConnectSocket()
 	require.True(t, socket.Join(realtime.FormatRoom(timeclock.BoardRoom, worker.Organization.ID)))
 
 	entry := apitest.Decode[[]activity.ActivityEntryDetail](worker.Post("/activity-entries", body))[0]
