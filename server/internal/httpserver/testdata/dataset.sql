@@ -58,5 +58,7 @@ FROM generate_series(1, :commitments) n;
 INSERT INTO allocations (org_id, commitment_id, batch_id, qty)
 SELECT :'org', md5('commitment' || n)::uuid, md5('batch' || n)::uuid, 100 FROM generate_series(1, :batches) n WHERE random() < 0.4;
 
+\ir dataset_history.sql
+
 VACUUM ANALYZE;
 CHECKPOINT;
