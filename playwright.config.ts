@@ -18,7 +18,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts', testIgnore: ['screenshots/**', 'benchmark/**'] },
+    { name: 'benchmark', testDir: 'e2e/benchmark', timeout: 1_200_000 },
     { name: 'demo', testDir: 'e2e/screenshots', testMatch: 'demo.setup.ts', timeout: 600_000 },
     {
       name: 'screenshots',

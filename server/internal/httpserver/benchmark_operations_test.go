@@ -26,7 +26,7 @@ const (
 )
 
 // wholeOrganizationOperations read or write every member or batch, whatever the size of their response.
-var wholeOrganizationOperations = []string{"getBoard", "markPayrollPaid", "previewImport", "runImport", "sendUpdate", "sendUpdateReminder"}
+var wholeOrganizationOperations = []string{"getBoard", "getOutputReport", "markPayrollPaid", "previewImport", "runImport", "sendUpdate", "sendUpdateReminder"}
 
 type operationResult struct {
 	BaselineMs             float64 `json:"baseline_ms"`
