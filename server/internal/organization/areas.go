@@ -35,8 +35,10 @@ func (s *Service) CreateArea(ctx context.Context, actor *access.Principal, input
 		return Area{}, err
 	}
 	area := Area{ID: input.ClientID, OrgID: actor.OrgID, Name: name}
-	_, err = database.CreateOnce(s.db.Use(ctx), actor.OrgID, area.ID, &area)
-	return area, mapAreaError(err)
+	if _, err := database.CreateOnce(s.db.Use(ctx), actor.OrgID, area.ID, &area); err != nil {
+		return Area{}, mapAreaError(err)
+	}
+	return area, publishChange(s.db.Use(ctx), actor, areasTag)
 }
 
 // UpdateArea renames, archives or restores an area.
@@ -54,7 +56,10 @@ func (s *Service) UpdateArea(ctx context.Context, actor *access.Principal, areaI
 	} else if area.ArchivedAt == nil {
 		area.ArchivedAt, area.ArchivedBy = &actor.Now, &actor.MemberID
 	}
-	return area, mapAreaError(query.Select("*").Updates(&area).Error)
+	if err := query.Select("*").Updates(&area).Error; err != nil {
+		return Area{}, mapAreaError(err)
+	}
+	return area, publishChange(query, actor, areasTag)
 }
 
 func mapAreaError(err error) error {

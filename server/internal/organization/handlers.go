@@ -25,7 +25,7 @@ func (s *Service) RegisterRoutes(router *endpoint.Router) {
 }
 
 func (s *Service) registerAreaRoutes(router *endpoint.Router) {
-	tags := []string{"Areas"}
+	tags := []string{areasTag}
 	endpoint.Register(router, endpoint.Operation{ID: "listAreas", Route: "GET /areas", Permission: access.ReadDirectory, Tags: tags},
 		func(ctx context.Context, actor *access.Principal, _ *endpoint.Empty) ([]Area, error) {
 			return s.ListAreas(ctx, actor)
@@ -44,7 +44,7 @@ func (s *Service) registerAreaRoutes(router *endpoint.Router) {
 }
 
 func (s *Service) registerMemberRoutes(router *endpoint.Router) {
-	tags := []string{"Members"}
+	tags := []string{membersTag}
 	endpoint.Register(router, endpoint.Operation{ID: "listColleagues", Route: "GET /members", Permission: access.ReadDirectory, Tags: tags},
 		func(ctx context.Context, actor *access.Principal, _ *endpoint.Empty) ([]Colleague, error) {
 			return s.ListColleagues(ctx, actor)
@@ -59,7 +59,7 @@ func (s *Service) registerMemberRoutes(router *endpoint.Router) {
 		func(ctx context.Context, actor *access.Principal, input *struct{ Body CreateMemberInput }) (Member, error) {
 			return s.CreateMember(ctx, actor, input.Body)
 		})
-	endpoint.Register(router, endpoint.Operation{ID: "updateMember", Route: "PUT /members/{memberId}", Permission: access.Administer, Tags: []string{"Members", "Profile"}},
+	endpoint.Register(router, endpoint.Operation{ID: "updateMember", Route: "PUT /members/{memberId}", Permission: access.Administer, Tags: []string{membersTag, "Profile"}},
 		func(ctx context.Context, actor *access.Principal, input *memberRequest[MemberInput]) (Member, error) {
 			return s.UpdateMember(ctx, actor, input.MemberID, input.Body)
 		})

@@ -78,7 +78,10 @@ func (s *Service) CreateMember(ctx context.Context, actor *access.Principal, inp
 			return err
 		}
 		isCreated, err := database.CreateOnce(query, actor.OrgID, member.ID, &member)
-		if err != nil || !isCreated || member.ContractMin == nil {
+		if err != nil || !isCreated {
+			return err
+		}
+		if err := publishChange(query, actor, membersTag); err != nil || member.ContractMin == nil {
 			return err
 		}
 		return recordChange(query, actor, member, "contract", "")
@@ -154,6 +157,9 @@ func (s *Service) changeMember(ctx context.Context, actor *access.Principal, mem
 			if err := requireAdmin(query, actor); err != nil {
 				return err
 			}
+		}
+		if err := publishChange(query, actor, membersTag); err != nil {
+			return err
 		}
 		return realtime.Disconnect(query, realtime.FormatRoom(realtime.MemberRoom, member.ID))
 	})

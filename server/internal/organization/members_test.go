@@ -92,3 +92,18 @@ func TestContractChangeRecordsWhoMadeIt(t *testing.T) {
 	change := apitest.Decode[organization.MemberDetail](nursery.Admin.Get(formatMemberPath(worker))).Changes[0]
 	assert.Equal(t, []any{"Admin", 1920}, []any{change.ActorName, *change.ContractMin})
 }
+
+func TestDirectoryChangeReachesOtherPhones(t *testing.T) {
+	nursery := createTestOrganization(t)
+	socket := nursery.CreateMember(access.Supervisor).ConnectSocket()
+	memberID, areaID := uuid.NewString(), uuid.NewString()
+
+	nursery.Admin.Post("/members", nursery.BuildMemberBody(access.Worker, apitest.Body{"clientId": memberID})).RequireOK()
+	nursery.Admin.Put("/members/"+memberID, nursery.BuildMemberBody(access.Sales)).RequireOK()
+	nursery.Admin.Post("/areas", apitest.Body{"clientId": areaID, "name": "Field"}).RequireOK()
+	nursery.Admin.Put("/areas/"+areaID, apitest.Body{"name": "Field", "isArchived": true}).RequireOK()
+
+	for _, expectedTag := range []string{"Members", "Members", "Areas", "Areas"} {
+		assert.Contains(t, socket.WaitForEvent("data:changed")["tags"], expectedTag)
+	}
+}

@@ -4,10 +4,18 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"growbench/server/internal/access"
 	"growbench/server/internal/database"
 	"growbench/server/internal/mail"
+	"growbench/server/internal/realtime"
+)
+
+// The cache tags of the directory, which every phone keeps a copy of.
+const (
+	membersTag = "Members"
+	areasTag   = "Areas"
 )
 
 // DeactivationListener runs inside the transaction that deactivates a member.
@@ -38,4 +46,8 @@ func (s *Service) AddDeactivationListener(listener DeactivationListener) {
 // AddCalendarListener registers a listener. Call it before serving.
 func (s *Service) AddCalendarListener(listener CalendarListener) {
 	s.calendarListeners = append(s.calendarListeners, listener)
+}
+
+func publishChange(query *gorm.DB, actor *access.Principal, tag string) error {
+	return realtime.PublishChange(query, realtime.FormatRoom(realtime.OrganizationRoom, actor.OrgID), tag)
 }
