@@ -102,7 +102,10 @@ export function OutboxScreen() {
             {entry.failure ? (
               <FailedEntryCard entry={entry} failure={entry.failure} onDiscard={() => setDiscardedEntry(entry)} />
             ) : (
-              <EntryRow entry={entry} />
+              <>
+                <EntryRow entry={entry} />
+                {entry.retryProblem && <Notice message={translateProblem(entry.retryProblem)} />}
+              </>
             )}
           </View>
         )}

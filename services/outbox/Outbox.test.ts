@@ -60,6 +60,17 @@ test('entries queued offline are sent in order', async () => {
   expect(state.sent).toEqual(['in', 'out']);
 });
 
+test("a pending entry carries the server's answer to its latest attempt", async () => {
+  const { state, enqueue } = await createTestOutbox({ errors: { photo: buildError(503) } });
+  await enqueue('photos', 'photo');
+  expect(state.entries[0]?.retryProblem?.status).toBe(503);
+
+  state.errors = { photo: NO_RESPONSE };
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(state.entries[0]?.retryProblem).toBeUndefined();
+});
+
 test.each([NO_RESPONSE, buildError(401), buildError(429), buildError(503)])(
   '%j is retried for as long as it lasts',
   async (error) => {

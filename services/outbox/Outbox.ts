@@ -51,7 +51,7 @@ export class Outbox {
 
   /** Sends a rejected entry again, unchanged. */
   async resend(entry: OutboxEntry): Promise<void> {
-    await this.storeEntry({ ...entry, failure: undefined });
+    await this.storeEntry({ ...entry, failure: undefined, retryProblem: undefined });
     this.sendPending();
   }
 
@@ -98,7 +98,8 @@ export class Outbox {
     try {
       await this.sendEntry(entry);
       this.retries.delete(lane);
-    } catch {
+    } catch (error) {
+      this.setRetryProblem(entry, getProblem(error));
       this.scheduleRetry(lane);
     }
     this.busyLanes.delete(lane);
@@ -130,6 +131,11 @@ export class Outbox {
       const payload = kind.rebase?.(later.payload, sent.payload, result) ?? later.payload;
       if (payload !== later.payload) await this.storeEntry({ ...later, payload });
     }
+  }
+
+  private setRetryProblem(entry: OutboxEntry, retryProblem: Problem | undefined): void {
+    if (retryProblem?.code === entry.retryProblem?.code) return;
+    this.setEntries(this.entries.map((other) => (other === entry ? { ...entry, retryProblem } : other)));
   }
 
   private scheduleRetry(lane: OutboxLane): void {

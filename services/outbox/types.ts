@@ -21,6 +21,8 @@ export interface OutboxEntry<Payload = unknown> extends OutboxDraft<Payload> {
   createdAt: string;
   /** The server's rejection. An entry that has one is listed under "Couldn't send". */
   failure?: Problem;
+  /** The server's answer to the latest attempt, when that attempt will be repeated. */
+  retryProblem?: Problem;
 }
 
 export interface SendContext {
