@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
-import { AppState } from 'react-native';
 
 import { buildProfile, createMemoryServer, ProblemError } from '@/dev/memoryServer';
 import { changeLanguage } from '@/i18n';
 import { secureStorage } from '@/services/device/secureStorage';
+import { Outbox } from '@/services/outbox';
+import { returnFromBackground } from '@/test/appState';
 import { openTab, pressButton, renderApp } from '@/test/renderApp';
 
 jest.mock('expo-secure-store', () => ({
@@ -75,15 +76,33 @@ test('the app starts when everything that it stored is damaged', async () => {
 });
 
 test('returning from the background refetches', async () => {
-  const addListener = jest.spyOn(AppState, 'addEventListener');
-  addListener.mockClear();
   const { server } = await renderApp();
   await screen.findByText('Hello, Marta');
   server.profile = buildProfile('worker', { displayName: 'Ion Popa' });
 
-  await act(() => addListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener('active')));
+  await returnFromBackground();
 
   expect(await screen.findByText('Hello, Ion')).toBeOnTheScreen();
+});
+
+test('returning from the background reconnects the socket', async () => {
+  const { socket } = await renderApp();
+  await screen.findByText('Hello, Marta');
+  const connect = jest.spyOn(socket, 'connect');
+
+  await returnFromBackground();
+
+  expect(connect).toHaveBeenCalledTimes(1);
+});
+
+test('returning from the background flushes the outbox', async () => {
+  await renderApp();
+  await screen.findByText('Hello, Marta');
+  const flush = jest.spyOn(Outbox.prototype, 'flush');
+
+  await returnFromBackground();
+
+  expect(flush).toHaveBeenCalled();
 });
 
 test("the language falls back to the organization's", async () => {
@@ -98,6 +117,29 @@ test("the language falls back to the organization's", async () => {
 
 test("the member's language comes before the organization's", async () => {
   await renderApp({ server: createMemoryServer(buildProfile('worker', { language: 'pl' })) });
+
+  expect(await screen.findByText('Cześć, Marta')).toBeOnTheScreen();
+});
+
+test("a language chosen before sign-in becomes the member's", async () => {
+  const { server } = await renderApp({
+    signsIn: false,
+    adapters: { authorize: () => Promise.resolve('account-token') },
+  });
+  await pressButton(/English/);
+  await fireEvent.press(await screen.findByRole('radio', { name: /Polski/ }));
+
+  await pressButton('Zaloguj się');
+
+  expect(await screen.findByText('Cześć, Marta')).toBeOnTheScreen();
+  expect(server.profile.member.language).toBe('pl');
+});
+
+test("signing in without choosing a language keeps the member's", async () => {
+  const server = createMemoryServer(buildProfile('worker', { language: 'pl' }));
+  await renderApp({ server, signsIn: false, adapters: { authorize: () => Promise.resolve('account-token') } });
+
+  await pressButton('Sign in');
 
   expect(await screen.findByText('Cześć, Marta')).toBeOnTheScreen();
 });

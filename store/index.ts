@@ -6,7 +6,7 @@ import type { OutboxEntry, OutboxKind } from '@/services/outbox';
 
 import type { AppDispatch, AppState } from './store';
 
-export type { AppDispatch, AppState };
+export type { AppState };
 export type Permission = Profile['permissions'][number];
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();

@@ -1,15 +1,12 @@
 import worldMap from '@iconify-icons/fluent-emoji-flat/world-map';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  EditableListScreen,
   FormSheet,
-  IconButton,
   IconDisc,
-  List,
   ListRow,
   requiredText,
-  Screen,
   showSuccess,
   SwitchField,
   Tag,
@@ -57,34 +54,24 @@ export function AreasScreen() {
   const { t } = useTranslation();
   const query = useListAreasQuery();
   const { activeColleagues } = useColleagues();
-  const [editor, setEditor] = useState<{ area?: Area }>();
-  const addAction = { label: t('admin.areas.add'), icon: 'plus', onPress: () => setEditor({}) } as const;
   return (
-    <Screen title={t('admin.areas.title')} actions={<IconButton {...addAction} />} isScrollable={false}>
-      <List
-        query={query}
-        items={query.currentData}
-        separator="line"
-        getKey={(area) => area.id}
-        empty={{
-          picture: worldMap,
-          title: t('admin.areas.emptyTitle'),
-          message: t('admin.areas.emptyMessage'),
-          action: addAction,
-        }}
-        renderItem={(area) => (
-          <ListRow
-            title={area.name}
-            subtitle={t('admin.members.count', {
-              count: activeColleagues.filter(({ areaIds }) => areaIds.includes(area.id)).length,
-            })}
-            leading={<IconDisc name="map-marker-outline" tone={area.archivedAt ? 'neutral' : 'success'} />}
-            trailing={area.archivedAt && <Tag label={t('common.archived')} />}
-            onPress={() => setEditor({ area })}
-          />
-        )}
-      />
-      {editor && <AreaSheet area={editor.area} onClose={() => setEditor(undefined)} />}
-    </Screen>
+    <EditableListScreen
+      title={t('admin.areas.title')}
+      addLabel={t('admin.areas.add')}
+      query={query}
+      empty={{ picture: worldMap, title: t('admin.areas.emptyTitle'), message: t('admin.areas.emptyMessage') }}
+      renderRow={(area, openEditor) => (
+        <ListRow
+          title={area.name}
+          subtitle={t('admin.members.count', {
+            count: activeColleagues.filter(({ areaIds }) => areaIds.includes(area.id)).length,
+          })}
+          leading={<IconDisc name="map-marker-outline" tone={area.archivedAt ? 'neutral' : 'success'} />}
+          trailing={area.archivedAt && <Tag label={t('common.archived')} />}
+          onPress={openEditor}
+        />
+      )}
+      renderEditor={(area, closeEditor) => <AreaSheet area={area} onClose={closeEditor} />}
+    />
   );
 }

@@ -4,10 +4,12 @@ import { View } from 'react-native';
 
 import {
   DateField,
+  EmailField,
   Field,
   FormScreen,
   HoursField,
   MultiChipField,
+  optionalEmail,
   requiredList,
   requiredText,
   SectionHeader,
@@ -37,7 +39,7 @@ function limitHours(minutes: number | undefined, maxHours: number): boolean {
 const schema = yup.object({
   displayName: requiredText(120),
   roles: requiredList(),
-  email: yup.string().trim().email(),
+  email: optionalEmail(),
   payrollNumber: yup.string().max(40),
   contractMin: yup.number().test(
     'hours',
@@ -152,15 +154,7 @@ export function MemberFormScreen({ route }: RouteProps<{ member?: Member }>) {
         onClear={() => form.setValue('language', undefined)}
         {...form.getField('language')}
       />
-      {!member && (
-        <TextField
-          label={t('auth.email')}
-          hint={t('admin.invitation.emailHint')}
-          inputMode="email"
-          autoCapitalize="none"
-          {...form.getField('email')}
-        />
-      )}
+      {!member && <EmailField hint={t('admin.invitation.emailHint')} {...form.getField('email')} />}
       <SectionHeader title={t('admin.members.contract')} />
       <HoursField
         label={t('admin.members.contractHours')}

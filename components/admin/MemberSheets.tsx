@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import {
   DateField,
+  EmailField,
   FormSheet,
   Notice,
+  optionalEmail,
   ReasonSheet,
   showSuccess,
-  TextField,
   useForm,
   useToday,
   yup,
@@ -24,7 +25,7 @@ interface MemberSheetProps {
   onClose: () => void;
 }
 
-const invitationSchema = yup.object({ email: yup.string().trim().email() });
+const invitationSchema = yup.object({ email: optionalEmail() });
 
 export function InviteSheet({ member, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
@@ -54,13 +55,7 @@ export function InviteSheet({ member, onClose }: MemberSheetProps) {
         tone="info"
         message={member.userId ? t('admin.invitation.movesAccount') : t('admin.invitation.replacesCodes')}
       />
-      <TextField
-        label={t('auth.email')}
-        hint={t('admin.invitation.emailHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        {...form.getField('email')}
-      />
+      <EmailField hint={t('admin.invitation.emailHint')} {...form.getField('email')} />
     </FormSheet>
   );
 }

@@ -65,7 +65,11 @@ export function MembersScreen() {
             />
           )
         }
-        empty={{ picture: farmer, title: t('common.noMatches'), action: addAction }}
+        empty={
+          members.length > 0
+            ? { picture: farmer, title: t('common.noMatches'), action: addAction }
+            : { picture: farmer, title: t('admin.members.noneDeactivated') }
+        }
         renderItem={(member) => (
           <ListRow
             title={member.displayName}

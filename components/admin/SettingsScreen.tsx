@@ -49,7 +49,9 @@ export function SettingsScreen() {
       navigation.goBack();
     },
   });
-  const zoneOptions = moment.tz.names().map((zone) => ({ value: zone, label: zone.replaceAll('_', ' ') }));
+  const zoneOptions = moment.tz
+    .names()
+    .map((zone) => ({ value: zone, label: zone.replaceAll('_', ' ').replaceAll('/', ' / ') }));
   const weekdayOptions = (isWeekStartLocked ? [weekStartsOn] : WEEKDAYS_FROM_MONDAY).map((value) => ({
     value,
     label: getWeekdayName(value, i18n.language),

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, IconDisc, ListRow, ProgressBar, Text } from '@/components/common';
+import { Card, IconButton, IconDisc, ListRow, ProgressBar, Text } from '@/components/common';
 import { useGetSetupProgressQuery } from '@/services/api';
 import { usePermission, useProfile } from '@/store';
 
@@ -77,7 +77,7 @@ export function SetupChecklist() {
           </Text>
           <Text variant="detail">{t('admin.setup.progress', { doneCount, total: steps.length })}</Text>
         </View>
-        <Button label={t('admin.setup.hide')} variant="text" onPress={hide} />
+        <IconButton label={t('admin.setup.hide')} icon="close" onPress={hide} />
       </View>
       <ProgressBar value={doneCount} total={steps.length} />
       <View>

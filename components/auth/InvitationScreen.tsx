@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  EmailField,
   EmptyState,
   FormScreen,
+  optionalEmail,
   PasswordField,
+  requiredNewPassword,
   requiredText,
   Screen,
   TextField,
@@ -16,20 +19,19 @@ import {
   type RouteProps,
 } from '@/components/common';
 import { getLanguage } from '@/i18n';
-import { api, createHttpClient, useCreateAccountMutation, type InvitationPreview } from '@/services/api';
-import { createStore } from '@/store/store';
+import { useCreateAccountMutation, type InvitationPreview } from '@/services/api';
 import { getFirstName } from '@/utils/text';
 
 const schema = yup.object({
   username: requiredText(40),
-  password: yup.string().required().min(8),
-  email: yup.string().trim().email(),
+  password: requiredNewPassword(),
+  email: optionalEmail(),
 });
 
 export function InvitationScreen({ route }: RouteProps<{ code: string; preview: InvitationPreview }>) {
   const { code, preview } = route.params;
   const { t } = useTranslation();
-  const { adapters, apiUrl, token, signIn, enterOrganization } = useServices();
+  const { adapters, apiUrl, token, signIn, acceptInvitation } = useServices();
   const [createAccount] = useCreateAccountMutation();
 
   const form = useForm({
@@ -44,12 +46,7 @@ export function InvitationScreen({ route }: RouteProps<{ code: string; preview: 
   });
   const acceptance = useAction(async () => {
     const accountToken = token ?? (await adapters.authorize(apiUrl, getLanguage()));
-    if (!accountToken) return;
-    const store = createStore({ httpClient: createHttpClient(apiUrl, accountToken, adapters.httpAdapter) });
-    const session = await store
-      .dispatch(api.endpoints.acceptInvitation.initiate({ invitationCode: { code } }))
-      .unwrap();
-    await enterOrganization(session.token);
+    if (accountToken) await acceptInvitation(accountToken, code);
   });
 
   const greeting = {
@@ -90,14 +87,7 @@ export function InvitationScreen({ route }: RouteProps<{ code: string; preview: 
         autoComplete="new-password"
         {...form.getField('password')}
       />
-      <TextField
-        label={t('auth.email')}
-        hint={t('auth.emailHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        {...form.getField('email')}
-      />
+      <EmailField hint={t('auth.emailHint')} autoComplete="email" {...form.getField('email')} />
       <Button label={t('auth.haveAccount')} variant="text" isLoading={acceptance.isRunning} onPress={acceptance.run} />
     </FormScreen>
   );

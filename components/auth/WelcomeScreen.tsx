@@ -10,8 +10,19 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Art, ArtDisc, Button, Gradient, Icon, OptionSheet, Text, useAction, useServices } from '@/components/common';
-import { changeLanguage, getLanguage, languageNames, languageOptions } from '@/i18n';
+import {
+  Art,
+  ArtDisc,
+  Button,
+  Gradient,
+  Icon,
+  OptionSheet,
+  Text,
+  useAction,
+  useIsNarrow,
+  useServices,
+} from '@/components/common';
+import { getLanguage, languageNames, languageOptions } from '@/i18n';
 
 const orbitingPictures = [
   { picture: stopwatch, size: 72, position: 'left-[-10px] top-[10px]' },
@@ -20,9 +31,12 @@ const orbitingPictures = [
   { picture: clipboard, size: 60, position: 'bottom-[-10px] right-[12px]' },
 ];
 
-function Illustration() {
+function Illustration({ scale }: { scale: number }) {
   return (
-    <View className="h-[290px] w-[290px] items-center justify-center rounded-full bg-white/10">
+    <View
+      className="absolute h-[290px] w-[290px] items-center justify-center rounded-full bg-white/10"
+      style={{ transform: [{ scale }] }}
+    >
       <View className="absolute h-[420px] w-[420px] rounded-full border border-white/20" />
       <View className="h-[170px] w-[170px] items-center justify-center rounded-full bg-white">
         <Art picture={pottedPlant} size={104} />
@@ -38,6 +52,7 @@ function Illustration() {
 
 function LanguageButton() {
   const { t } = useTranslation();
+  const { chooseLanguage } = useServices();
   const [isOpen, setIsOpen] = useState(false);
   const language = getLanguage();
   return (
@@ -60,7 +75,7 @@ function LanguageButton() {
           selectedValues={[language]}
           onSelect={(selected) => {
             setIsOpen(false);
-            void changeLanguage(selected);
+            void chooseLanguage(selected);
           }}
           onClose={() => setIsOpen(false)}
         />
@@ -74,6 +89,7 @@ export function WelcomeScreen() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isNarrow = useIsNarrow();
   const { adapters, apiUrl, signIn } = useServices();
   const authorization = useAction(async () => {
     const token = await adapters.authorize(apiUrl, getLanguage());
@@ -83,17 +99,16 @@ export function WelcomeScreen() {
   return (
     <ScrollView className="flex-1 bg-white" contentContainerClassName="grow" bounces={false}>
       {isFocused && <StatusBar style="light" />}
-      <View
-        className="min-h-[380px] flex-1 items-center justify-center overflow-hidden rounded-b-[48px]"
-        style={{ paddingTop: insets.top + 40 }}
-      >
+      <View className="grow overflow-hidden rounded-b-[48px]" style={{ paddingTop: insets.top + 40 }}>
         <Gradient />
-        <Illustration />
+        <View className={`grow items-center justify-center ${isNarrow ? 'min-h-[250px]' : 'min-h-[340px]'}`}>
+          <Illustration scale={isNarrow ? 0.65 : 1} />
+        </View>
         <View className="absolute right-5" style={{ top: insets.top + 12 }}>
           <LanguageButton />
         </View>
       </View>
-      <View className="gap-3 px-6 pt-10" style={{ paddingBottom: insets.bottom + 28 }}>
+      <View className="gap-3 px-5 pt-8" style={{ paddingBottom: insets.bottom + 28 }}>
         <Text role="heading" variant="display" className="text-center">
           Growbench
         </Text>

@@ -87,7 +87,7 @@ export function Screen({ title, actions, header, footer, isScrollable = true, on
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <View className="flex-1 bg-white" style={{ paddingTop: insets.top }}>
+    <View testID="screen" className="flex-1 bg-white" style={{ paddingTop: insets.top }}>
       <OfflineBanner />
       {header ?? <Header title={title} actions={actions} />}
       {isScrollable ? (

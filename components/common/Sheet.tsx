@@ -28,7 +28,7 @@ export function Sheet({ title, subtitle, footer, isScrollable = true, onClose, c
   const insets = useSafeAreaInsets();
   return (
     <SheetModal label={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView testID="keyboard-sheet" behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 bg-black/45" style={{ paddingTop: insets.top }}>
           <Pressable
             role="button"

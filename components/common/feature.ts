@@ -39,7 +39,7 @@ export interface Shortcut {
 }
 
 /** A component that is rendered for members who have the permission. */
-export interface PermittedComponent {
+interface PermittedComponent {
   permission: Permission;
   Component: ComponentType;
 }

@@ -6,6 +6,7 @@ export * from './Card';
 export * from './Chip';
 export * from './Columns';
 export * from './directory';
+export * from './EditableListScreen';
 export * from './EmptyState';
 export * from './feature';
 export * from './feedback';

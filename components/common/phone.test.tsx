@@ -1,10 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Linking } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { buildProfile, createMemoryServer } from '@/dev/memoryServer';
+import { returnFromBackground } from '@/test/appState';
 import { setCameraPermission } from '@/test/camera';
 import { fillField, openTab, pickNativeDate, pressButton, renderApp } from '@/test/renderApp';
+
+const NOTCH_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 
 async function openMemberForm() {
   await renderApp({ server: createMemoryServer(buildProfile('admin')) });
@@ -33,6 +36,16 @@ test('the hardware back button asks before discarding typed input', async () => 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('the hardware back button closes a sheet', async () => {
+  await renderApp();
+  await openTab('Me');
+  await pressButton(/Change password/);
+
+  await fireEvent(await screen.findByTestId('sheet-modal'), 'requestClose');
+
+  expect(screen.queryByLabelText('Current password')).not.toBeOnTheScreen();
+});
+
 test('a missing value is reported beside its field', async () => {
   await openMemberForm();
 
@@ -49,8 +62,24 @@ test("a form's button moves with the keyboard", async () => {
   );
 });
 
+test("a sheet's button moves with the keyboard", async () => {
+  await renderApp();
+  await openTab('Me');
+
+  await pressButton(/Change password/);
+
+  expect(await screen.findByTestId('keyboard-sheet')).toContainElement(screen.getByRole('button', { name: 'Save' }));
+});
+
+test('a screen clears the status bar', async () => {
+  jest.mocked(useSafeAreaInsets).mockReturnValue(NOTCH_INSETS);
+  await renderApp();
+
+  expect(await screen.findByTestId('screen')).toHaveStyle({ paddingTop: 47 });
+});
+
 test('the tab bar clears the home bar', async () => {
-  jest.mocked(useSafeAreaInsets).mockReturnValue({ top: 47, bottom: 34, left: 0, right: 0 });
+  jest.mocked(useSafeAreaInsets).mockReturnValue(NOTCH_INSETS);
   await renderApp();
 
   expect(await screen.findByTestId('tab-bar')).toHaveStyle({ paddingBottom: 34 });
@@ -77,4 +106,16 @@ test("a camera that was denied for good leads to the phone's settings", async ()
   await pressButton('Open settings');
 
   expect(openSettings).toHaveBeenCalled();
+});
+
+test("a camera that is allowed in the phone's settings starts on return", async () => {
+  setCameraPermission('blocked');
+  await renderApp({ signsIn: false });
+  await pressButton('Scan my invitation');
+  await screen.findByText('The camera is off');
+
+  setCameraPermission('granted');
+  await returnFromBackground();
+
+  expect(await screen.findByTestId('camera')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useEffectEvent } from 'react';
 
+import type { Language } from '@/i18n';
 import type { Adapters } from '@/services/device/adapters';
 import type { Outbox } from '@/services/outbox';
 import type { RealtimeSocket } from '@/services/realtime/socket';
@@ -16,6 +17,10 @@ export interface Services {
   signIn: (token: string) => Promise<void>;
   /** Switches to a token that names a member. Rejects when the profile cannot be fetched. */
   enterOrganization: (token: string) => Promise<void>;
+  /** Redeems an invitation code with an account's token, and enters that organization. */
+  acceptInvitation: (accountToken: string, code: string) => Promise<void>;
+  /** Changes the language before sign-in. It becomes the setting of the member who signs in next. */
+  chooseLanguage: (language: Language) => Promise<void>;
   signOut: () => Promise<void>;
 }
 

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import {
+  EmailField,
   FormSheet,
+  optionalEmail,
   OptionSheet,
   PasswordField,
+  requiredNewPassword,
   showSuccess,
-  TextField,
   useAction,
   useForm,
   yup,
@@ -20,9 +22,9 @@ interface SheetProps {
 
 const passwordSchema = yup.object({
   currentPassword: yup.string().required(),
-  newPassword: yup.string().required().min(8),
+  newPassword: requiredNewPassword(),
 });
-const emailSchema = yup.object({ currentPassword: yup.string().required(), email: yup.string().trim().email() });
+const emailSchema = yup.object({ currentPassword: yup.string().required(), email: optionalEmail() });
 
 export function LanguageSheet({ onClose }: SheetProps) {
   const { t } = useTranslation();
@@ -88,14 +90,7 @@ export function EmailSheet({ onClose }: SheetProps) {
   });
   return (
     <FormSheet title={t('profile.email')} form={form} onClose={onClose}>
-      <TextField
-        label={t('auth.email')}
-        hint={t('auth.emailHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        {...form.getField('email')}
-      />
+      <EmailField hint={t('auth.emailHint')} autoComplete="email" {...form.getField('email')} />
       <PasswordField
         label={t('profile.currentPassword')}
         autoComplete="current-password"

@@ -11,6 +11,7 @@ import {
   ShortcutTiles,
   Text,
   useFormat,
+  useIsNarrow,
   useServices,
   useShortcuts,
   useToday,
@@ -35,6 +36,7 @@ function Greeting() {
   const { member, permissions } = useProfile();
   const today = useToday();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrow();
   return (
     <View className="flex-row items-center gap-3 px-5 py-3">
       <View>
@@ -47,10 +49,14 @@ function Greeting() {
         />
       </View>
       <View className="flex-1">
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text role="heading" variant={isNarrow ? 'header' : 'title'} numberOfLines={2}>
           {t('today.greeting', { name: getFirstName(member.displayName) })}
         </Text>
-        <Text variant="detail">{joinParts(formatDate(today, 'weekdayLong'), formatWeek(getWeekOfDate(today)))}</Text>
+        <Text variant="detail">
+          {isNarrow
+            ? formatDate(today, 'weekdayShort')
+            : joinParts(formatDate(today, 'weekdayLong'), formatWeek(getWeekOfDate(today)))}
+        </Text>
       </View>
       {permissions.includes('crop.read') && (
         <IconButton label={t('today.scan')} icon="qrcode-scan" onPress={() => navigation.navigate('CropScan')} />

@@ -21,6 +21,10 @@ export function addAccountsRoutes(server: MemoryServer) {
     };
   });
   server.handle('selectOrganization', () => ({ token: 'member-token' }));
+  server.handle('setLanguage', ({ languageInput }) => {
+    server.profile = { ...server.profile, member: { ...server.profile.member, language: languageInput.language } };
+    return {};
+  });
   server.handle('signOut', () => ({}));
   server.handle('getSetupProgress', () => ({ hasArea: true, hasSite: true, hasColleague: true, hasBatch: true }));
   server.handle('listAreas', () => areas);

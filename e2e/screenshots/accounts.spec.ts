@@ -1,5 +1,5 @@
 import { fillField, findText, goOffline, openTab, pressButton, scanCode } from '../support/actions';
-import { capture, signInToDemo, startDemoSession } from '../support/capture';
+import { capture, captureQueryStates, signInToDemo, startDemoSession } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 
 test('welcome and invitation', async ({ openApp, nursery }) => {
@@ -32,6 +32,9 @@ test('me', async ({ openApp }) => {
   const page = await openApp(await signInToDemo('anna'));
   await openTab(page, 'Me');
   await capture(page, 'me');
+  await pressButton(page, 'Email');
+  await capture(page, 'me-email');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Language');
   await capture(page, 'me-language');
   await pressButton(page, 'Close');
@@ -41,4 +44,10 @@ test('me', async ({ openApp }) => {
   await openTab(page, 'Me');
   await pressButton(page, 'Waiting to send');
   await capture(page, 'outbox-empty');
+});
+
+test('organization picker states', async ({ openApp }) => {
+  const page = await openApp(await signInToDemo('anna'));
+  await openTab(page, 'Me');
+  await captureQueryStates(page, 'auth-organizations', '/me/memberships', () => pressButton(page, 'Organization'));
 });

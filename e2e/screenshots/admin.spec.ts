@@ -11,6 +11,9 @@ test('a new organization', async ({ openApp }) => {
   await capture(page, 'admin-areas-empty');
   await pressButton(page, 'Back');
   await pressButton(page, 'Invite your people');
+  await capture(page, 'admin-members-first');
+  await openTab(page, 'Deactivated');
+  await capture(page, 'admin-members-empty');
   await pressButton(page, 'Add person');
   await pressButton(page, 'Add and invite');
   await capture(page, 'admin-member-form');
@@ -53,6 +56,13 @@ test('admin', async ({ openApp }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
   await captureQueryStates(page, 'admin-member', '/members/', () => pressButton(page, 'Ana Marinescu'));
+});
+
+test('Today of a supervisor', async ({ openApp }) => {
+  const page = await openApp(await signInToDemo('sanne'));
+  await capture(page, 'today-supervisor');
+  await page.getByRole('button', { name: 'Approvals' }).first().scrollIntoViewIfNeeded();
+  await capture(page, 'today-supervisor-tiles');
 });
 
 test('the outbox', async ({ openApp, nursery }) => {

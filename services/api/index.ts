@@ -6,7 +6,7 @@ export { createHttpClient, getProblem, sendRequest, type ApiContext, type ApiErr
 export * from './generated';
 export { createPagedQuery, type PagedQuery } from './pagedQuery';
 
-export interface ApiState {
+interface ApiState {
   api: ReturnType<typeof baseApi.reducer>;
 }
 

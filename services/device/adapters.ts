@@ -59,7 +59,7 @@ export interface PickedDocument {
 }
 
 /** In points, without margins. The default is A4 with 15 mm margins. */
-export interface PageSize {
+interface PageSize {
   width: number;
   height: number;
 }

@@ -50,6 +50,11 @@ export function TextField({
   );
 }
 
+export function EmailField(props: Omit<TextFieldProps, 'label'>) {
+  const { t } = useTranslation();
+  return <TextField label={t('auth.email')} inputMode="email" autoCapitalize="none" autoCorrect={false} {...props} />;
+}
+
 export function PasswordField(props: TextFieldProps) {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);

@@ -24,6 +24,8 @@ setLocale({
 export * as yup from 'yup';
 
 export const requiredText = (maxLength: number) => string().trim().required().max(maxLength);
+export const optionalEmail = () => string().trim().email();
+export const requiredNewPassword = () => string().required().min(8);
 export const requiredQuantity = (minimum = 1) => number().required().integer().min(minimum).max(MAX_QUANTITY);
 export const requiredList = () => array().min(1, getRequiredMessage);
 export const requiredTranslatedText = () =>
