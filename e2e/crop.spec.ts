@@ -92,3 +92,15 @@ test('a supervisor reverses a mistaken loss', async ({ nursery, openApp }) => {
   await expect(findText(page, '500 plants')).toBeVisible();
   await expect(findText(page, 'Entry reversed · Wrong batch')).toBeVisible();
 });
+
+test("an open batch shows a colleague's loss", async ({ nursery, openApp }) => {
+  const batch = await createBatch(nursery.admin, nursery.areaId);
+  const page = await openApp(await nursery.createMember('worker', 'Marta Kowalska'));
+  await openBatch(page);
+  await expect(findText(page, 'Started in Tunnel 4')).toBeVisible();
+
+  await recordEvent(nursery.admin, batch, { kind: 'loss', qty: 20 });
+
+  await expect(findText(page, 'Loss · Frost')).toBeVisible();
+  await expect(findText(page, '480 plants')).toBeVisible();
+});

@@ -4874,6 +4874,9 @@ components:
           type: boolean
         locationCode:
           type: string
+        locationId:
+          format: uuid
+          type: string
         locationName:
           type: string
         productId:
@@ -4887,6 +4890,7 @@ components:
       required:
         - productId
         - batchCode
+        - locationId
         - locationCode
         - locationName
         - isLate

@@ -2,7 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ArtDisc, Card, getPicture, Icon, pickTone, Tag, Text, useFormat, useNow, useToday } from '@/components/common';
+import {
+  ArtDisc,
+  Card,
+  getPicture,
+  Icon,
+  pickTone,
+  Tag,
+  Text,
+  useFormat,
+  useIsNarrow,
+  useNow,
+  useToday,
+} from '@/components/common';
 import { PhotoThumbnail } from '@/components/media';
 import type { Batch } from '@/services/api';
 import { getWeekNumber, getWeekOfDate } from '@/utils/dates';
@@ -46,14 +58,15 @@ export function BatchCard({ batch, onPress, children }: BatchCardProps) {
   const productName = useProducts().getProductName(batch.productId);
   const isPending = useBatchCatalogue().isPending(batch.id);
   const isRestricted = isEntryRestricted(location, useNow());
+  const isNarrow = useIsNarrow();
   const statusText = useStatusText(batch);
   return (
     <Card className="gap-3" onPress={onPress}>
       <View className="flex-row items-center gap-3">
-        <BatchPicture batch={batch} />
+        <BatchPicture batch={batch} size={isNarrow ? 40 : 52} />
         <View className="flex-1">
-          <View className="flex-row gap-2">
-            <Text variant="heading" className="flex-1">
+          <View className="flex-row flex-wrap gap-x-2">
+            <Text variant="heading" className="shrink grow basis-[124px]">
               {productName}
             </Text>
             <Text variant="header" isTabular className="shrink-0">

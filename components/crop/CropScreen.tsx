@@ -13,6 +13,7 @@ import {
   Screen,
   SearchField,
   SectionHeader,
+  useIsNarrow,
   type EmptyStateProps,
 } from '@/components/common';
 import { api, createPagedQuery } from '@/services/api';
@@ -35,6 +36,7 @@ export function CropScreen() {
   const navigation = useNavigation();
   const canManage = usePermission('crop.manage');
   const canRecord = usePermission('crop.record');
+  const isNarrow = useIsNarrow();
   const { activeLocations } = useLocations();
   const [q, setQ] = useState('');
   const [filter, setFilter] = useState<BatchFilter>({});
@@ -95,7 +97,11 @@ export function CropScreen() {
       }
     >
       <View className="flex-row gap-2.5">
-        <SearchField placeholder={t('crop.searchPlaceholder')} className="flex-1" onSearch={setQ} />
+        <SearchField
+          placeholder={t(isNarrow ? 'common.search' : 'crop.searchPlaceholder')}
+          className="flex-1"
+          onSearch={setQ}
+        />
         <IconButton
           isDark
           label={t('crop.scan.title')}

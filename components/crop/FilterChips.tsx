@@ -1,62 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import {
-  Button,
-  Chip,
-  ChipRow,
-  DateField,
-  OptionSheet,
-  Sheet,
-  useFormat,
-  useToday,
-  type Option,
-} from '@/components/common';
+import { Button, Chip, ChipRow, DateField, Sheet, useFormat, useToday } from '@/components/common';
 import { addDays } from '@/utils/dates';
 import { joinParts } from '@/utils/text';
 
 import type { BatchFilter } from './catalogue/search';
 import { useCropTerms, useLocations, useProducts } from './directory';
 import { toLocationOption, toProductOption } from './fields';
+import { OptionChip } from './OptionChip';
 
 const RECENT_WEEK_COUNTS = [2, 4, 12];
-
-interface OptionChipProps {
-  title: string;
-  options: Option[];
-  value: string | undefined;
-  onChange: (value: string | undefined) => void;
-}
-
-function OptionChip({ title, options, value, onChange }: OptionChipProps) {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const selectValue = (selected: string | undefined) => {
-    setIsOpen(false);
-    onChange(selected);
-  };
-  return (
-    <>
-      <Chip
-        label={options.find((option) => option.value === value)?.label ?? title}
-        isSelected={value !== undefined}
-        trailingIcon="chevron-down"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          {...{ title, options }}
-          selectedValues={[value]}
-          footer={
-            value && <Button label={t('common.clear')} variant="outline" onPress={() => selectValue(undefined)} />
-          }
-          onSelect={selectValue}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
 
 interface FilterProps {
   filter: BatchFilter;
@@ -83,7 +38,7 @@ function SownChip({ filter: { sownFrom, sownTo }, onChange }: FilterProps) {
           footer={<Button label={t('common.done')} onPress={() => setIsOpen(false)} />}
           onClose={() => setIsOpen(false)}
         >
-          <ChipRow>
+          <View className="flex-row flex-wrap gap-2">
             {RECENT_WEEK_COUNTS.map((count) => (
               <Chip
                 key={count}
@@ -92,7 +47,7 @@ function SownChip({ filter: { sownFrom, sownTo }, onChange }: FilterProps) {
                 onPress={() => onChange({ sownFrom: addDays(today, -7 * count), sownTo: undefined })}
               />
             ))}
-          </ChipRow>
+          </View>
           <DateField
             label={t('common.from')}
             value={sownFrom}
@@ -126,19 +81,19 @@ export function FilterChips({ filter, onChange, showsEmpty, onShowEmpty }: Filte
   return (
     <ChipRow>
       <OptionChip
-        title={t('crop.product')}
+        label={t('crop.product')}
         options={(showsEmpty ? products : activeProducts).map(toProductOption)}
         value={filter.productId}
         onChange={(productId) => onChange({ productId })}
       />
       <OptionChip
-        title={t('crop.stage')}
+        label={t('crop.stage')}
         options={useCropTerms().activeStages.map(({ id, name }) => ({ value: id, label: pickText(name) }))}
         value={filter.stage}
         onChange={(stage) => onChange({ stage })}
       />
       <OptionChip
-        title={t('crop.location')}
+        label={t('crop.location')}
         options={(showsEmpty ? locations : activeLocations).map(toLocationOption)}
         value={filter.locationId}
         onChange={(locationId) => onChange({ locationId })}

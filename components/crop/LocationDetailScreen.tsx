@@ -13,6 +13,7 @@ import {
   SectionHeader,
   Text,
   useAreas,
+  useNow,
   type RouteProps,
 } from '@/components/common';
 import { useListLocationsQuery } from '@/services/api';
@@ -27,7 +28,7 @@ import { useDiscussionAction } from './detail/useDiscussionAction';
 import { useLocations } from './directory';
 import { BatchLabelSheet, LocationLabelSheet } from './labelSheets';
 import { RestrictionNotice } from './RestrictionNotice';
-import { entryRestrictionKind } from './restrictions';
+import { entryRestrictionKind, isEntryRestricted } from './restrictions';
 import { RestrictionSheet } from './RestrictionSheet';
 import { LocationSheet } from './setup/LocationSheet';
 
@@ -40,6 +41,7 @@ export function LocationDetailScreen({ route }: RouteProps<{ locationId: string;
   const canManage = usePermission('crop.manage');
   const locationsQuery = useListLocationsQuery();
   const location = useLocations().getLocation(locationId);
+  const isRestricted = isEntryRestricted(location, useNow());
   const search = useBatchSearch({ locationId });
   const draft = useFailedEntry(entryRestrictionKind, failedClientId)?.payload.entryRestrictionInput;
   const [sheetName, setSheetName] = useState<'restriction' | 'editor' | 'label' | 'batchLabels' | undefined>(
@@ -80,7 +82,7 @@ export function LocationDetailScreen({ route }: RouteProps<{ locationId: string;
       <ActionTiles
         actions={[
           canRecord && {
-            label: t('crop.restriction.action'),
+            label: t(isRestricted ? 'crop.restriction.change' : 'crop.restriction.action'),
             icon: 'hand-back-right-outline',
             onPress: () => setSheetName('restriction'),
           },

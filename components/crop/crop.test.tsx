@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProfile, createMemoryServer, ORG_ID, ProblemError, type MemoryServer } from '@/dev/memoryServer';
-import { addBatch, addLocation, recordBatchEvent } from '@/dev/memoryServer/crop';
+import { addBatch, addLocation, addProduct, recordBatchEvent } from '@/dev/memoryServer/crop';
 import type { Batch } from '@/services/api';
 import { scanCode, setCameraPermission } from '@/test/camera';
 import { fillField, openTab, pressButton, renderApp } from '@/test/renderApp';
@@ -198,4 +198,33 @@ test('a refused loss holds back later edits of its batch until it is edited and 
   await pressButton('Record loss of 40');
 
   await waitFor(() => expect(batch.quantity).toBe(430));
+});
+
+async function openPotOn(server: MemoryServer) {
+  await openBatch(server);
+  await pressButton('More');
+  await pressButton(/Pot on/);
+}
+
+test('potting on warns when it takes plants that are assigned', async () => {
+  const server = createMemoryServer(buildProfile());
+  addBatch(server, { allocatedQty: 300 });
+  await openPotOn(server);
+
+  await fillField('Plants used', '200');
+  expect(screen.queryByText(/^Assigned to customers/)).toBeNull();
+  await fillField('Plants used', '250');
+  expect(screen.getByText(/^Assigned to customers: 50 of/)).toBeOnTheScreen();
+});
+
+test('potting on offers the other sizes of the same plant first', async () => {
+  const { server } = createServerWithBatch();
+  addProduct(server, { name: 'Aster', size: '1 L' });
+  addProduct(server, { name: 'Lavender', size: '5 L' });
+  await openPotOn(server);
+
+  await pressButton(/^New product/);
+
+  const [firstOption] = await screen.findAllByRole('radio', { name: /Aster|Lavender/ });
+  expect(firstOption).toHaveTextContent(/Lavender 5\sL/);
 });

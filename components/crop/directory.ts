@@ -25,7 +25,7 @@ export function formatProductName(product: Pick<Product, 'name' | 'size'> | unde
 }
 
 /** Pads numbers, so that Bed 2 sorts before Bed 10. */
-export function getLocationSortKey({ code }: Pick<Location, 'code'>): string {
+function getLocationSortKey({ code }: Pick<Location, 'code'>): string {
   return code.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(10, '0'));
 }
 

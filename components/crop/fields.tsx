@@ -46,9 +46,14 @@ function listSelectable<Record extends Product | Location>(records: Record[], va
   return records.filter(({ id, archivedAt }) => id === value || (!archivedAt && id !== excludedId));
 }
 
-export function ProductField({ label, excludedId, ...field }: RecordFieldProps & { excludedId?: string }) {
+/** With `pottedProductId`, that product is left out and the other sizes of its plant come first. */
+export function ProductField({ label, pottedProductId, ...field }: RecordFieldProps & { pottedProductId?: string }) {
   const { t } = useTranslation();
-  const options = listSelectable(useProducts().products, field.value, excludedId).map(toProductOption);
+  const { products, getProduct } = useProducts();
+  const isSamePlant = ({ name }: Product) => name === getProduct(pottedProductId)?.name;
+  const options = listSelectable(products, field.value, pottedProductId)
+    .sort((left, right) => Number(isSamePlant(right)) - Number(isSamePlant(left)))
+    .map(toProductOption);
   return <SelectField label={label ?? t('crop.product')} icon="flower-outline" options={options} {...field} />;
 }
 

@@ -1,4 +1,4 @@
-export interface LabelPayload {
+interface LabelPayload {
   orgId: string;
   kind: 'batch' | 'location';
   id: string;

@@ -16,7 +16,7 @@ async function openRestrictionSheet(fields: Partial<Location> = {}) {
   await openTab('Crop');
   await fillField('Plant, batch or location', 'bed');
   await pressButton(/Bed 7/);
-  await pressButton(/Restrict entry/);
+  await pressButton(/Restrict entry|Change or allow entry/);
   return async function waitForSentInput() {
     await waitFor(() => expect(server.listCalls('restrictEntry')).toHaveLength(1));
     return server.listCalls('restrictEntry')[0]!.entryRestrictionInput;

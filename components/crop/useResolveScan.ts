@@ -14,7 +14,7 @@ import { parseLabelPayload } from './labelCodes';
 export type ScanResult = { batches: Batch[] } | { location: Location } | { refusal: string };
 
 /** Plants that were split off may still carry the parent's label. */
-export function listLabelledBatches(labelled: Batch, activeBatches: readonly Batch[]): Batch[] {
+function listLabelledBatches(labelled: Batch, activeBatches: readonly Batch[]): Batch[] {
   const descendants = activeBatches.filter(
     ({ productId, ancestorIds }) => productId === labelled.productId && ancestorIds?.includes(labelled.id),
   );

@@ -67,7 +67,7 @@ export function useQueuePhotos(scope: PhotoScope) {
       await photos.store(key, uri).catch((cause: unknown) => {
         throw new OutboxStorageError(`Cannot store photo ${key}`, { cause });
       });
-      const summary = { title: t('media.photo'), detail };
+      const summary = { title: t('media.upload'), detail };
       await outbox.enqueue(photoUploadKind, {
         clientId: key,
         payload: { key, scope },

@@ -8,17 +8,17 @@ interface QuantityRowProps extends FieldProps<number | undefined> {
   children?: ReactNode;
 }
 
-/** One of many quantities on a screen: its label and detail at the left, and the input at the right. */
+/** One of many quantities on a screen. Its input is at the right, or below when `children` need the width. */
 export function QuantityRow({ detail, error, children, ...field }: QuantityRowProps) {
   return (
     <Field error={error} className="py-2">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 items-start">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+        <View className={`shrink grow items-start ${children === undefined ? 'basis-[112px]' : 'basis-[168px]'}`}>
           <Text variant="heading">{field.label}</Text>
           <Text variant="detail">{detail}</Text>
           {children}
         </View>
-        <NumberField {...field} isLabelHidden placeholder="0" className="w-[108px]" />
+        <NumberField {...field} isLabelHidden placeholder="0" className="ml-auto w-[108px]" />
       </View>
     </Field>
   );

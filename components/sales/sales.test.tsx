@@ -2,8 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { buildProfile, createMemoryServer } from '@/dev/memoryServer';
+import { addLocation } from '@/dev/memoryServer/crop';
 import { buildCommitment, createSalesState } from '@/dev/memoryServer/sales';
-import type { Product } from '@/services/api';
+import type { CommitmentSummary, Location, Product } from '@/services/api';
 import type { Documents } from '@/services/device/adapters';
 import { fillField, openTab, pressButton, renderApp } from '@/test/renderApp';
 
@@ -20,11 +21,15 @@ const row = {
   available: 200,
 };
 
-async function openSales(commitments = [buildCommitment({ productId: product.id })]) {
+function createSalesServer(commitments = [buildCommitment({ productId: product.id })]) {
   const server = createMemoryServer(buildProfile('sales'));
   Object.assign(server.getState(createSalesState), { commitments, weeks: [row] });
   server.handle('listProducts', () => [product]);
   server.handle('listProductAvailability', () => ({ items: [{ product, available: 200 }] }));
+  return server;
+}
+
+async function openSales(server = createSalesServer()) {
   const documents = {
     print: jest.fn(),
     pick: jest.fn(),
@@ -78,7 +83,7 @@ test('the figure that remains is shown while a quantity is typed', async () => {
 });
 
 test('a missing customer is marked, and the typed quantity stays', async () => {
-  const { server } = await openSales([]);
+  const { server } = await openSales(createSalesServer([]));
   await pressButton(/Lavender/);
   await pressButton('New commitment');
   await fillField('Quantity', '50');
@@ -104,21 +109,75 @@ test('the availability list goes to the share sheet as an Excel file', async () 
   await waitFor(() => expect(documents.shareFile).toHaveBeenCalledWith(file));
 });
 
-test("a customer's name stays text in the picking list", async () => {
-  const commitment = buildCommitment({ productId: product.id, customerName: '<b>Bloom</b>' });
-  const { server, documents } = await openSales([commitment]);
-  const batch = { batchId: 'batch', batchCode: 'B-1', locationCode: 'T1', locationName: 'Tunnel 1', isLate: false };
+async function sharePickingList(commitmentFields: Partial<CommitmentSummary>, locationFields: Partial<Location> = {}) {
+  const commitment = buildCommitment({ productId: product.id, ...commitmentFields });
+  const server = createSalesServer([commitment]);
+  const { id: locationId } = addLocation(server, locationFields);
+  const batch = { batchId: 'batch', batchCode: 'B-1', locationId, locationCode: 'T4', locationName: 'Tunnel 4' };
   server.handle('getDelivery', () => ({
     commitments: [commitment],
-    pickingLines: [{ ...batch, commitmentId: commitment.id, productId: product.id, qty: 100 }],
+    pickingLines: [{ ...batch, commitmentId: commitment.id, productId: product.id, qty: 100, isLate: false }],
     dispatches: [],
   }));
-
+  const { documents } = await openSales(server);
   await openDelivery();
   await pressButton('Share picking list');
-
   await waitFor(() => expect(documents.sharePdf).toHaveBeenCalled());
-  expect(documents.sharePdf.mock.lastCall?.[0].markup).toContain('&#60;b&#62;Bloom');
+  return documents.sharePdf.mock.lastCall?.[0].markup;
+}
+
+test("a customer's name stays text in the picking list", async () => {
+  expect(await sharePickingList({ customerName: '<b>Bloom</b>' })).toContain('&#60;b&#62;Bloom');
+});
+
+test('the picking list warns of a restricted location, on screen and on paper', async () => {
+  const markup = await sharePickingList({}, { restrictedEntryUntil: '2099-01-02T06:00:00Z' });
+
+  expect(screen.getByText(/^Do not enter until/)).toBeOnTheScreen();
+  expect(markup).toMatch(/Do not enter until Fri 2 Jan 07:00/);
+});
+
+test('editing a delivery changes its open commitments, and keeps their current quantities', async () => {
+  const commitments = [
+    buildCommitment({ productId: product.id, type: 'reservation' }),
+    buildCommitment({ productId: product.id, type: 'order', qty: 40 }),
+    buildCommitment({ productId: product.id, type: 'reservation', status: 'fulfilled' }),
+  ];
+  const server = createSalesServer(commitments);
+  server.handle('getDelivery', () => ({ commitments, pickingLines: [], dispatches: [] }));
+  await openSales(server);
+  await openDelivery();
+  await pressButton('Edit delivery');
+  commitments[0]!.qty = 120;
+
+  await fireEvent.press(screen.getByRole('radio', { name: 'Order' }));
+  await fillField('Reference (optional)', 'PO-7');
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(commitments).toMatchObject([
+      { type: 'order', reference: 'PO-7', qty: 120 },
+      { type: 'order', reference: 'PO-7', qty: 40 },
+      { type: 'reservation', reference: '' },
+    ]),
+  );
+});
+
+test('an order that no batch can serve says so', async () => {
+  await openSales();
+
+  await fireEvent.press(screen.getByRole('tab', { name: 'Commitments' }));
+  await pressButton(/Order/);
+
+  expect(await screen.findByText('No free plants are ready in time.')).toBeOnTheScreen();
+});
+
+test('a partly dispatched order shows what has left', async () => {
+  await openSales(createSalesServer([buildCommitment({ productId: product.id, dispatchedQty: 30 })]));
+
+  await fireEvent.press(screen.getByRole('tab', { name: 'Commitments' }));
+
+  expect(await screen.findByText('30 dispatched')).toBeOnTheScreen();
 });
 
 test.each([
@@ -130,7 +189,7 @@ test.each([
   },
 ])('reversing a dispatch after counts of $countedCodes says what returns', async ({ countedCodes, expectedText }) => {
   const commitment = buildCommitment({ productId: product.id });
-  const { server } = await openSales([commitment]);
+  const { server } = await openSales(createSalesServer([commitment]));
   const lines = ['B-1', 'B-2'].map((batchCode) => ({
     productId: product.id,
     batchCode,

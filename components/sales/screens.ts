@@ -7,6 +7,7 @@ import { EditCommitmentScreen } from './commitments/EditCommitmentScreen';
 import { NewCommitmentScreen } from './commitments/NewCommitmentScreen';
 import { DeliveryScreen } from './delivery/DeliveryScreen';
 import { DispatchScreen } from './delivery/DispatchScreen';
+import { EditDeliveryScreen } from './delivery/EditDeliveryScreen';
 
 export const salesScreens = {
   AvailabilityWeek: AvailabilityWeekScreen,
@@ -17,5 +18,6 @@ export const salesScreens = {
   EditCommitment: EditCommitmentScreen,
   NewCommitment: NewCommitmentScreen,
   Delivery: DeliveryScreen,
+  EditDelivery: EditDeliveryScreen,
   Dispatch: DispatchScreen,
 };

@@ -11,7 +11,7 @@ import type {
 import { ProblemError, type MemoryServer } from './MemoryServer';
 import { AREA_ID } from './profile';
 
-export function createCropState() {
+function createCropState() {
   const terms: CropTerms = {
     stages: ['Sown', 'Rooting', 'Growing', 'Ready'].map((en) => ({ id: crypto.randomUUID(), name: { en } })),
     reasons: [

@@ -52,6 +52,12 @@ test('crop list states', async ({ openApp, nursery }) => {
   const page = await openApp(nursery.admin);
   await openTab(page, 'Crop');
   await capture(page, 'crop-list-empty');
+  for (const name of ['Locations', 'Products']) {
+    await pressButton(page, 'More');
+    await pressButton(page, name);
+    await capture(page, `crop-setup-${name.toLowerCase()}-empty`);
+    await pressButton(page, 'Back');
+  }
   await captureQueryStates(page, 'crop-list', '/batches', () =>
     page.getByRole('checkbox', { name: 'Empty batches' }).click(),
   );
@@ -109,6 +115,12 @@ test('batch detail and its sheets', async ({ openApp }) => {
   await capture(page, 'crop-batch-edit');
 });
 
+test('batch history states', async ({ openApp, nursery: { admin, areaId, createMember } }) => {
+  const { code } = await createBatch(admin, areaId);
+  const page = await openApp(await createMember('sales', 'Tom Visser'));
+  await captureQueryStates(page, 'crop-batch', '/batches/', () => openByCode(page, code));
+});
+
 test('scanning and locations', async ({ openApp }) => {
   const page = await openApp(await signInToDemo('sanne'));
   await openByCode(page, 'no such code');
@@ -118,7 +130,7 @@ test('scanning and locations', async ({ openApp }) => {
   await capture(page, 'crop-scan-typed');
   await pressButton(page, 'Search');
   await capture(page, 'crop-location');
-  await pressButton(page, /Restrict entry/);
+  await pressButton(page, /Change or allow entry/);
   await capture(page, 'crop-location-restriction');
   await closeSheet(page);
   await pressButton(page, 'More');

@@ -80,7 +80,7 @@ test('assignment', async ({ openApp }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'More');
   await capture(page, 'sales-commitment-menu');
-  await pressButton(page, 'Cancel commitment');
+  await pressButton(page, 'Cancel reservation');
   await capture(page, 'sales-commitment-cancel');
   await pressButton(page, 'Close');
   await pressButton(page, 'More');
@@ -89,6 +89,11 @@ test('assignment', async ({ openApp }) => {
   await pressButton(page, 'Back');
   await pressButton(page, /All their commitments/);
   await capture(page, 'sales-customer');
+});
+
+test('commitment states', async ({ openApp }) => {
+  const page = await openApp(await signInToDemo('tom'));
+  await captureQueryStates(page, 'sales-commitment', '/commitments/', () => openCommitment(page, SHORT_CUSTOMER));
 });
 
 test('shortage', async ({ openApp }) => {
@@ -111,6 +116,9 @@ test('delivery', async ({ openApp }) => {
   await pressButton(page, 'Reverse');
   await capture(page, 'sales-delivery-reverse');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Edit delivery');
+  await capture(page, 'sales-delivery-edit');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Dispatch');
   await capture(page, 'sales-dispatch');
 });

@@ -3940,6 +3940,7 @@ export type PickingLine = {
   /** The batch is not ready by the delivery week. */
   isLate: boolean;
   locationCode: string;
+  locationId: string;
   locationName: string;
   productId: string;
   qty: number;

@@ -1,11 +1,12 @@
 import { Pressable, View } from 'react-native';
 
-import { CountBadge, Icon, Text, type Action } from '@/components/common';
+import { CountBadge, Icon, Text, useIsNarrow, type Action } from '@/components/common';
 
 export type TileAction = Required<Action> & { badgeCount?: number };
 
-/** Three tiles to a row; fewer share the row's width. */
+/** Three tiles to a row, or two on a narrow screen; fewer share the row's width. */
 export function ActionTiles({ actions }: { actions: (TileAction | false)[] }) {
+  const basisClass = useIsNarrow() ? 'basis-[45%]' : 'basis-[30%]';
   return (
     <View className="flex-row flex-wrap gap-2">
       {actions.map(
@@ -14,7 +15,7 @@ export function ActionTiles({ actions }: { actions: (TileAction | false)[] }) {
             <Pressable
               key={action.icon}
               role="button"
-              className="min-h-[72px] grow basis-[30%] items-center justify-center gap-1 rounded-2xl bg-field px-1 py-2 active:opacity-70"
+              className={`min-h-[72px] grow items-center justify-center gap-1 rounded-2xl bg-field px-1 py-2 active:opacity-70 ${basisClass}`}
               onPress={action.onPress}
             >
               <Icon name={action.icon} color="success" />

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Card, Divider, Icon, LabeledValue, Text, useFormat } from '@/components/common';
+import { Card, Divider, Icon, LabeledValue, Text, useFormat, useIsNarrow } from '@/components/common';
 import type { Batch } from '@/services/api';
 
 import { BatchPicture } from '../BatchCard';
 import { useCropTerms, useLocations, useProducts } from '../directory';
 
-const MAX_LABELLED_STAGES = 4;
+/** The characters of stage names that fit side by side on a screen that is not narrow. */
+const MAX_STAGE_ROW_LENGTH = 44;
 const NO_VALUE = '–';
 
 /** The picture, the product and a link to the location. */
@@ -41,12 +42,13 @@ function StageProgress({ stageId }: { stageId: string }) {
   const { activeStages, getStage } = useCropTerms();
   const currentIndex = activeStages.findIndex(({ id }) => id === stageId);
   const stageName = pickText(getStage(stageId)?.name);
-  const labelsEveryStage = activeStages.length <= MAX_LABELLED_STAGES && currentIndex >= 0;
+  const rowLength = activeStages.length * Math.max(...activeStages.map(({ name }) => pickText(name).length));
+  const labelsEveryStage = !useIsNarrow() && rowLength <= MAX_STAGE_ROW_LENGTH && currentIndex >= 0;
   return (
     <View accessible role="img" aria-label={`${t('crop.stage')}: ${stageName}`} className="gap-1">
       <View className="flex-row gap-1">
         {activeStages.map(({ id, name }, index) => (
-          <View key={id} className={`gap-1 ${index === currentIndex ? 'min-w-[22%] shrink-0' : 'min-w-0 shrink'} grow`}>
+          <View key={id} className="flex-1 gap-1">
             <View className={`h-2 rounded-full ${index <= currentIndex ? 'bg-primary' : 'bg-border'}`} />
             {labelsEveryStage && (
               <Text

@@ -2,24 +2,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Card, colors, Text, useFormat, useNow } from '@/components/common';
+import { Card, colors, Text, useFormat, useNow, useToday } from '@/components/common';
 import type { QuantityPoint } from '@/services/api';
 import { getDateInZone } from '@/utils/dates';
 
 const PLOT_WIDTH = 320;
 const PLOT_HEIGHT = 64;
 const TOP_MARGIN = 2;
+/** Leaves room after the last step, so that a change of today is visible. */
+const LAST_STEP_X = 304;
 
 /** Returns the SVG path of a step line from the first point until `endTime`, on an axis that starts at 0. */
-export function buildStepPath(points: QuantityPoint[], endTime: number): string {
+function buildStepPath(points: QuantityPoint[], endTime: number): string {
   const startTime = Date.parse(points[0]!.at);
   const maximum = Math.max(...points.map(({ quantity }) => quantity));
   let x = 0;
   const steps = points.map(({ at, quantity }, index) => {
     // An event that synced late is applied after ones with a later time, so x never runs backwards.
     x = Math.min(
-      PLOT_WIDTH,
-      Math.max(x, (PLOT_WIDTH * (Date.parse(at) - startTime)) / Math.max(1, endTime - startTime)),
+      LAST_STEP_X,
+      Math.max(x, (LAST_STEP_X * (Date.parse(at) - startTime)) / Math.max(1, endTime - startTime)),
     );
     const y = PLOT_HEIGHT - ((PLOT_HEIGHT - TOP_MARGIN) * quantity) / (maximum || 1);
     return index === 0 ? `M0 ${y}` : `H${x} V${y}`;
@@ -41,7 +43,8 @@ export function QuantityChart({ points }: { points: QuantityPoint[] }) {
   const { t } = useTranslation();
   const { formatDate, timeZone } = useFormat();
   const now = useNow();
-  if (points.length < 2) return null;
+  const today = useToday();
+  if (points.length < 2 || getDateInZone(points[0]!.at, timeZone) === today) return null;
   const [first, last] = [points[0]!, points.at(-1)!];
   const line = buildStepPath(points, now);
   return (

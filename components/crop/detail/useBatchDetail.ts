@@ -5,6 +5,7 @@ import { useBatchCatalogue } from '../catalogue/hooks';
 import { useLocations, useProducts } from '../directory';
 import { batchEventKind, batchHistory, PENDING_UPDATED_AT } from '../events/outboxKinds';
 import { previewPendingEvents } from '../events/pendingEvents';
+import { useStockPolling } from '../useStockPolling';
 
 /** Returns a batch with its relatives, chart and history, and this phone's queued events laid over all of them. */
 export function useBatchDetail(batchId: string) {
@@ -14,8 +15,9 @@ export function useBatchDetail(batchId: string) {
   const entries = usePendingEntries(batchEventKind);
   const failedEntries = useAppSelector((state) => state.outbox.failedEntries);
   const skip = useBatchCatalogue().getBatch(batchId)?.updatedAt === PENDING_UPDATED_AT;
-  const detail = useGetBatchQuery({ batchId }, { skip });
-  const history = batchHistory.usePages({ batchId }, { skip });
+  const queryOptions = { skip, ...useStockPolling() };
+  const detail = useGetBatchQuery({ batchId }, queryOptions);
+  const history = batchHistory.usePages({ batchId }, queryOptions);
   const { getBatch, getStoredBatch, listActiveBatches } = useBatchCatalogue(detail.currentData?.batch);
   const batch = getBatch(batchId);
 

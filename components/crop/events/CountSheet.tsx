@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
+  Columns,
   FormSheet,
   MAX_QUANTITY,
   NumberField,
@@ -90,10 +90,10 @@ export function CountSheet(props: EventSheetProps) {
       ) : (
         <>
           <Stepper key="trays" label={t('crop.count.trays')} caption={caption} {...form.getField('trayCount')} />
-          <View className="flex-row gap-3">
-            <NumberField label={t('crop.unitsPerTray')} className="flex-1" {...form.getField('unitsPerTray')} />
-            <NumberField label={t('crop.count.loose')} className="flex-1" {...form.getField('looseCount')} />
-          </View>
+          <Columns>
+            <NumberField label={t('crop.unitsPerTray')} {...form.getField('unitsPerTray')} />
+            <NumberField label={t('crop.count.loose')} {...form.getField('looseCount')} />
+          </Columns>
         </>
       )}
       <ReasonField kind="adjust" {...form.getField('reasonId')} />

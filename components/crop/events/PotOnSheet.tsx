@@ -1,7 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet, NumberField, requiredQuantity, Stepper, useForm, WeekField, yup } from '@/components/common';
+import {
+  FormSheet,
+  Notice,
+  NumberField,
+  requiredQuantity,
+  Stepper,
+  useForm,
+  WeekField,
+  yup,
+} from '@/components/common';
 
 import { ForecastSwitch, LocationField, ProductField, StageField } from '../fields';
 import { RestrictionNotice } from '../RestrictionNotice';
@@ -50,7 +59,8 @@ export function PotOnSheet(props: EventSheetProps) {
         t('crop.potOn.recorded'),
       ),
   });
-  const { productId, readyWeek, potCount, toLocationId } = form.values;
+  const { qty = 0, productId, readyWeek, potCount, toLocationId } = form.values;
+  const releasedQty = (batch.allocatedQty ?? 0) - Math.max(0, batch.quantity - qty);
   return (
     <FormSheet
       worksOffline
@@ -64,7 +74,8 @@ export function PotOnSheet(props: EventSheetProps) {
         caption={t('crop.potOn.plantsUsedOf', { quantity: batch.quantity })}
         {...form.getField('qty')}
       />
-      <ProductField label={t('crop.potOn.product')} excludedId={batch.productId} {...form.getField('productId')} />
+      {releasedQty > 0 && <Notice message={t('crop.potOn.assignedWarning', { qty: releasedQty })} />}
+      <ProductField label={t('crop.potOn.product')} pottedProductId={batch.productId} {...form.getField('productId')} />
       <NumberField label={t('crop.potOn.potsMade')} {...form.getField('potCount')} />
       <WeekField label={t('crop.expectedReady')} {...form.getField('readyWeek')} />
       <ForecastSwitch productId={productId} week={readyWeek} qty={potCount} {...form.getField('isInForecast')} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
+  Columns,
   FormSheet,
   NumberField,
   PictureField,
@@ -58,10 +58,10 @@ export function ProductSheet({ product, onSaved, onClose }: ProductSheetProps) {
   return (
     <FormSheet title={t(product ? 'crop.products.edit' : 'crop.products.add')} form={form} onClose={onClose}>
       <TextField label={t('common.name')} {...form.getField('name')} />
-      <View className="flex-row gap-3">
-        <TextField label={t('crop.products.size')} className="flex-1" {...form.getField('size')} />
-        <NumberField label={t('crop.unitsPerTray')} className="flex-1" {...form.getField('unitsPerTray')} />
-      </View>
+      <Columns>
+        <TextField label={t('crop.products.size')} {...form.getField('size')} />
+        <NumberField label={t('crop.unitsPerTray')} {...form.getField('unitsPerTray')} />
+      </Columns>
       <TextField label={t('crop.products.botanicalName')} autoCorrect={false} {...form.getField('botanicalName')} />
       <TextField
         label={t('crop.products.sku')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   FormSheet,
+  IconDisc,
   ListRow,
   PickerField,
   QueryView,
@@ -26,6 +27,8 @@ import {
   type CreateTermInput,
   type GrowthStage,
 } from '@/services/api';
+
+import { eventIcons } from '../events/useDescribeEvent';
 
 const KINDS = ['stage', 'loss', 'adjust'] as const;
 const schema = yup.object({ name: requiredTranslatedText() });
@@ -90,6 +93,7 @@ function TermList({ kind, terms }: TermListProps) {
           <ListRow
             key={term.id}
             title={pickText(term.name)}
+            leading={<IconDisc {...eventIcons[kind === 'stage' ? 'growth' : kind]} />}
             trailing={term.archivedAt && <Tag label={t('common.archived')} />}
             onPress={() => setEditor({ term })}
           />

@@ -5,23 +5,23 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { Card, List, Notice, SearchField, Tag, Text, useFormat } from '@/components/common';
-import { formatProductName, ProductPicture } from '@/components/crop';
-import { api, createPagedQuery, type ProductAvailability } from '@/services/api';
+import { Card, List, Notice, SearchField, Tag, Text, useFormat, useIsNarrow } from '@/components/common';
+import { formatProductName, ProductPicture, useStockPolling } from '@/components/crop';
+import { api, createPagedQuery, type CommitmentSummary, type ProductAvailability } from '@/services/api';
 import { getWeekNumber } from '@/utils/dates';
 
 import { Figure, getAvailabilityColor } from '../Figure';
 import { useShortages } from '../useShortages';
-import { useStockPolling } from './useStockPolling';
 
 const { usePages } = createPagedQuery(api.endpoints.listProductAvailability, ['Availability', 'Batches', 'Products']);
 
 function ProductCard({ row, onPress }: { row: ProductAvailability; onPress: () => void }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { product, available, nextIncrease, firstShortage } = row;
   return (
     <Card className="flex-row items-center gap-3" onPress={onPress}>
-      <ProductPicture productId={product.id} size={48} />
+      {!isNarrow && <ProductPicture productId={product.id} size={48} />}
       <View className="flex-1 items-start gap-0.5">
         <Text variant="heading">{formatProductName(product)}</Text>
         {nextIncrease && (
@@ -44,11 +44,10 @@ function ProductCard({ row, onPress }: { row: ProductAvailability; onPress: () =
   );
 }
 
-function ShortageNotice() {
+function ShortageNotice({ shortages: [first, ...others] }: { shortages: CommitmentSummary[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatWeek } = useFormat();
-  const [first, ...others] = useShortages();
   if (!first) return null;
   return others.length === 0 ? (
     <Notice
@@ -71,6 +70,7 @@ export function AllProducts({ onSelect }: { onSelect: (productId: string) => voi
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
   const query = usePages({ search }, useStockPolling());
+  const shortages = useShortages();
   const selectProduct = (productId: string) => {
     Keyboard.dismiss();
     onSelect(productId);
@@ -83,11 +83,11 @@ export function AllProducts({ onSelect }: { onSelect: (productId: string) => voi
   };
   return (
     <>
-      <ShortageNotice />
       <SearchField placeholder={t('sales.availability.search')} onSearch={setSearch} />
       <List
         requiresConnection
         query={query}
+        header={shortages.length > 0 && <ShortageNotice shortages={shortages} />}
         items={query.currentData}
         getKey={(row) => row.product.id}
         renderItem={(row) => <ProductCard row={row} onPress={() => selectProduct(row.product.id)} />}

@@ -15,6 +15,7 @@ import {
   useFormat,
   type RouteProps,
 } from '@/components/common';
+import { useStockPolling } from '@/components/crop';
 import {
   useGetAvailabilityBreakdownQuery,
   type AvailabilityBreakdown,
@@ -27,7 +28,6 @@ import { joinParts } from '@/utils/text';
 import { ChunkedRows } from '../ChunkedRows';
 import { Figure, getAvailabilityColor } from '../Figure';
 import { ProductHeading } from '../products';
-import { useStockPolling } from './useStockPolling';
 
 function Calculation({ figures }: { figures: WeekAvailability }) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { BarChart, Button, Card, Icon, IconButton, List, Sheet, useFormat } from '@/components/common';
-import { ProductField } from '@/components/crop';
+import { ProductField, useStockPolling } from '@/components/crop';
 import { useGetAvailabilityQuery, type WeekAvailability } from '@/services/api';
 import { useIsOnline } from '@/store';
 import { getWeekNumber } from '@/utils/dates';
@@ -13,7 +13,6 @@ import { getWeekNumber } from '@/utils/dates';
 import { ProductHeading } from '../products';
 import { buildWeekRange, formatWeekRange, useCurrentWeek } from '../weeks';
 import { TableHeader, TableRow, useIsTableStacked } from './AvailabilityTable';
-import { useStockPolling } from './useStockPolling';
 import { WeekRangeFields, type WeekSelection } from './WeekRangeFields';
 
 const MIN_BAR_WIDTH = 40;

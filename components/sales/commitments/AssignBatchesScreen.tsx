@@ -90,7 +90,9 @@ function AssignmentForm({ detail }: { detail: CommitmentDetail }) {
             error={form.getError(`quantities[${index}]`)}
             onChange={(qty) => form.setValue('quantities', replaceQuantity(quantities, index, qty))}
           >
-            {readyWeek && <Text variant="caption">{t('sales.assign.ready', { week: getWeekNumber(readyWeek) })}</Text>}
+            <Text variant="caption">
+              {readyWeek ? t('sales.assign.ready', { week: getWeekNumber(readyWeek) }) : t('sales.assign.noReadyWeek')}
+            </Text>
             {isLate && <Tag tone="warning" label={t('sales.assign.late')} />}
           </QuantityRow>
         )}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card, Tag, Text, type Tone } from '@/components/common';
 import { ProductPicture, useProducts } from '@/components/crop';
 import type { Commitment, CommitmentSummary } from '@/services/api';
+import { joinParts } from '@/utils/text';
 
 import { Figure } from '../Figure';
 
@@ -48,6 +49,12 @@ interface CommitmentCardProps {
 
 export function CommitmentCard({ commitment, showsCustomer = true, showsReference = true }: CommitmentCardProps) {
   const navigation = useNavigation();
+  const { t } = useTranslation();
+  const isPartlyDispatched = commitment.dispatchedQty > 0 && commitment.status !== 'fulfilled';
+  const caption = joinParts(
+    isPartlyDispatched && t('sales.dispatchedQty', { qty: commitment.dispatchedQty }),
+    showsReference && commitment.reference,
+  );
   const productName = useProducts().getProductName(commitment.productId);
   return (
     <Card
@@ -56,14 +63,14 @@ export function CommitmentCard({ commitment, showsCustomer = true, showsReferenc
     >
       <ProductPicture productId={commitment.productId} size={44} />
       <View className="flex-1 gap-1.5">
-        <View className="flex-row gap-2">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap gap-x-2">
+          <View className="shrink grow basis-[124px]">
             <Text variant="heading">{showsCustomer ? commitment.customerName : productName}</Text>
             {showsCustomer && <Text variant="detail">{productName}</Text>}
           </View>
           <Figure value={commitment.qty} />
         </View>
-        <CommitmentTags commitment={commitment} caption={showsReference ? commitment.reference : undefined} />
+        <CommitmentTags commitment={commitment} caption={caption} />
       </View>
     </Card>
   );

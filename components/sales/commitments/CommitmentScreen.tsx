@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,31 +6,21 @@ import {
   Button,
   Card,
   Divider,
-  IconButton,
   IconDisc,
   LabeledValue,
   ListRow,
-  MenuSheet,
   Notice,
   ProgressBar,
   QueryView,
-  ReasonSheet,
   RowCard,
   Screen,
   SectionHeader,
-  showSuccess,
   Text,
-  useAction,
   useFormat,
   type RouteProps,
 } from '@/components/common';
-import {
-  useCancelCommitmentMutation,
-  useGetCommitmentQuery,
-  useUpdateCommitmentMutation,
-  type CommitmentDetail,
-  type CommitmentSummary,
-} from '@/services/api';
+import { useStockPolling } from '@/components/crop';
+import { useGetCommitmentQuery, type CommitmentDetail, type CommitmentSummary } from '@/services/api';
 import { joinParts } from '@/utils/text';
 
 import { ChunkedRows } from '../ChunkedRows';
@@ -39,8 +28,9 @@ import { Figure } from '../Figure';
 import { ProductHeading } from '../products';
 import { CommitmentTags } from './CommitmentCard';
 import { CommitmentHistory } from './CommitmentHistory';
+import { CommitmentMenu } from './CommitmentMenu';
+import { listProposedAdditions } from './proposal';
 import { ProposalCard } from './ProposalCard';
-import { COMMITMENT_TYPES } from './TermsFields';
 import { useSaveOutcome } from './useSaveOutcome';
 
 function Quantities({ commitment }: { commitment: CommitmentSummary }) {
@@ -68,9 +58,13 @@ function AssignedBatches({ detail: { commitment, batches } }: { detail: Commitme
   const { t } = useTranslation();
   const navigation = useNavigation();
   const assignedBatches = batches.filter((batch) => batch.allocatedQty > 0);
+  // After a shortage, the alert already says so.
+  const lacksProposal =
+    commitment.outstandingQty > 0 && commitment.shortQty === 0 && listProposedAdditions(batches).length === 0;
   return (
     <>
       <SectionHeader title={t('sales.assign.assignedBatches')} />
+      {lacksProposal && <Notice tone="info" message={t('sales.assign.noProposal')} />}
       {commitment.lateQty > 0 && <Notice message={t('sales.assign.lateWarning', { qty: commitment.lateQty })} />}
       {assignedBatches.length > 0 && (
         <ChunkedRows
@@ -131,68 +125,9 @@ function CommitmentContent({ detail }: { detail: CommitmentDetail }) {
   );
 }
 
-function CommitmentMenu({ commitment }: { commitment: CommitmentSummary }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [updateCommitment] = useUpdateCommitmentMutation();
-  const [cancelCommitment] = useCancelCommitmentMutation();
-  const { reportSaved, warningSheet } = useSaveOutcome();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'cancel'>();
-  const closeSheet = () => setOpenSheet(undefined);
-  const { id: commitmentId, customerName, week, reference, qty } = commitment;
-  const typeChange = useAction(async (type: CommitmentSummary['type']) => {
-    const updateCommitmentInput = { customerName, week, reference, qty, type };
-    reportSaved(await updateCommitment({ commitmentId, updateCommitmentInput }).unwrap(), t('common.saved'));
-  });
-
-  async function cancelWithReason(reason: string) {
-    await cancelCommitment({ commitmentId, salesReasonInput: { reason } }).unwrap();
-    showSuccess(t('sales.statuses.cancelled'));
-  }
-
-  return (
-    <>
-      {commitment.status === 'open' && (
-        <IconButton label={t('common.more')} icon="dots-horizontal" onPress={() => setOpenSheet('menu')} />
-      )}
-      {openSheet === 'menu' && (
-        <MenuSheet
-          title={customerName}
-          onClose={closeSheet}
-          actions={[
-            {
-              label: t('common.edit'),
-              icon: 'pencil-outline',
-              onPress: () => navigation.navigate('EditCommitment', { commitment }),
-            },
-            ...COMMITMENT_TYPES.filter((type) => type !== commitment.type)
-              .reverse()
-              .map((type) => ({
-                label: t(`sales.changeType.${type}`),
-                icon: 'swap-horizontal' as const,
-                onPress: () => typeChange.run(type),
-              })),
-            { label: t('sales.cancel.action'), icon: 'close', onPress: () => setOpenSheet('cancel') },
-          ]}
-        />
-      )}
-      {openSheet === 'cancel' && (
-        <ReasonSheet
-          title={t('sales.cancel.action')}
-          subtitle={t('sales.cancel.message')}
-          submitLabel={t('sales.cancel.action')}
-          onSubmit={cancelWithReason}
-          onClose={closeSheet}
-        />
-      )}
-      {warningSheet}
-    </>
-  );
-}
-
 export function CommitmentScreen({ route: { params } }: RouteProps<{ commitmentId: string }>) {
   const { t } = useTranslation();
-  const query = useGetCommitmentQuery(params);
+  const query = useGetCommitmentQuery(params, useStockPolling());
   const commitment = query.currentData?.commitment;
   return (
     <Screen

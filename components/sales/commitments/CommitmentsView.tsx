@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, ChipRow, OptionSheet, useFormat, type Option } from '@/components/common';
-import { toProductOption, useProducts } from '@/components/crop';
+import { Chip, ChipRow, useFormat } from '@/components/common';
+import { OptionChip, toProductOption, useProducts } from '@/components/crop';
 import { addWeeks, listWeeks } from '@/utils/dates';
 
 import { useCurrentWeek } from '../weeks';
@@ -13,42 +13,6 @@ import { COMMITMENT_TYPES } from './TermsFields';
 const STATUSES = ['open', 'fulfilled', 'cancelled'] as const;
 const PAST_WEEK_COUNT = 4;
 const WEEK_COUNT = 56;
-
-interface FilterChipProps<Value> {
-  label: string;
-  options: Option<Value>[];
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
-}
-
-function FilterChip<Value extends string>({ label, options, value, onChange }: FilterChipProps<Value>) {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const selectValue = (selected?: Value) => {
-    setIsOpen(false);
-    onChange(selected);
-  };
-  return (
-    <>
-      <Chip
-        label={options.find((option) => option.value === value)?.label ?? label}
-        isSelected={value !== undefined}
-        trailingIcon="chevron-down"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          title={label}
-          options={options}
-          selectedValues={[value]}
-          footer={value && <Button label={t('common.clear')} variant="outline" onPress={() => selectValue()} />}
-          onSelect={selectValue}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
 
 export function CommitmentsView() {
   const { t } = useTranslation();
@@ -70,25 +34,25 @@ export function CommitmentsView() {
             filter.customerName ? updateFilter({ customerName: undefined }) : setIsChoosingCustomer(true)
           }
         />
-        <FilterChip
+        <OptionChip
           label={t('sales.product')}
           options={products.map(toProductOption)}
           value={filter.productId}
           onChange={(productId) => updateFilter({ productId })}
         />
-        <FilterChip
+        <OptionChip
           label={t('sales.status')}
           options={STATUSES.map((value) => ({ value, label: t(`sales.statuses.${value}`) }))}
           value={filter.status}
           onChange={(status) => updateFilter({ status })}
         />
-        <FilterChip
+        <OptionChip
           label={t('sales.type')}
           options={COMMITMENT_TYPES.map((value) => ({ value, label: t(`sales.types.${value}`) }))}
           value={filter.type}
           onChange={(type) => updateFilter({ type })}
         />
-        <FilterChip
+        <OptionChip
           label={t('sales.deliveryWeek')}
           options={weeks.map((value) => ({ value, label: formatWeek(value), detail: formatWeekStart(value) }))}
           value={filter.week}

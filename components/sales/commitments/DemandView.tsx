@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Icon, ProgressBar, Tag } from '@/components/common';
+import { Card, Icon, ProgressBar, Tag, useIsNarrow } from '@/components/common';
 import { api, createPagedQuery, type DemandRow } from '@/services/api';
 
 import { Figure } from '../Figure';
@@ -15,19 +15,21 @@ const { usePages } = createPagedQuery(api.endpoints.listDemand, ['Commitments'])
 function DemandCard({ row }: { row: DemandRow }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { productId, week, openQty, allocatedQty, outstandingQty } = row;
   return (
     <Card className="gap-2.5" onPress={() => navigation.navigate('CommitmentList', { productId, week })}>
       <View className="flex-row items-center gap-2">
         <ProductHeading productId={productId} detail={t('sales.assignedOf', { qty: allocatedQty, total: openQty })} />
         {outstandingQty > 0 ? (
-          <Figure value={outstandingQty} color="warning" caption={t('sales.demand.outstanding')} />
+          !isNarrow && <Figure value={outstandingQty} color="warning" caption={t('sales.demand.outstanding')} />
         ) : (
           <Icon name="check-circle" color="primary" />
         )}
       </View>
-      <View className="flex-row items-center gap-3">
-        <ProgressBar className="flex-1" value={allocatedQty} total={openQty} />
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+        <ProgressBar className={isNarrow ? 'w-full' : 'flex-1'} value={allocatedQty} total={openQty} />
+        {isNarrow && outstandingQty > 0 && <Tag tone="warning" label={t('sales.toAssign', { qty: outstandingQty })} />}
         {row.isOverdue && <Tag tone="danger" icon="clock-alert-outline" label={t('sales.overdue')} />}
       </View>
     </Card>

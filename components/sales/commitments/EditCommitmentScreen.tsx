@@ -16,7 +16,7 @@ import { useUpdateCommitmentMutation, type CommitmentSummary } from '@/services/
 
 import { useQuantityStep } from '../products';
 import { AvailabilityHint } from './AvailabilityHint';
-import { TermsFields, termsSchema, type Terms } from './TermsFields';
+import { pickTerms, TermsFields, termsSchema, type Terms } from './TermsFields';
 import { useSaveOutcome } from './useSaveOutcome';
 
 const schema = termsSchema.shape({ qty: requiredQuantity() });
@@ -24,13 +24,13 @@ const schema = termsSchema.shape({ qty: requiredQuantity() });
 export function EditCommitmentScreen({ route: { params } }: RouteProps<{ commitment: CommitmentSummary }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, productId, customerName, week, type, reference, qty, dispatchedQty, allocatedQty } = params.commitment;
+  const { id, productId, week, type, qty, dispatchedQty, allocatedQty } = params.commitment;
   const productName = useProducts().getProductName(productId);
   const step = useQuantityStep()(productId);
   const [updateCommitment] = useUpdateCommitmentMutation();
   const { reportSaved, warningSheet } = useSaveOutcome(() => navigation.goBack());
   const form = useForm<Terms & { qty: number | undefined }>({
-    initialValues: { customerName, week, type, reference, qty },
+    initialValues: { ...pickTerms(params.commitment), qty },
     schema,
     onSubmit: async (values) => {
       const updateCommitmentInput = { ...values, qty: values.qty ?? 0 };
@@ -43,12 +43,18 @@ export function EditCommitmentScreen({ route: { params } }: RouteProps<{ commitm
   const isSameDemand = form.values.week === week && type !== 'commitment' && form.values.type !== 'commitment';
 
   return (
-    <FormScreen title={t('sales.form.editTitle')} form={form}>
-      <TermsFields form={form} />
+    <FormScreen title={t(`sales.editTitles.${type}`)} form={form}>
+      <TermsFields form={form} typeField={form.getField('type')} />
       <SectionHeader title={productName} />
       <Card className="gap-3">
         <Stepper label={t('common.quantity')} step={step} {...form.getField('qty')} />
-        <AvailabilityHint productId={productId} week={form.values.week} addedQty={isSameDemand ? typedQty - qty : 0} />
+        {!warningSheet && (
+          <AvailabilityHint
+            productId={productId}
+            week={form.values.week}
+            addedQty={isSameDemand ? typedQty - qty : 0}
+          />
+        )}
         {typedQty > 0 && releasedQty > 0 && <Notice message={t('sales.form.willRelease', { qty: releasedQty })} />}
       </Card>
       {warningSheet}

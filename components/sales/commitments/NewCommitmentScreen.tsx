@@ -9,6 +9,7 @@ import {
   Card,
   FormScreen,
   IconButton,
+  Notice,
   requiredQuantity,
   SectionHeader,
   Stepper,
@@ -16,7 +17,7 @@ import {
   yup,
   type RouteProps,
 } from '@/components/common';
-import { ProductField } from '@/components/crop';
+import { ProductField, useProducts } from '@/components/crop';
 import { useCreateCommitmentsMutation } from '@/services/api';
 
 import { useQuantityStep } from '../products';
@@ -44,6 +45,7 @@ function sumHeldQty({ type, lines }: Terms & { lines: Line[] }, productId: strin
 export function NewCommitmentScreen({ route: { params } }: RouteProps<Partial<Terms> & { productId?: string }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasProducts = useProducts().activeProducts.length > 0;
   const getStep = useQuantityStep();
   const [createCommitments] = useCreateCommitmentsMutation();
   const { reportSaved, warningSheet } = useSaveOutcome(() => navigation.goBack());
@@ -74,8 +76,16 @@ export function NewCommitmentScreen({ route: { params } }: RouteProps<Partial<Te
 
   return (
     <FormScreen title={t('sales.form.newTitle')} form={form}>
-      <TermsFields form={form} />
+      <TermsFields form={form} typeField={form.getField('type')} />
       <SectionHeader title={t('sales.products')} />
+      {!hasProducts && (
+        <Notice
+          tone="info"
+          title={t('sales.availability.emptyTitle')}
+          message={t('sales.availability.addProduct')}
+          onPress={() => navigation.navigate('Products')}
+        />
+      )}
       {lines.map((line, index) => (
         <Card key={line.key} className="gap-3">
           <View className="flex-row items-start gap-2">
@@ -104,7 +114,8 @@ export function NewCommitmentScreen({ route: { params } }: RouteProps<Partial<Te
             error={form.getError(`lines[${index}].qty`)}
             onChange={(qty) => updateLine(line, { qty })}
           />
-          {line.productId && (
+          {/* Once saved, the week's figure includes this line. */}
+          {line.productId && !warningSheet && (
             <AvailabilityHint
               productId={line.productId}
               week={week}

@@ -1,22 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   Button,
   IconButton,
-  IconDisc,
-  ListRow,
   QueryView,
   Screen,
   SectionHeader,
   showError,
-  Text,
   useAction,
-  useFormat,
   type RouteProps,
 } from '@/components/common';
-import { useProducts } from '@/components/crop';
+import { useStockPolling } from '@/components/crop';
 import {
   useGetDeliveryQuery,
   useLazyGetCommitmentQuery,
@@ -26,15 +21,14 @@ import {
   type Delivery,
 } from '@/services/api';
 import { useIsOnline } from '@/store';
-import { joinParts } from '@/utils/text';
 
-import { ChunkedRows } from '../ChunkedRows';
 import { CommitmentCard } from '../commitments/CommitmentCard';
 import { buildProposalInput, listProposedAdditions } from '../commitments/proposal';
+import { pickTerms } from '../commitments/TermsFields';
 import { useSaveOutcome } from '../commitments/useSaveOutcome';
-import { Figure } from '../Figure';
+import { DeliveryHeading } from './DeliveryHeading';
 import { DispatchCard } from './DispatchCard';
-import { useDeliveryDocuments } from './useDeliveryDocuments';
+import { PickingList } from './PickingList';
 
 /** Accepts the proposals one after another, so that each sees what the earlier ones took. */
 function AssignAllButton({ commitments }: { commitments: CommitmentSummary[] }) {
@@ -51,7 +45,7 @@ function AssignAllButton({ commitments }: { commitments: CommitmentSummary[] }) 
       const saved = await setAllocations({ commitmentId, allocationsInput: buildProposalInput(batches) }).unwrap();
       warningLists.push(saved.warnings);
     }
-    if (warningLists.length === 0) showError(t('sales.assign.emptyTitle'));
+    if (warningLists.length === 0) showError(t('sales.assign.noProposal'));
     else reportSaved({ warnings: warningLists.flat() }, t('sales.assign.saved'));
   });
   return (
@@ -72,52 +66,23 @@ function AssignAllButton({ commitments }: { commitments: CommitmentSummary[] }) 
 
 function DeliveryContent({ delivery, terms }: { delivery: Delivery; terms: CommitmentSummary }) {
   const { t } = useTranslation();
-  const { formatWeek, formatWeekStart } = useFormat();
-  const { getProductName } = useProducts();
-  const { sharePickingList } = useDeliveryDocuments();
-  const sharing = useAction(() => sharePickingList(terms, delivery.pickingLines));
+  const navigation = useNavigation();
+  const openCommitments = delivery.commitments.filter(({ status }) => status === 'open');
+  const editButton = openCommitments.length > 0 && (
+    <IconButton
+      label={t('sales.delivery.edit')}
+      icon="pencil-outline"
+      onPress={() => navigation.navigate('EditDelivery', { commitments: openCommitments })}
+    />
+  );
   return (
     <>
-      <View className="flex-row items-center gap-3">
-        <IconDisc name="truck-outline" size={52} />
-        <View className="flex-1">
-          <Text variant="title">{terms.customerName}</Text>
-          <Text variant="detail">
-            {joinParts(formatWeek(terms.week), formatWeekStart(terms.week), terms.reference)}
-          </Text>
-        </View>
-      </View>
+      <DeliveryHeading terms={terms} action={editButton} />
       {delivery.commitments.map((commitment) => (
         <CommitmentCard key={commitment.id} commitment={commitment} showsCustomer={false} showsReference={false} />
       ))}
       <AssignAllButton commitments={delivery.commitments} />
-      {delivery.pickingLines.length > 0 && (
-        <>
-          <SectionHeader title={t('sales.delivery.pickingList')} />
-          <ChunkedRows
-            items={delivery.pickingLines}
-            renderItem={(line) => (
-              <ListRow
-                key={line.commitmentId + line.batchId}
-                title={line.locationName}
-                subtitle={joinParts(
-                  getProductName(line.productId),
-                  line.batchCode,
-                  line.isLate && t('sales.assign.late'),
-                )}
-                trailing={<Figure value={line.qty} />}
-              />
-            )}
-          />
-          <Button
-            label={t('sales.delivery.sharePickingList')}
-            icon="file-pdf-box"
-            variant="outline"
-            isLoading={sharing.isRunning}
-            onPress={sharing.run}
-          />
-        </>
-      )}
+      <PickingList terms={terms} lines={delivery.pickingLines} />
       {delivery.dispatches.length > 0 && <SectionHeader title={t('sales.dispatched')} />}
       {delivery.dispatches.map((dispatch) => (
         <DispatchCard key={dispatch.id} dispatch={dispatch} />
@@ -129,11 +94,10 @@ function DeliveryContent({ delivery, terms }: { delivery: Delivery; terms: Commi
 export function DeliveryScreen({ route: { params } }: RouteProps<{ commitmentId: string }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useGetDeliveryQuery(params);
+  const query = useGetDeliveryQuery(params, useStockPolling());
   const terms = query.currentData?.commitments.find(({ id }) => id === params.commitmentId);
   const canDispatch = useIsOnline() && !query.error && Boolean(query.currentData?.pickingLines.length);
-  const addProduct = ({ customerName, week, type, reference }: CommitmentSummary) =>
-    navigation.navigate('NewCommitment', { customerName, week, type, reference });
+  const addProduct = (commitment: CommitmentSummary) => navigation.navigate('NewCommitment', pickTerms(commitment));
   return (
     <Screen
       title={t('sales.delivery.title')}

@@ -8,7 +8,6 @@ import {
   RowCard,
   Screen,
   showSuccess,
-  Tag,
   Text,
   useForm,
   useQueryFallback,
@@ -20,6 +19,8 @@ import { joinParts } from '@/utils/text';
 
 import { buildQuantitiesSchema, QuantityRow, replaceQuantity, sumQuantities } from '../QuantityRow';
 import { useFreshData } from '../useFreshData';
+import { DeliveryHeading } from './DeliveryHeading';
+import { PickingWarnings } from './PickingList';
 
 function DispatchForm({ delivery }: { delivery: Delivery }) {
   const { t } = useTranslation();
@@ -54,7 +55,7 @@ function DispatchForm({ delivery }: { delivery: Delivery }) {
       submitLabel={t('sales.dispatch.submit', { qty: sumQuantities(quantities) })}
       summary={totalError && <Notice tone="danger" message={totalError} />}
     >
-      <Text variant="title">{delivery.commitments[0]?.customerName}</Text>
+      <DeliveryHeading terms={delivery.commitments[0]!} />
       <Text variant="detail">{t('sales.dispatch.hint')}</Text>
       <RowCard>
         {pickingLines.map((line, index) => (
@@ -66,7 +67,7 @@ function DispatchForm({ delivery }: { delivery: Delivery }) {
             error={form.getError(`quantities[${index}]`)}
             onChange={(qty) => form.setValue('quantities', replaceQuantity(quantities, index, qty))}
           >
-            {line.isLate && <Tag tone="warning" label={t('sales.assign.late')} />}
+            <PickingWarnings line={line} className="mt-1" />
           </QuantityRow>
         ))}
       </RowCard>

@@ -19,6 +19,7 @@ type PickingLine struct {
 	Allocation
 	ProductID    uuid.UUID `json:"productId"`
 	BatchCode    string    `json:"batchCode"`
+	LocationID   uuid.UUID `json:"locationId"`
 	LocationCode string    `json:"locationCode"`
 	LocationName string    `json:"locationName"`
 	IsLate       bool      `json:"isLate" doc:"The batch is not ready by the delivery week."`
@@ -62,7 +63,7 @@ func (s *Service) GetDelivery(ctx context.Context, actor *access.Principal, comm
 	for _, summary := range delivery.Commitments {
 		commitmentIDs = append(commitmentIDs, summary.ID)
 	}
-	err = query.Raw(`SELECT commitment_id, batch_id, qty, product_id, batches.code AS batch_code, locations.code AS location_code,
+	err = query.Raw(`SELECT commitment_id, batch_id, qty, product_id, batches.code AS batch_code, location_id, locations.code AS location_code,
 			locations.name AS location_name, coalesce(ready_week > ?, true) AS is_late
 		FROM allocations JOIN batches ON batches.id = batch_id JOIN locations ON locations.id = location_id
 		WHERE commitment_id = ANY(?) ORDER BY commitment_id`, commitment.getDueWeek(actor.Today().Week()), commitmentIDs).Scan(&delivery.PickingLines).Error
