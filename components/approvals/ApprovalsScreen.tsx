@@ -15,7 +15,7 @@ type Segment = 'timesheets' | 'leave';
 /** The server stops counting pending timesheets at 100. */
 const MAX_SHOWN_COUNT = 99;
 
-function appendCount(label: string, count: number): string {
+function appendCount(label: string, count = 0): string {
   if (count === 0) return label;
   return `${label} ${count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}`;
 }

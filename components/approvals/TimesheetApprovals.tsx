@@ -7,6 +7,7 @@ import {
   Avatar,
   Card,
   Chip,
+  ChipRow,
   List,
   SectionHeader,
   Text,
@@ -96,10 +97,10 @@ export function TimesheetApprovals({ query, isRejected, onFilter, emptyAction }:
         action: emptyAction,
       }}
       header={
-        <View className="flex-row flex-wrap gap-2">
+        <ChipRow>
           <Chip role="radio" label={t('approvals.waiting')} isSelected={!isRejected} onPress={() => onFilter(false)} />
           <Chip role="radio" label={t('approvals.rejected')} isSelected={isRejected} onPress={() => onFilter(true)} />
-        </View>
+        </ChipRow>
       }
     />
   );

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildProfile, createMemoryServer } from '@/dev/memoryServer';
+import { buildProfile, createMemoryServer, ProblemError } from '@/dev/memoryServer';
 import { buildTimesheetDetail, createHoursState } from '@/dev/memoryServer/hours';
 import type { Profile } from '@/services/api';
 import { fillField, pressButton, renderApp } from '@/test/renderApp';
@@ -71,6 +71,19 @@ test('without the leave module it shows timesheets and asks for no leave', async
 
   expect(await screen.findByText('Shift over 14 h')).toBeOnTheScreen();
   expect(server.calls.filter(({ name }) => name.includes('Leave'))).toEqual([]);
+});
+
+test('while the count of timesheets is unknown, the tile opens timesheets', async () => {
+  const server = createMemoryServer(buildProfile('supervisor'));
+  server.handle('getPendingTimesheetCount', () => {
+    throw new ProblemError(500, 'common.internal');
+  });
+  server.handle('getPendingLeaveCount', () => ({ count: 1 }));
+  await renderApp({ server });
+
+  await pressButton(/Approvals.*1/);
+
+  expect(await screen.findByRole('tab', { name: 'Timesheets', selected: true })).toBeOnTheScreen();
 });
 
 test.each([

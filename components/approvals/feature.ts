@@ -11,7 +11,7 @@ function useCanApprove(): boolean {
 }
 
 function usePendingCount(): number {
-  return usePendingTimesheetCount() + usePendingLeaveCount();
+  return (usePendingTimesheetCount() ?? 0) + usePendingLeaveCount();
 }
 
 export const approvalsFeature: Feature = {

@@ -13,6 +13,7 @@ export function useTimesheetApprovals(isRejected: boolean) {
   return approvalPages.usePages({ isRejected, limit: PAGE_SIZE }, { skip: !usePermission('time.manage') });
 }
 
-export function usePendingTimesheetCount(): number {
-  return useGetPendingTimesheetCountQuery(undefined, { skip: !usePermission('time.manage') }).data?.count ?? 0;
+/** Returns undefined until the count has loaded, and without the permission. */
+export function usePendingTimesheetCount(): number | undefined {
+  return useGetPendingTimesheetCountQuery(undefined, { skip: !usePermission('time.manage') }).data?.count;
 }

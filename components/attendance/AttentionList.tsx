@@ -16,7 +16,7 @@ import type { FlaggedClockEvent, OnSiteBoard } from '@/services/api';
 import { joinParts } from '@/utils/text';
 
 import { FlagSheet, getMainFlag } from './FlagSheet';
-import { useOpenTimesheet } from './useOpenTimesheet';
+import { useTimesheetNavigation } from './useTimesheetNavigation';
 
 const COLLAPSED_ROW_COUNT = 4;
 
@@ -25,19 +25,19 @@ export function AttentionList({ board: { overdueShifts, attention } }: { board: 
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
   const { getName } = useColleagues();
-  const openTimesheet = useOpenTimesheet();
+  const { openCorrection } = useTimesheetNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const [openEvent, setOpenEvent] = useState<FlaggedClockEvent>();
   const { pendingTimesheetCount, pendingLeaveCount } = attention;
   const approvalCount = pendingTimesheetCount + pendingLeaveCount;
 
-  const overdueRows = overdueShifts.map(({ memberId, displayName, clockedInAt = '' }) => (
+  const overdueRows = overdueShifts.map(({ memberId, displayName, clockInId, clockedInAt = '' }) => (
     <ListRow
       key={memberId}
       title={t('attendance.neverClockedOut', { name: displayName })}
       subtitle={t('clock.inSince', { time: formatDateTime(clockedInAt) })}
       leading={<IconDisc name="clock-alert-outline" tone="danger" />}
-      onPress={() => openTimesheet(memberId, clockedInAt)}
+      onPress={() => openCorrection(memberId, clockedInAt, clockInId)}
     />
   ));
   const approvalRow = (

@@ -4,7 +4,7 @@ import { Button, Notice, Sheet, showSuccess, Text, useAction, useColleagues, use
 import { useResolveClockFlagsMutation, type FlaggedClockEvent } from '@/services/api';
 import { joinParts } from '@/utils/text';
 
-import { useOpenTimesheet } from './useOpenTimesheet';
+import { useTimesheetNavigation } from './useTimesheetNavigation';
 
 /** Returns the flag that put an event on the board. */
 export function getMainFlag({ flags }: FlaggedClockEvent) {
@@ -15,7 +15,7 @@ export function FlagSheet({ event, onClose }: { event: FlaggedClockEvent; onClos
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { getName } = useColleagues();
-  const openTimesheet = useOpenTimesheet();
+  const { openWeek } = useTimesheetNavigation();
   const [resolveClockFlags] = useResolveClockFlagsMutation();
   const flag = getMainFlag(event);
   const resolving = useAction(
@@ -29,13 +29,13 @@ export function FlagSheet({ event, onClose }: { event: FlaggedClockEvent; onClos
 
   function openCorrection() {
     onClose();
-    openTimesheet(event.memberId, event.shiftStartAt);
+    openWeek(event.memberId, event.shiftStartAt);
   }
 
   return (
     <Sheet
       title={getName(event.memberId)}
-      subtitle={joinParts(t(`clock.state.${event.kind}`), formatDateTime(event.at))}
+      subtitle={joinParts(t(`hours.eventKinds.${event.kind}`), formatDateTime(event.at))}
       onClose={onClose}
       footer={
         <>

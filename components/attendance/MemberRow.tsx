@@ -5,23 +5,23 @@ import { useSites } from '@/components/clock';
 import { Avatar, ListRow, Tag, Text, useFormat } from '@/components/common';
 import type { BoardMember } from '@/services/api';
 import { useProfile } from '@/store';
-import { joinParts } from '@/utils/text';
 
-import { describeActivity, describeLeave, describeWork } from './descriptions';
-import { useOpenTimesheet } from './useOpenTimesheet';
+import { describeActivity, describeLeave, describeTiming } from './descriptions';
+import { useTimesheetNavigation } from './useTimesheetNavigation';
 
 export function MemberRow({ member, generatedAt }: { member: BoardMember; generatedAt: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { getSiteName } = useSites();
   const hasPlanning = useProfile().organization.modules.includes('planning');
-  const openTimesheet = useOpenTimesheet();
+  const { openWeek } = useTimesheetNavigation();
   const { memberId, displayName, clockedInAt, leave, work } = member;
 
   function describeMember(): string {
     if (leave) return describeLeave(leave, format);
-    if (!work) return joinParts(getSiteName(member.siteId), hasPlanning && t('attendance.work.none'));
-    return clockedInAt ? describeWork(work, generatedAt, format) : describeActivity(work, format);
+    if (!work) return hasPlanning ? t('attendance.work.none') : getSiteName(member.siteId);
+    const activity = describeActivity(work, format);
+    return clockedInAt ? `${activity}\n${describeTiming(work, generatedAt, format)}` : activity;
   }
 
   return (
@@ -41,7 +41,7 @@ export function MemberRow({ member, generatedAt }: { member: BoardMember; genera
           {member.manual && <Tag tone="warning" label={t('clock.manual')} />}
         </View>
       }
-      onPress={() => openTimesheet(memberId, clockedInAt ?? generatedAt)}
+      onPress={() => openWeek(memberId, clockedInAt ?? generatedAt)}
     />
   );
 }

@@ -8,13 +8,12 @@ export function describeActivity({ activityName, locationName }: BoardWork, { pi
   return joinParts(pickText(activityName), locationName);
 }
 
-/** "Potting · Tunnel 4 · planned until 12:00". It names the source, because a plan does not prove what is being done. */
-export function describeWork(work: BoardWork, generatedAt: string, format: Formatter): string {
-  const isUpcoming = !work.isLogged && Date.parse(work.startAt) > Date.parse(generatedAt);
-  const timing = isUpcoming
-    ? t('attendance.work.plannedFrom', { time: format.formatTime(work.startAt) })
-    : t(`attendance.work.${work.isLogged ? 'loggedUntil' : 'plannedUntil'}`, { time: format.formatTime(work.endAt) });
-  return joinParts(describeActivity(work, format), timing);
+/** "Planned until 12:00". It names the source, because a plan does not prove what is being done. */
+export function describeTiming(work: BoardWork, generatedAt: string, { formatTime }: Formatter): string {
+  if (work.isLogged) return t('attendance.work.loggedUntil', { time: formatTime(work.endAt) });
+  return Date.parse(work.startAt) > Date.parse(generatedAt)
+    ? t('attendance.work.plannedFrom', { time: formatTime(work.startAt) })
+    : t('attendance.work.plannedUntil', { time: formatTime(work.endAt) });
 }
 
 export function describeLeave({ lastDate, partDayMin }: BoardLeave, format: Formatter): string {

@@ -5,7 +5,7 @@ import { getDateInZone } from '@/utils/dates';
 import { html, renderDocument, type Html } from '@/utils/html';
 import { joinParts } from '@/utils/text';
 
-import { describeWork } from './descriptions';
+import { describeActivity, describeTiming } from './descriptions';
 import type { MemberGroup } from './groups';
 
 const STYLES = `
@@ -28,7 +28,8 @@ export function renderRollCall(
     html`<tr>
       <td class="tick"><div class="box"></div></td>
       <td><strong>${member.displayName}</strong></td>
-      <td>${member.work && describeWork(member.work, board.generatedAt, format)}</td>
+      <td>${member.work && describeActivity(member.work, format)}</td>
+      <td class="muted">${member.work && describeTiming(member.work, board.generatedAt, format)}</td>
       <td class="number time">${member.clockedInAt && formatInstant(member.clockedInAt)}</td>
     </tr>`;
   const groups = [...areaGroups, { title: t('attendance.rollCall.neverClockedOut'), members: board.overdueShifts }];

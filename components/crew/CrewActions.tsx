@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { MissedFinishSheet } from '@/components/clock';
-import { Button, Columns, useAction } from '@/components/common';
+import { Button, Columns, IconButton, useAction, useIsNarrow } from '@/components/common';
 import { useProfile } from '@/store';
 
 import { useCrewClock } from './useCrewClock';
@@ -26,6 +27,11 @@ export function CrewActions({ members, isScanned = false, onClocked }: CrewActio
   });
   const clocking = useAction(clockMembers);
   const memberIds = members.map((member) => member.memberId);
+  const isNarrow = useIsNarrow();
+  const briefingAction = {
+    label: t('crew.briefing'),
+    onPress: () => navigation.navigate('CrewBriefing', { memberIds }),
+  };
   const mainKind = members.filter(({ latestKind }) => latestKind === 'in').length > members.length / 2 ? 'out' : 'in';
 
   return (
@@ -43,22 +49,22 @@ export function CrewActions({ members, isScanned = false, onClocked }: CrewActio
           ))}
         </Columns>
       )}
-      <Columns>
+      <View className="flex-row justify-center gap-2.5">
         {permissions.includes('planning.manage') && (
           <Button
             label={t('crew.logWork')}
             variant="outline"
+            className="flex-1"
             onPress={() => navigation.navigate('CrewActivity', { memberIds })}
           />
         )}
-        {permissions.includes('knowledge.read') && (
-          <Button
-            label={t('crew.briefing')}
-            variant="outline"
-            onPress={() => navigation.navigate('CrewBriefing', { memberIds })}
-          />
-        )}
-      </Columns>
+        {permissions.includes('knowledge.read') &&
+          (isNarrow ? (
+            <IconButton {...briefingAction} icon="shield-check" size={52} />
+          ) : (
+            <Button {...briefingAction} variant="outline" className="flex-1" />
+          ))}
+      </View>
       {questionedShift && (
         <MissedFinishSheet key={questionedShift.memberId} shift={questionedShift} onClose={closeQuestion} />
       )}

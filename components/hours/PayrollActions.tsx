@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   Button,
+  Columns,
   ConfirmSheet,
   MenuSheet,
   ReasonSheet,
@@ -66,20 +66,20 @@ export function PayrollActions({ dates, statement }: PaymentProps) {
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        label={period ? t('hours.payroll.undo') : t('hours.payroll.markPaid')}
-        variant="outline"
-        className="grow"
-        onPress={() => setOpenSheet(period ? 'void' : 'payment')}
-      />
-      <Button
-        label={t('hours.payroll.export')}
-        icon="share-variant-outline"
-        className="grow"
-        isLoading={sharing.isRunning}
-        onPress={() => setOpenSheet('export')}
-      />
+    <>
+      <Columns>
+        <Button
+          label={period ? t('hours.payroll.undo') : t('hours.payroll.markPaid')}
+          variant="outline"
+          onPress={() => setOpenSheet(period ? 'void' : 'payment')}
+        />
+        <Button
+          label={t('hours.payroll.export')}
+          icon="share-variant-outline"
+          isLoading={sharing.isRunning}
+          onPress={() => setOpenSheet('export')}
+        />
+      </Columns>
       {openSheet === 'export' && (
         <MenuSheet
           title={t('hours.payroll.export')}
@@ -105,6 +105,6 @@ export function PayrollActions({ dates, statement }: PaymentProps) {
           onClose={closeSheet}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -62,12 +62,16 @@ function TotalCard({ statement }: { statement: PayrollStatement }) {
 function MemberRow({ member, onPress }: { member: PayrollMember; onPress: () => void }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
+  const { holidayMin } = member.total;
+  const leaveMin = Object.values(member.total.leaveMin).reduce((sum, minutes) => sum + minutes, 0);
   return (
     <ListRow
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
       subtitle={joinParts(
         member.payrollNumber,
+        leaveMin !== 0 && `${t('leave.title')} ${formatDuration(leaveMin)}`,
+        holidayMin !== 0 && `${t('hours.payroll.holidays')} ${formatDuration(holidayMin)}`,
         !member.active && t('hours.deactivated'),
         member.weeks.some((week) => week.isAdjustment) && t('hours.payroll.adjustment'),
       )}

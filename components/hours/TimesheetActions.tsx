@@ -13,6 +13,7 @@ import {
   useAction,
   useColleagues,
   useFormat,
+  useIsNarrow,
 } from '@/components/common';
 import {
   useApproveTimesheetMutation,
@@ -75,6 +76,7 @@ export function DecisionActions({ detail }: { detail: TimesheetDetail }) {
   const [rejectTimesheet] = useRejectTimesheetMutation();
   const [openSheet, setOpenSheet] = useState<'hours' | 'rejection'>();
   const { memberId, weekStart, recordedMin, status } = detail.timesheet;
+  const isNarrow = useIsNarrow();
   const isBlocked = hasIncompleteShift(detail.timesheet);
   const bankedMin = recordedMin - (detail.contractMin ?? Infinity);
   const closeSheet = () => setOpenSheet(undefined);
@@ -109,12 +111,12 @@ export function DecisionActions({ detail }: { detail: TimesheetDetail }) {
       {status === 'approved' ? (
         <Button {...changeAction} variant="outline" />
       ) : (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap-reverse gap-2">
           {status === 'submitted' && (
             <Button
               label={t('hours.reject')}
               variant="danger"
-              className="flex-auto"
+              className={isNarrow ? 'w-full' : 'flex-auto'}
               onPress={() => setOpenSheet('rejection')}
             />
           )}

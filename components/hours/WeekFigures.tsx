@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { LabeledValue, useFormat } from '@/components/common';
+import { Columns, LabeledValue, useFormat } from '@/components/common';
 import type { Timesheet } from '@/services/api';
 import { useProfile } from '@/store';
 
@@ -12,20 +11,18 @@ export function WeekFigures({ sheet }: { sheet: Timesheet }) {
   const { formatDuration } = useFormat();
   const hasPlanning = useProfile().organization.modules.includes('planning');
   return (
-    <View className="flex-row gap-2">
+    <Columns>
       {hasPlanning && (
         <LabeledValue
-          className="flex-1"
           label={t('hours.planned')}
           value={sheet.plannedMin > 0 ? formatDuration(sheet.plannedMin) : NO_VALUE}
         />
       )}
-      <LabeledValue className="flex-1" label={t('hours.recorded')} value={formatDuration(sheet.recordedMin)} />
+      <LabeledValue label={t('hours.recorded')} value={formatDuration(sheet.recordedMin)} />
       <LabeledValue
-        className="flex-1"
         label={t('hours.approved')}
         value={sheet.approvedMin === undefined ? NO_VALUE : formatDuration(sheet.approvedMin)}
       />
-    </View>
+    </Columns>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, ProgressBar, Text, useFormat } from '@/components/common';
+import { Card, ProgressBar, Text, useFormat, useIsNarrow } from '@/components/common';
 import type { LeaveBalanceSummary } from '@/services/api';
 
 interface BalanceCardProps {
@@ -11,7 +11,7 @@ interface BalanceCardProps {
   onPress?: () => void;
 }
 
-/** The longest figure that fits half of a 320-point screen in large type. */
+/** The longest figure that fits half of the screen's width in large type. */
 const MAX_LARGE_FIGURE_LENGTH = 7;
 
 export function BalanceCard({ balance, hasSmallFigure, ...cardProps }: BalanceCardProps) {
@@ -52,7 +52,9 @@ interface BalanceCardsProps {
 
 export function BalanceCards({ balances, onOpen }: BalanceCardsProps) {
   const { formatDuration } = useFormat();
-  const hasSmallFigure = balances.some(({ minutes }) => formatDuration(minutes).length > MAX_LARGE_FIGURE_LENGTH);
+  const isNarrow = useIsNarrow();
+  const hasSmallFigure =
+    !isNarrow && balances.some(({ minutes }) => formatDuration(minutes).length > MAX_LARGE_FIGURE_LENGTH);
   return (
     <View className="flex-row flex-wrap gap-3">
       {balances.map((balance) => (
@@ -60,7 +62,7 @@ export function BalanceCards({ balances, onOpen }: BalanceCardsProps) {
           key={balance.leaveTypeId}
           balance={balance}
           hasSmallFigure={hasSmallFigure}
-          className="grow basis-2/5"
+          className={isNarrow ? 'w-full' : 'grow basis-2/5'}
           onPress={() => onOpen(balance.leaveTypeId)}
         />
       ))}

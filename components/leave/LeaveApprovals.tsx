@@ -54,7 +54,7 @@ function ApprovalCard({ request }: { request: LeaveRequestSummary }) {
       <View className="-my-2">
         <ListRow
           title={request.memberName}
-          subtitle={joinParts(formatPeriod(request), pickText(request.typeName), formatDuration(request.minutes))}
+          subtitle={`${formatPeriod(request)}\n${joinParts(pickText(request.typeName), formatDuration(request.minutes))}`}
           leading={<Avatar name={request.memberName} size={48} />}
           onPress={() => navigation.navigate('LeaveRequest', { requestId: request.id })}
         />

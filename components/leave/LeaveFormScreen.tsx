@@ -12,12 +12,15 @@ import {
   SelectField,
   StatTile,
   SwitchField,
+  Text,
   TextField,
   useFormat,
+  useIsNarrow,
   useQueryFallback,
   type RouteProps,
 } from '@/components/common';
 import { useListLeaveTypesQuery, type LeaveQuote, type LeaveType } from '@/services/api';
+import { joinParts } from '@/utils/text';
 
 import { useLeaveForm } from './useLeaveForm';
 import { useSupervisedOptions } from './useSupervisedOptions';
@@ -28,16 +31,27 @@ interface LeaveFormParams {
   memberId?: string;
 }
 
-function QuoteTiles({ quote }: { quote: LeaveQuote }) {
+/** On a narrow screen it is one line, because stacked tiles would leave no room for the form. */
+function QuoteSummary({ quote, isPartDay }: { quote: LeaveQuote; isPartDay: boolean }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
+  const isNarrow = useIsNarrow();
+  const cost = formatDuration(quote.minutes);
   const remainingMin = quote.availableMin === undefined ? undefined : quote.availableMin - quote.minutes;
+  if (isNarrow) {
+    const remainder = remainingMin !== undefined && t('leave.balanceAfter', { duration: formatDuration(remainingMin) });
+    return (
+      <Text aria-live="polite" variant="label" className="text-center">
+        {joinParts(cost, remainder)}
+      </Text>
+    );
+  }
   return (
     <Columns aria-live="polite">
       <StatTile
         tone="info"
-        value={formatDuration(quote.minutes)}
-        label={t('leave.workingDayCount', { count: quote.days.length })}
+        value={cost}
+        label={isPartDay ? t('leave.partDay') : t('leave.workingDayCount', { count: quote.days.length })}
       />
       {remainingMin !== undefined && (
         <StatTile
@@ -63,7 +77,9 @@ function LeaveForm({ title, leaveTypes, ...params }: LeaveFormParams & { title: 
       form={form}
       submitLabel={params.isForColleague ? t('leave.record') : t('leave.sendRequest')}
       offlineMessage={t('leave.needsConnection')}
-      summary={quote && quote.minutes > 0 && <QuoteTiles quote={quote} />}
+      summary={
+        quote && quote.minutes > 0 && <QuoteSummary quote={quote} isPartDay={form.isSingleDay && values.isPartDay} />
+      }
     >
       {params.isForColleague && (
         <SelectField

@@ -13,6 +13,7 @@ import {
   SectionHeader,
   Text,
   useColleagues,
+  useIsNarrow,
   type IconName,
   type RouteProps,
 } from '@/components/common';
@@ -42,6 +43,7 @@ function EntryRow({ entry, onReverse }: { entry: LeaveLedgerItem; onReverse: () 
   const navigation = useNavigation();
   const { formatDuration, formatPeriod, formatSignedDuration } = useLeaveFormat();
   const { kind, date, requestId } = entry;
+  const isNarrow = useIsNarrow();
   const isIncrease = entry.minutes > 0;
   const period = formatPeriod({ from: date, to: kind === 'toil' ? addDays(date, 6) : date });
   const openRequest = requestId ? () => navigation.navigate('LeaveRequest', { requestId }) : undefined;
@@ -51,11 +53,11 @@ function EntryRow({ entry, onReverse }: { entry: LeaveLedgerItem; onReverse: () 
       subtitle={joinParts(period, entry.actorName, entry.note)}
       leading={<IconDisc name={entryIcons[kind]} tone={isIncrease ? 'success' : 'neutral'} />}
       trailing={
-        <View className="max-w-[35%]">
-          <Text isTabular variant="heading" color={isIncrease ? 'success' : 'ink'} className="text-right">
+        <View className={isNarrow ? 'items-start' : 'items-end'}>
+          <Text isTabular variant="heading" color={isIncrease ? 'success' : 'ink'}>
             {formatSignedDuration(entry.minutes)}
           </Text>
-          <Text isTabular variant="caption" className="text-right">
+          <Text isTabular variant="caption">
             {t('leave.balanceAfter', { duration: formatDuration(entry.balanceMin) })}
           </Text>
         </View>

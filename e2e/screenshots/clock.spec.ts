@@ -12,6 +12,14 @@ async function captureDocument(page: Page, buttonName: string, name: string) {
   await documentPage.close();
 }
 
+async function openWithoutStoredData(page: Page, tileName: RegExp) {
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) if (key.startsWith('dev:file:')) localStorage.removeItem(key);
+  });
+  await page.reload();
+  await pressButton(page, tileName);
+}
+
 async function openSites(page: Page) {
   await openTab(page, 'Me');
   await pressButton(page, 'Admin');
@@ -107,6 +115,12 @@ test('empty board and a flag', async ({ openApp, nursery }) => {
   await capture(page, 'board-flag');
 });
 
+test('board and crew without stored data', async ({ openApp, nursery }) => {
+  const page = await openApp(nursery.admin);
+  await captureQueryStates(page, 'board-states', '/board', () => openWithoutStoredData(page, /On site/));
+  await captureQueryStates(page, 'crew-states', '/roster', () => openWithoutStoredData(page, /^Crew/));
+});
+
 test('crew and badges', async ({ openApp }) => {
   const page = await openApp(await signInToDemo('sanne'));
   await pressButton(page, 'Crew');
@@ -128,4 +142,8 @@ test('crew and badges', async ({ openApp }) => {
   for (const name of [/Bram Jansen/, /Elena Dumitru/]) await page.getByRole('checkbox', { name }).last().click();
   await capture(page, 'crew-badges-print');
   await captureDocument(page, 'Print (2)', 'crew-badges-printed');
+  await goOffline(page);
+  await pressButton(page, 'Crew');
+  await page.getByRole('checkbox', { name: /^All/ }).click();
+  await capture(page, 'crew-offline');
 });

@@ -59,6 +59,11 @@ test('hours states', async ({ openApp }) => {
   await captureQueryStates(page, 'hours-states', `/members/${marta.memberId}/timesheets`, () =>
     pressButton(page, 'Hours'),
   );
+  await page.reload();
+  await pressButton(page, 'Hours');
+  await captureQueryStates(page, 'hours-week', `/members/${marta.memberId}/timesheets/`, () =>
+    pressButton(page, new RegExp(`^${getWeekName(0)}`)),
+  );
 });
 
 test('timesheet approvals', async ({ openApp }) => {
@@ -146,4 +151,7 @@ test('payroll without hours', async ({ openApp, nursery }) => {
   await capture(page, 'payroll-periods-empty');
   await pressButton(page, 'Show hours');
   await capture(page, 'payroll-statement-empty');
+  await pressButton(page, 'Back');
+  await page.getByRole('radio', { name: 'This month' }).click();
+  await captureQueryStates(page, 'payroll-statement', '/payroll/statement', () => pressButton(page, 'Show hours'));
 });

@@ -45,6 +45,8 @@ test('leave, empty and offline', async ({ openApp, nursery }) => {
   const page = await openApp(await createWorker(nursery, 160));
   await pressButton(page, 'Leave');
   await capture(page, 'leave-empty');
+  await pressButton(page, 'Time off in lieu');
+  await capture(page, 'leave-ledger-empty');
   await goOffline(page);
   await pressButton(page, 'Leave');
   await expect(findText(page, 'No leave requests')).toBeVisible();
@@ -61,6 +63,11 @@ test('balances', async ({ openApp }) => {
   const page = await openApp(await signInToDemo('anna'));
   await openAdminRow(page, 'Leave balances');
   await capture(page, 'leave-admin-balances');
+  await pressButton(page, /Andriy Bondar/);
+  await pressButton(page, /Grant/);
+  await capture(page, 'leave-admin-reversal');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Change balances');
   await page.getByRole('radio', { name: 'Expiry' }).click();
   await page.getByRole('radio', { name: 'Everyone' }).click();

@@ -30,6 +30,7 @@ type BoardMember struct {
 	DisplayName string      `json:"displayName"`
 	AreaID      *uuid.UUID  `json:"areaId,omitempty"`
 	ClockedInAt *time.Time  `json:"clockedInAt,omitempty"`
+	ClockInID   *uuid.UUID  `json:"clockInId,omitempty" doc:"The event that began the open shift."`
 	Manual      bool        `json:"manual"`
 	SiteID      *uuid.UUID  `json:"siteId,omitempty"`
 	Work        *BoardWork  `json:"work,omitempty" doc:"The work nearest to generatedAt; in notIn, the first assignment."`
@@ -48,6 +49,7 @@ type memberState struct {
 	DisplayName string
 	AreaIDs     database.UUIDArray `gorm:"column:area_ids"`
 	Active      bool
+	EventID     *uuid.UUID
 	Kind        *timeclock.Kind
 	At          *time.Time
 	Manual      bool
@@ -86,7 +88,8 @@ func (b *OnSiteBoard) addMember(actor *access.Principal, state memberState, work
 	member := BoardMember{MemberID: state.ID, DisplayName: state.DisplayName, AreaID: state.selectArea(actor, assignments.selectCurrent(actor.Now))}
 	if state.Kind != nil && *state.Kind == timeclock.KindIn {
 		clockedIn := member
-		clockedIn.ClockedInAt, clockedIn.Manual, clockedIn.SiteID, clockedIn.Work = state.At, state.Manual, state.SiteID, work.selectCurrent(actor.Now)
+		clockedIn.ClockInID, clockedIn.ClockedInAt, clockedIn.Manual, clockedIn.SiteID = state.EventID, state.At, state.Manual, state.SiteID
+		clockedIn.Work = work.selectCurrent(actor.Now)
 		if !timeclock.IsOverdue(*state.At, actor.Now) {
 			b.OnSite = append(b.OnSite, clockedIn)
 			return

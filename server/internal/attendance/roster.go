@@ -15,7 +15,7 @@ import (
 
 // latestEventJoin adds the alias "latest" to a query on members.
 const latestEventJoin = `LEFT JOIN LATERAL (
-	SELECT kind, at, manual, site_id FROM clock_events
+	SELECT id AS event_id, kind, at, manual, site_id FROM clock_events
 	WHERE member_id = members.id AND voided_at IS NULL ORDER BY at DESC, sequence DESC LIMIT 1
 ) latest ON true`
 
