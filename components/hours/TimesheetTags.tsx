@@ -16,7 +16,7 @@ export function hasIncompleteShift({ issues }: Timesheet): boolean {
 }
 
 /** Being clocked in is no fault while the week is open. */
-export function listVisibleIssues({ issues, status }: Timesheet): Timesheet['issues'] {
+function listVisibleIssues({ issues, status }: Timesheet): Timesheet['issues'] {
   return issues.filter((issue) => issue !== 'open_shift' || status !== 'open');
 }
 

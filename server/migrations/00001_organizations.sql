@@ -52,6 +52,8 @@ CREATE TABLE members (
     CONSTRAINT members_account_unique UNIQUE (user_id, org_id)
 );
 CREATE INDEX members_name_index ON members (org_id, display_name, id);
+-- The condition is that of organization.SelectManagers.
+CREATE INDEX members_managers_index ON members (org_id) WHERE active AND roles && '{admin,supervisor}';
 ALTER TABLE areas ADD FOREIGN KEY (org_id, archived_by) REFERENCES members (org_id, id);
 
 CREATE TABLE member_changes (

@@ -84,7 +84,7 @@ func (s *Service) CountPendingRequests(ctx context.Context, actor *access.Princi
 		return 0, nil
 	}
 	var requestCount int64
-	err := joinMembers(s.db.Use(ctx)).Scopes(limitToApprovals(actor, Pending)).Count(&requestCount).Error
+	err := s.db.Use(ctx).Table("leave_requests requests").Scopes(limitToApprovals(actor, Pending)).Count(&requestCount).Error
 	return int(requestCount), err
 }
 
@@ -123,7 +123,10 @@ func selectSummaries(query *gorm.DB) *gorm.DB {
 // limitToApprovals writes each status as a literal, so that a prepared statement can use the partial indexes.
 func limitToApprovals(actor *access.Principal, status Status) func(*gorm.DB) *gorm.DB {
 	return func(query *gorm.DB) *gorm.DB {
-		query = organization.SupervisedBy(actor)(query).Where("requests.org_id = ? AND requests.member_id <> ?", actor.OrgID, actor.MemberID)
+		query = query.Where("requests.org_id = ? AND requests.member_id <> ?", actor.OrgID, actor.MemberID)
+		if !actor.HasRole(access.Admin) {
+			query = query.Where("requests.member_id IN (SELECT id FROM members WHERE org_id = ? AND area_ids && ?)", actor.OrgID, actor.AreaIDs)
+		}
 		if status == Pending {
 			return query.Where("status = 'pending'")
 		}

@@ -238,9 +238,7 @@ func (c *requestChange) save() error {
 // publish refreshes the phones of the member and of everyone who supervises them.
 func (c *requestChange) publish() error {
 	var recipientIDs []uuid.UUID
-	err := c.query.Model(&organization.Member{}).
-		Where("org_id = ? AND active AND (? = ANY(roles) OR (? = ANY(roles) AND area_ids && ?))", c.actor.OrgID, access.Admin, access.Supervisor, c.member.AreaIDs).
-		Pluck("id", &recipientIDs).Error
+	err := organization.SelectManagers(c.query, c.actor.OrgID).Where("? = ANY(roles) OR area_ids && ?", access.Admin, c.member.AreaIDs).Pluck("id", &recipientIDs).Error
 	if err != nil {
 		return err
 	}

@@ -68,9 +68,14 @@ func SupervisedBy(actor *access.Principal) func(*gorm.DB) *gorm.DB {
 	}
 }
 
+// SelectManagers selects the active admins and supervisors. Its condition is a literal, so that it can use members_managers_index.
+func SelectManagers(query *gorm.DB, orgID uuid.UUID) *gorm.DB {
+	return query.Model(&Member{}).Where("org_id = ? AND active AND roles && '{admin,supervisor}'", orgID)
+}
+
 // ListSupervisorIDs returns the active supervisors who share an area with the member, or the admins when there are none.
 func ListSupervisorIDs(query *gorm.DB, member Member) (ids []uuid.UUID, err error) {
-	candidates := query.Model(&Member{}).Where("org_id = ? AND active AND id <> ?", member.OrgID, member.ID).Session(&gorm.Session{})
+	candidates := SelectManagers(query, member.OrgID).Where("id <> ?", member.ID).Session(&gorm.Session{})
 	err = candidates.Where("? = ANY(roles) AND area_ids && ?", access.Supervisor, member.AreaIDs).Pluck("id", &ids).Error
 	if err != nil || len(ids) > 0 {
 		return ids, err
