@@ -1026,6 +1026,10 @@ components:
         areaId:
           format: uuid
           type: string
+        clockInId:
+          description: The event that began the open shift.
+          format: uuid
+          type: string
         clockedInAt:
           format: date-time
           type: string

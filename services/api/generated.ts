@@ -3732,6 +3732,8 @@ export type BoardWork = {
 };
 export type BoardMember = {
   areaId?: string;
+  /** The event that began the open shift. */
+  clockInId?: string;
   clockedInAt?: string;
   displayName: string;
   leave?: BoardLeave;
