@@ -13,6 +13,7 @@ import {
   Text,
   useAction,
   useFormat,
+  useIsNarrow,
   useServices,
 } from '@/components/common';
 import { useProfile } from '@/store';
@@ -51,9 +52,10 @@ interface CountRowProps {
 
 function CountRow({ label, value, minimum, maximum, onChange }: CountRowProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
-    <View className="flex-row items-center gap-1">
-      <Text variant="label" className="flex-1">
+    <View className="flex-row flex-wrap items-center justify-end gap-1">
+      <Text variant="label" className={isNarrow ? 'w-full' : 'flex-1'}>
         {label}
       </Text>
       <IconButton
@@ -126,7 +128,7 @@ export function LabelSheet({ labels, onClose }: { labels: readonly Label[]; onCl
               label={t('labels.sharePdf')}
               icon="share-variant-outline"
               variant="outline"
-              className="grow"
+              className="max-w-full grow"
               isDisabled={isDisabled}
               isLoading={sharing.isRunning}
               onPress={sharing.run}
@@ -134,7 +136,7 @@ export function LabelSheet({ labels, onClose }: { labels: readonly Label[]; onCl
             <Button
               label={t('common.print')}
               icon="printer-outline"
-              className="grow"
+              className="max-w-full grow"
               isDisabled={isDisabled}
               isLoading={printing.isRunning}
               onPress={printing.run}

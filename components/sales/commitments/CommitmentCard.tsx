@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Tag, Text, type Tone } from '@/components/common';
+import { Card, Tag, Text, useIsNarrow, type Tone } from '@/components/common';
 import { ProductPicture, useProducts } from '@/components/crop';
 import type { Commitment, CommitmentSummary } from '@/services/api';
 import { joinParts } from '@/utils/text';
@@ -50,6 +50,7 @@ interface CommitmentCardProps {
 export function CommitmentCard({ commitment, showsCustomer = true, showsReference = true }: CommitmentCardProps) {
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const isPartlyDispatched = commitment.dispatchedQty > 0 && commitment.status !== 'fulfilled';
   const caption = joinParts(
     isPartlyDispatched && t('sales.dispatchedQty', { qty: commitment.dispatchedQty }),
@@ -61,10 +62,10 @@ export function CommitmentCard({ commitment, showsCustomer = true, showsReferenc
       className="flex-row items-center gap-3"
       onPress={() => navigation.navigate('Commitment', { commitmentId: commitment.id })}
     >
-      <ProductPicture productId={commitment.productId} size={44} />
+      {!isNarrow && <ProductPicture productId={commitment.productId} size={44} />}
       <View className="flex-1 gap-1.5">
         <View className="flex-row flex-wrap gap-x-2">
-          <View className="shrink grow basis-[124px]">
+          <View className="shrink grow basis-[160px]">
             <Text variant="heading">{showsCustomer ? commitment.customerName : productName}</Text>
             {showsCustomer && <Text variant="detail">{productName}</Text>}
           </View>

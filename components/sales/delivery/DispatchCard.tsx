@@ -60,7 +60,7 @@ export function DispatchCard({ dispatch }: { dispatch: DeliveryNote }) {
       ) : (
         <View className="flex-row flex-wrap gap-2">
           <Button
-            className="grow"
+            className="max-w-full grow"
             label={t('sales.list.sharePdf')}
             icon="file-pdf-box"
             variant="secondary"
@@ -68,7 +68,7 @@ export function DispatchCard({ dispatch }: { dispatch: DeliveryNote }) {
             onPress={sharing.run}
           />
           <Button
-            className="grow"
+            className="max-w-full grow"
             label={t('sales.dispatch.reverse')}
             icon="undo"
             variant="outline"
