@@ -13,6 +13,7 @@ import { t, type Language, type TranslatedText } from './index';
 export type DateStyle = 'dayMonth' | 'dayMonthLong' | 'weekdayShort' | 'weekdayLong' | 'full' | 'weekday' | 'monthYear';
 
 const MINUS_SIGN = '−';
+const COMPACT_UNITS = [[1_000_000, 'M'], [1000, 'k']] as const;
 
 /** Returns the formatters for one language, in the organization's time zone. */
 export function createFormatter(language: Language, defaultLanguage: Language, timeZone: string) {
@@ -36,6 +37,13 @@ export function createFormatter(language: Language, defaultLanguage: Language, t
     return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonthLong' : 'full');
   }
 
+  /** "950", "1.2k", "145k" or "2.5M". Hermes on iOS has no compact notation in Intl. */
+  function formatCompactNumber(value: number): string {
+    const [divisor, suffix] = COMPACT_UNITS.find(([unit]) => Math.abs(value) >= unit) ?? [1, ''];
+    const scaled = value / divisor;
+    return formatNumber(Number(scaled.toFixed(Math.abs(scaled) < 10 ? 1 : 0))) + suffix;
+  }
+
   /** "3 h 42 min", "96 h" or "30 min". */
   function formatDuration(totalMinutes: number): string {
     const sign = totalMinutes < 0 ? MINUS_SIGN : '';
@@ -49,6 +57,7 @@ export function createFormatter(language: Language, defaultLanguage: Language, t
     language,
     timeZone,
     formatNumber,
+    formatCompactNumber,
     formatSignedNumber: (value: number) => (value > 0 ? '+' : '') + formatNumber(value),
     formatDuration,
     formatDate,

@@ -57,6 +57,10 @@ test.each(languages)('%s keeps the placeholders of the English texts', (language
   expect(changedKeys).toEqual([]);
 });
 
+test.each(languages)('%s writes each count as {{count, number}}, which groups its thousands', (language) => {
+  expect([...readTexts(language)].filter(([, text]) => text.includes('{{count}}'))).toEqual([]);
+});
+
 test("each of the server's error codes and notification kinds has a text", () => {
   expect([...errorKeys, ...notificationKeys].filter((key) => !englishKeys.includes(key))).toEqual([]);
 });

@@ -37,7 +37,7 @@ export function BarChart({ bars }: { bars: Bar[] }) {
                 color={value < 0 ? 'danger' : 'ink'}
                 numberOfLines={1}
                 allowFontScaling={false}
-                className="shrink-0"
+                className="-mx-1 shrink-0"
               >
                 {valueLabel}
               </Text>
