@@ -13,7 +13,10 @@ import { t, type Language, type TranslatedText } from './index';
 export type DateStyle = 'dayMonth' | 'dayMonthLong' | 'weekdayShort' | 'weekdayLong' | 'full' | 'weekday' | 'monthYear';
 
 const MINUS_SIGN = '−';
-const COMPACT_UNITS = [[1_000_000, 'M'], [1000, 'k']] as const;
+const COMPACT_UNITS = [
+  [1_000_000, 'M'],
+  [1000, 'k'],
+] as const;
 
 /** Returns the formatters for one language, in the organization's time zone. */
 export function createFormatter(language: Language, defaultLanguage: Language, timeZone: string) {

@@ -19,6 +19,7 @@ import {
   toAreaOption,
   useAreas,
   useForm,
+  useIsNarrow,
   useToday,
   yup,
   type FieldProps,
@@ -55,13 +56,14 @@ const schema = yup.object({
 
 function WorkingWeekField({ value, onChange, ...frame }: FieldProps<(number | undefined)[]>) {
   const { language } = useTranslation().i18n;
+  const isNarrow = useIsNarrow();
   return (
     <Field {...frame}>
       <View className="flex-row flex-wrap gap-2">
         {WEEKDAYS_FROM_MONDAY.map((weekday, index) => (
           <HoursField
             key={weekday}
-            className="w-[31%]"
+            className={isNarrow ? 'w-[48%]' : 'w-[31%]'}
             label={getWeekdayName(weekday, language, 'ddd')}
             value={value[index]}
             onChange={(minutes) => onChange(value.map((other, otherIndex) => (otherIndex === index ? minutes : other)))}

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Avatar,
+  Button,
+  EmptyState,
   IconButton,
   List,
   ListRow,
@@ -63,6 +65,25 @@ export function MembersScreen() {
               message={t('admin.invitation.printAll', { count: unlinkedIds.length })}
               onPress={() => setIsPrinting(true)}
             />
+          )
+        }
+        footer={
+          query.currentData?.length === 1 &&
+          status === 'active' && (
+            <>
+              <EmptyState
+                isCompact
+                picture={farmer}
+                title={t('admin.setup.steps.people')}
+                message={t('admin.setup.hints.people')}
+              />
+              <Button label={t('admin.members.add')} icon="plus" onPress={addAction.onPress} />
+              <Button
+                label={t('admin.members.import')}
+                variant="outline"
+                onPress={() => navigation.navigate('ImportFile', { kind: 'members' })}
+              />
+            </>
           )
         }
         empty={

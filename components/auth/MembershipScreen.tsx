@@ -82,7 +82,7 @@ export function MembershipScreen() {
         </>
       }
     >
-      <QueryView query={query} skeleton="detail">
+      <QueryView query={query}>
         {(list) => (
           <>
             {list.memberships.length > 0 ? (

@@ -34,18 +34,17 @@ export function ShortcutRow({ shortcut }: { shortcut: Shortcut }) {
   );
 }
 
-function ShortcutTile({ shortcut }: { shortcut: Shortcut }) {
+function ShortcutTile({ shortcut, isWide }: { shortcut: Shortcut; isWide: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const badgeCount = shortcut.useBadgeCount?.() ?? 0;
-  const isNarrow = useIsNarrow();
   return (
     <Card
-      className={`items-center ${isNarrow ? 'w-full flex-row gap-3' : 'grow basis-2/5 gap-2'}`}
+      className={`items-center ${isWide ? 'w-full flex-row gap-3' : 'grow basis-2/5 gap-2'}`}
       onPress={() => shortcut.open(navigation)}
     >
-      <ArtDisc picture={shortcut.picture} size={isNarrow ? 48 : 60} />
-      <Text variant="heading" className={isNarrow ? 'flex-1' : 'text-center'}>
+      <ArtDisc picture={shortcut.picture} size={isWide ? 48 : 60} />
+      <Text variant="heading" className={isWide ? 'flex-1' : 'text-center'}>
         {shortcut.getLabel(t)}
       </Text>
       <CountBadge count={badgeCount} className="absolute right-3 top-3" />
@@ -55,10 +54,12 @@ function ShortcutTile({ shortcut }: { shortcut: Shortcut }) {
 
 export function ShortcutTiles({ shortcuts }: { shortcuts: Shortcut[] }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const pairedCount = isNarrow ? 0 : shortcuts.length - (shortcuts.length % 2);
   return (
     <View className="flex-row flex-wrap gap-3">
-      {shortcuts.map((shortcut) => (
-        <ShortcutTile key={shortcut.getLabel(t)} shortcut={shortcut} />
+      {shortcuts.map((shortcut, index) => (
+        <ShortcutTile key={shortcut.getLabel(t)} shortcut={shortcut} isWide={index >= pairedCount} />
       ))}
     </View>
   );

@@ -102,10 +102,10 @@ export function OutboxScreen() {
             {entry.failure ? (
               <FailedEntryCard entry={entry} failure={entry.failure} onDiscard={() => setDiscardedEntry(entry)} />
             ) : (
-              <>
+              <Card className="gap-3">
                 <EntryRow entry={entry} />
                 {entry.retryProblem && <Notice message={translateProblem(entry.retryProblem)} />}
-              </>
+              </Card>
             )}
           </View>
         )}
