@@ -1,9 +1,11 @@
 import {
   addDays,
+  addWeeks,
   getDateInZone,
   getMondayOfWeek,
   getTimeInZone,
   getWeekNumber,
+  getWeekOfDate,
   moment,
   type Instant,
 } from '@/utils/dates';
@@ -13,6 +15,7 @@ import { t, type Language, type TranslatedText } from './index';
 export type DateStyle = 'dayMonth' | 'dayMonthLong' | 'weekdayShort' | 'weekdayLong' | 'full' | 'weekday' | 'monthYear';
 
 const MINUS_SIGN = '−';
+const NEAR_WEEK_COUNT = 26;
 const COMPACT_UNITS = [
   [1_000_000, 'M'],
   [1000, 'k'],
@@ -47,6 +50,14 @@ export function createFormatter(language: Language, defaultLanguage: Language, t
     return formatNumber(Number(scaled.toFixed(Math.abs(scaled) < 10 ? 1 : 0))) + suffix;
   }
 
+  /** "15", or "15, 2028" for a distant week of another year, which would otherwise read as this year's. */
+  function formatWeekNumber(week: string): string {
+    const currentWeek = getWeekOfDate(getToday());
+    const year = week.slice(0, 4);
+    const isNear = week >= addWeeks(currentWeek, -NEAR_WEEK_COUNT) && week <= addWeeks(currentWeek, NEAR_WEEK_COUNT);
+    return isNear || currentWeek.startsWith(year) ? String(getWeekNumber(week)) : `${getWeekNumber(week)}, ${year}`;
+  }
+
   /** "3 h 42 min", "96 h" or "30 min". */
   function formatDuration(totalMinutes: number): string {
     const sign = totalMinutes < 0 ? MINUS_SIGN : '';
@@ -71,8 +82,9 @@ export function createFormatter(language: Language, defaultLanguage: Language, t
     /** "15 Feb – 19 Feb". */
     formatDateRange: (from: string, to: string) =>
       from === to ? formatDate(from, 'weekdayShort') : `${formatDate(from)} – ${formatDate(to)}`,
+    formatWeekNumber,
     /** "Week 15". */
-    formatWeek: (week: string) => t('common.week', { number: getWeekNumber(week) }),
+    formatWeek: (week: string) => t('common.week', { number: formatWeekNumber(week) }),
     /** "12 Apr". */
     formatWeekStart: (week: string) => formatDate(getMondayOfWeek(week)),
     /** Picks the reader's language, then the organization's, then any. */

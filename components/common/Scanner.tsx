@@ -28,7 +28,8 @@ interface ScannerScreenProps {
   children?: ReactNode;
 }
 
-function useCameraPermission() {
+/** Asks for the camera on mount when the user has not decided yet. */
+export function useCameraPermission() {
   const { scanner } = useServices().adapters;
   const [status, setStatus] = useState<PermissionStatus>();
   useEffect(() => {

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { addDays, addWeeks, getMondayOfWeek, getWeekOfDate, listWeeks } from '@/utils/dates';
 
-import { Button } from '../Button';
+import { Button, IconButton } from '../Button';
 import { useServices } from '../services';
 import { Sheet } from '../Sheet';
 import { useFormat, useToday } from '../useFormat';
@@ -80,17 +81,19 @@ function PickerInput({
   const isDate = mode === 'date';
   return (
     <Field label={label} {...frame}>
-      <FieldButton
-        label={label}
-        text={value && isDate ? formatDate(value, 'full') : value}
-        placeholder={t('common.choose')}
-        icon={isDate ? 'calendar-blank-outline' : 'clock-outline'}
-        error={frame.error}
-        onPress={() => setIsOpen(true)}
-      />
-      {onClear && value ? (
-        <Button label={t('common.clear')} variant="text" className="self-end" onPress={onClear} />
-      ) : null}
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <FieldButton
+            label={label}
+            text={value && isDate ? formatDate(value, 'full') : value}
+            placeholder={t('common.choose')}
+            icon={isDate ? 'calendar-blank-outline' : 'clock-outline'}
+            error={frame.error}
+            onPress={() => setIsOpen(true)}
+          />
+        </View>
+        {onClear && value ? <IconButton label={t('common.clear')} icon="close" onPress={onClear} /> : null}
+      </View>
       {isOpen && (
         <DatePickerSheet
           {...{ mode, minimumDate, maximumDate }}
