@@ -38,12 +38,12 @@ export function OutputReport(periodState: PeriodState) {
         <RankedRow
           leading={<ArtDisc picture={getPicture(iconName)} />}
           label={pickText(name)}
-          figure={
-            qtyPerHour === undefined
-              ? ''
-              : t('reports.perHour', { rate: formatNumber(qtyPerHour < 10 ? qtyPerHour : Math.round(qtyPerHour)) })
-          }
-          detail={joinParts(formatDuration(minutes), qty > 0 && `${formatNumber(Math.round(qty))} ${pickText(unit)}`)}
+          figure={formatDuration(minutes)}
+          detail={joinParts(
+            qty > 0 && `${formatNumber(Math.round(qty))} ${pickText(unit)}`,
+            qtyPerHour !== undefined &&
+              t('reports.perHour', { rate: formatNumber(qtyPerHour < 10 ? qtyPerHour : Math.round(qtyPerHour)) }),
+          )}
           value={minutes}
           largestValue={outputs[0]?.minutes ?? 0}
         />

@@ -31,8 +31,8 @@ export function RankedRow({ label, detail, figure, value, largestValue, leading 
     <View accessible className="flex-row items-center gap-3 py-3">
       {leading}
       <View className="flex-1 gap-1.5">
-        <View className="flex-row gap-3">
-          <Text variant="heading" className="flex-1">
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="heading" className="shrink">
             {label}
           </Text>
           <Text variant="heading" isTabular>
@@ -40,7 +40,7 @@ export function RankedRow({ label, detail, figure, value, largestValue, leading 
           </Text>
         </View>
         <ProgressBar value={Math.abs(value)} total={Math.abs(largestValue)} />
-        <Text variant="caption">{detail}</Text>
+        {detail ? <Text variant="caption">{detail}</Text> : null}
       </View>
     </View>
   );

@@ -2,29 +2,19 @@ import seedling from '@iconify-icons/fluent-emoji-flat/seedling';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BarChart, ChipField, List, useFormat } from '@/components/common';
-import { useGetStockChangeReportQuery, type WeeklyStockChange } from '@/services/api';
-import { getWeekNumber } from '@/utils/dates';
+import { BarChart, ChipField, List, useFormat, useIsNarrow } from '@/components/common';
+import { useGetStockChangeReportQuery } from '@/services/api';
 
 import { PeriodChips, type PeriodState } from './PeriodChips';
 import { RankedRow, TotalCard } from './ReportParts';
+import { buildWeekBars } from './weekBars';
 
 const GROUPINGS = ['reason', 'product', 'location'] as const;
-const MAX_BAR_COUNT = 8;
-
-/** Joins neighbouring weeks until the bars fit. Each bar is named after its first week. */
-function joinWeeks(weeks: WeeklyStockChange[]): WeeklyStockChange[] {
-  const weeksPerBar = Math.ceil(weeks.length / MAX_BAR_COUNT);
-  return weeks.flatMap(({ week }, index) =>
-    index % weeksPerBar === 0
-      ? { week, delta: weeks.slice(index, index + weeksPerBar).reduce((sum, { delta }) => sum + delta, 0) }
-      : [],
-  );
-}
 
 export function StockChangeReport({ kind, ...periodState }: PeriodState & { kind: 'loss' | 'adjust' }) {
   const { t } = useTranslation();
   const { formatNumber, formatSignedNumber, formatDateRange } = useFormat();
+  const isNarrow = useIsNarrow();
   const [groupBy, setGroupBy] = useState<(typeof GROUPINGS)[number]>('reason');
   const { from, to } = periodState.period;
   const query = useGetStockChangeReportQuery({ kind, groupBy, from, to });
@@ -50,8 +40,8 @@ export function StockChangeReport({ kind, ...periodState }: PeriodState & { kind
                 caption={t(`reports.totals.${kind}`, { period: formatDateRange(from, to) })}
               >
                 <BarChart
-                  bars={joinWeeks(report.weeks).map(({ week, delta }) => ({
-                    label: t('reports.shortWeek', { number: getWeekNumber(week) }),
+                  bars={buildWeekBars(report.weeks, isNarrow).map(({ weekNumbers, delta }) => ({
+                    label: t('reports.shortWeek', { number: weekNumbers }),
                     value: sign * delta,
                     valueLabel: formatDelta(delta),
                   }))}

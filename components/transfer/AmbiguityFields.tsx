@@ -1,21 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChipField, SectionHeader, useFormat, useToday } from '@/components/common';
-import type { ImportSummary } from '@/services/api';
 
-import type { ImportOptions } from './uploads';
-import type { ChangeOptions } from './useImport';
+import type { QuestionProps } from './useImport';
 
 const NEAREST_YEAR = 0;
 
-interface AmbiguityFieldsProps {
-  summary: ImportSummary;
-  options: ImportOptions;
-  onChange: ChangeOptions;
-}
-
 /** Says how each kind of ambiguous value was read, and offers the other readings. */
-export function AmbiguityFields({ summary, options, onChange }: AmbiguityFieldsProps) {
+export function AmbiguityFields({ summary, options, onChange }: QuestionProps) {
   const { t } = useTranslation();
   const { formatDate, formatWeek } = useFormat();
   const currentYear = Number(useToday().slice(0, 4));

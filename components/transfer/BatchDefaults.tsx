@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Field, FieldButton, ListRow, SectionHeader, Sheet, TextField, WeekField } from '@/components/common';
-import { useListLocationsQuery, type ImportSummary } from '@/services/api';
+import { useListLocationsQuery } from '@/services/api';
 import { filterBySearch } from '@/utils/text';
 
-import type { ImportOptions } from './uploads';
-import type { ChangeOptions } from './useImport';
+import type { QuestionProps } from './useImport';
 
 const MAX_SUGGESTION_COUNT = 5;
 
@@ -38,17 +37,12 @@ function LocationSheet({ onSelect, onClose }: { onSelect: (nameOrCode: string) =
   );
 }
 
-interface BatchDefaultsProps {
-  summary: ImportSummary;
-  options: ImportOptions;
-  onChange: ChangeOptions;
-}
-
 /** Asks once for the location and ready week of new batches whose rows have none. */
-export function BatchDefaults({ summary, options, onChange }: BatchDefaultsProps) {
+export function BatchDefaults({ summary, options, onChange }: QuestionProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!summary.defaultLocation && !summary.needsReadyWeek) return null;
+  const readyWeek = options.clearsReadyWeek ? undefined : (options.defaultReadyWeek ?? summary.defaultReadyWeek);
   return (
     <>
       <SectionHeader title={t('transfer.defaults.title')} />
@@ -66,7 +60,8 @@ export function BatchDefaults({ summary, options, onChange }: BatchDefaultsProps
       {summary.needsReadyWeek && (
         <WeekField
           label={t('transfer.fields.readyWeek')}
-          value={options.clearsReadyWeek ? undefined : (options.defaultReadyWeek ?? summary.defaultReadyWeek)}
+          hint={readyWeek ? undefined : t('transfer.defaults.noReadyWeekHint')}
+          value={readyWeek}
           onChange={(defaultReadyWeek) => onChange({ defaultReadyWeek, clearsReadyWeek: false })}
           onClear={() => onChange({ defaultReadyWeek: undefined, clearsReadyWeek: true })}
         />

@@ -30,7 +30,7 @@ export function ColumnList({ columns, fields, isDisabled, onAssign }: ColumnList
             title={formatHeader(index)}
             subtitle={example}
             trailing={
-              <View className="max-w-[60%] flex-row items-center gap-1">
+              <View className="max-w-full flex-row items-center gap-1">
                 <View className="shrink">
                   <Tag label={t(`transfer.fields.${field}`)} tone={field === 'ignored' ? 'neutral' : 'success'} />
                 </View>

@@ -68,7 +68,11 @@ export function ColumnsStep({ draft, onChange, onPickFile, onConfirm }: ColumnsS
         (summary || needsEncoding ? (
           <Notice tone={needsEncoding ? 'warning' : 'danger'} message={translateError(error)} />
         ) : (
-          <EmptyState picture={pageFacingUp} title={t('transfer.file.unreadable')} message={translateError(error)} />
+          <EmptyState
+            picture={pageFacingUp}
+            title={canRetry ? t('transfer.file.unsent') : t('transfer.file.unreadable')}
+            message={translateError(error)}
+          />
         ))}
       {(needsEncoding || options.encoding) && (
         <ChipField

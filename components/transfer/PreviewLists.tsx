@@ -33,7 +33,7 @@ function PreviewSection({ title, count, rows }: { title: string; count: number; 
           footer={<Button label={t('common.done')} variant="outline" onPress={() => setIsOpen(false)} />}
           onClose={() => setIsOpen(false)}
         >
-          <View>{rows}</View>
+          <RowCard>{rows}</RowCard>
         </Sheet>
       )}
     </>

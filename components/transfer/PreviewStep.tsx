@@ -10,6 +10,7 @@ import { useIsOnline } from '@/store';
 
 import { AmbiguityFields } from './AmbiguityFields';
 import { BatchDefaults } from './BatchDefaults';
+import { ForecastChoice } from './ForecastChoice';
 import { ImportTotals } from './ImportTotals';
 import { ChangeSection, RefusalSection } from './PreviewLists';
 import type { ChangeOptions, ImportDraft } from './useImport';
@@ -49,7 +50,7 @@ export function PreviewStep({ draft, summary, percent, errorMessage, onChange, o
   if (percent !== undefined) return <ImportProgress percent={percent} />;
 
   const { options, error, isLoading } = draft;
-  const { created, changed, newProducts, newLocations, newAreas, newStages, reducedForecasts, refusedCount } = summary;
+  const { created, changed, newProducts, newLocations, newAreas, newStages, refusedCount } = summary;
   const hasChanges = [created, changed, newProducts, newLocations].some((list) => list.count > 0);
   const ignoredHeaders = summary.columns.flatMap(({ header, field }) => (field === 'ignored' && header ? header : []));
   const footer = error ? (
@@ -81,15 +82,7 @@ export function PreviewStep({ draft, summary, percent, errorMessage, onChange, o
       <RefusalSection summary={summary} />
       <AmbiguityFields summary={summary} options={options} onChange={onChange} />
       <BatchDefaults summary={summary} options={options} onChange={onChange} />
-      <ChangeSection title={t('transfer.preview.reducedForecasts')} list={reducedForecasts} />
-      {reducedForecasts.count > 0 && (
-        <SwitchField
-          label={t('transfer.preview.keepForecasts')}
-          hint={t('transfer.preview.keepForecastsHint')}
-          value={options.forecasts ? options.forecasts === 'keep' : summary.keepsForecasts}
-          onChange={(keepsForecasts) => onChange({ forecasts: keepsForecasts ? 'keep' : 'reduce' })}
-        />
-      )}
+      <ForecastChoice summary={summary} options={options} onChange={onChange} />
       <ChangeSection title={t('transfer.preview.changed')} list={changed} />
       <ChangeSection title={t('transfer.preview.created')} list={created} />
       <ChangeSection title={t('transfer.preview.newProducts')} list={newProducts} />

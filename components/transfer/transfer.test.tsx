@@ -35,9 +35,9 @@ const summary: ImportSummary = {
   createdMemberIds: [],
 };
 
-async function openAdminRow(name: string) {
+async function openAdminRow(name: string, preview = summary) {
   const server = createMemoryServer(buildProfile('admin'));
-  server.handle('previewImport', () => summary);
+  server.handle('previewImport', () => preview);
   server.handle('runImport', () => summary);
   server.handle('exportOrganization', () => ({ fileName: 'Growbench.xlsx', contentType: 'text/csv', content: 'UEs=' }));
   const httpAdapter = jest.fn(server.adapter);
@@ -97,6 +97,19 @@ test('going back from the preview returns to the columns with the file kept', as
   await pressButton('Back');
 
   expect(await screen.findByText('staff.csv')).toBeOnTheScreen();
+});
+
+test('forecasts that the server proposes to keep show no reduction until the switch is turned off', async () => {
+  const reducedForecasts = { count: 1, items: [{ row: 0, label: 'Salvia', previousQty: 900, qty: 400 }] };
+  const { server } = await openAdminRow('Import', { ...summary, reducedForecasts, keepsForecasts: true });
+  await pickStaffList();
+  await openPreview();
+  expect(await screen.findByText('900')).toBeOnTheScreen();
+
+  await fireEvent.press(screen.getByRole('switch', { name: /^Keep the forecasts/ }));
+
+  expect(await screen.findByText('900 → 400')).toBeOnTheScreen();
+  await waitFor(() => expect(server.listCalls('previewImport').at(-1)).toMatchObject({ forecasts: 'reduce' }));
 });
 
 test('an export with history opens the share sheet', async () => {

@@ -22,6 +22,13 @@ export interface ImportDraft {
 
 export type ChangeOptions = (changes: Partial<ImportOptions>) => void;
 
+/** The props of a part of the preview that shows the server's proposal and lets the user change it. */
+export interface QuestionProps {
+  summary: ImportSummary;
+  options: ImportOptions;
+  onChange: ChangeOptions;
+}
+
 export function useImport(kind: ImportKind) {
   const { t } = useTranslation();
   const { documents } = useServices().adapters;

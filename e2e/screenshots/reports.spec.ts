@@ -6,6 +6,9 @@ test('reports', async ({ openApp }) => {
   const page = await openApp(await signInToDemo('sanne'));
   await pressButton(page, 'Reports');
   await capture(page, 'reports-losses');
+  await page.getByRole('radio', { name: '52 weeks' }).click();
+  await capture(page, 'reports-year');
+  await page.getByRole('radio', { name: '8 weeks' }).click();
   await pressButton(page, 'Other dates');
   await capture(page, 'reports-period');
   await pressButton(page, 'Done');

@@ -2,7 +2,7 @@ import { TIME_ZONE } from '@/dev/accounts';
 import { addWeeks, getDateInZone, getWeekNumber, getWeekOfDate } from '@/utils/dates';
 
 import { findText, pressButton } from '../support/actions';
-import { capture } from '../support/capture';
+import { capture, captureQueryStates } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { createEmptyOrganization, expect, test } from '../support/fixtures';
 import { openAdminRow, pickCsv } from '../support/transfer';
@@ -22,8 +22,8 @@ test('importing a stock list', async ({ openApp }) => {
   await pressButton(page, 'Batches');
   await capture(page, 'transfer-file');
   await pickCsv(page, 'Stock spring.csv', [
-    'Plant;Pot;Qty;Tunnel;Potted;Ready;Price',
-    `Lavender 'Hidcote';2 L;1.250;Tunnel 1;03/04/2026;wk ${weekNumber};2,40`,
+    'Plant;Pot;Qty;Tunnel;Potted;Ready;Price;Stage',
+    `Lavender 'Hidcote';2 L;1.250;Tunnel 1;03/04/2026;wk ${weekNumber};2,40;In bud`,
     "Salvia 'Caradonna';1 L;860;Tunnel 2;;;1,95",
     "Geranium 'Rozanne';2 L;420;;;;3,10",
     'Rosemary;9 cm;2400;Tunnel 2;;;0,85',
@@ -61,6 +61,7 @@ test('importing people, after files that cannot be read', async ({ openApp }) =>
   const page = await openApp(await createEmptyOrganization());
   await openAdminRow(page, 'Import');
   await pressButton(page, 'People');
+  await captureQueryStates(page, 'transfer-columns', '/imports/', () => pickCsv(page, 'Staff.csv', ['Name', 'Marta']));
   await pickCsv(page, 'Staff.xlsx', ['not a workbook']);
   await capture(page, 'transfer-unreadable');
   await pickCsv(page, 'Staff.csv', ['Nombre;Zona', 'José Núñez;Túneles', 'Zoë Smit;Túneles'], 'latin1');

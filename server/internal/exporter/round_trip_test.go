@@ -35,7 +35,7 @@ func TestMain(m *testing.M) {
 
 var (
 	// awkwardTexts look like numbers, dates, formulas, lists or markup to a spreadsheet or to the importer.
-	awkwardTexts = []string{"0012", "=2+3", "@Garden", "1.250", "03/04/2027", "1E+5", "12345678901234567890", `Beds, "north"; 2`, "-", "<b>&amp;", "_x0041_", "Їжак × 2", "TRUE"}
+	awkwardTexts = []string{"0012", "=2+3", "@Garden", "1.250", "03/04/2027", "1E+5", "12345678901234567890", `Beds, "north"; 2`, "-20", "<b>&amp;", "_x0041_", "Їжак × 2", "TRUE"}
 	texts        = rapid.SampledFrom(awkwardTexts)
 	// The few names make namesakes likely.
 	names     = rapid.OneOf(rapid.SampledFrom([]string{"Salvia", "SALVIA", "Sálvia"}), texts)

@@ -102,12 +102,12 @@ func (p *plan) loadCandidateBatches(ctx context.Context, records []*record) (bat
 func (p *plan) readBatch(r *record, batchesByCode map[string]*crop.Batch) *batchRow {
 	product := p.readProduct(r)
 	row := &batchRow{record: r, input: crop.CreateBatchInput{
-		ClientID: uuid.New(), Code: r.readText("batchCode"), Quantity: r.readRequiredInteger("quantity", 0, crop.MaxQuantity),
+		ClientID: uuid.New(), Code: r.readCode("batchCode"), Quantity: r.readRequiredInteger("quantity", 0, crop.MaxQuantity),
 		SownOn: r.readDate("sownOn"), PottedOn: r.readDate("pottedOn"), ReadyWeek: r.readWeek("readyWeek"),
 	}}
 	r.checkDateOrder(row.input.SownOn, row.input.PottedOn)
 	var location crop.Location
-	if name, code := r.readText("location"), r.readText("locationCode"); name != "" || code != "" {
+	if name, code := r.readText("location"), r.readCode("locationCode"); name != "" || code != "" {
 		location = p.findLocation(r, name, code)
 	}
 	code := crop.NormalizeSearchText(row.input.Code)

@@ -19,7 +19,7 @@ func (p *plan) planProducts(_ context.Context, records []*record) error {
 		product.BotanicalName = cmp.Or(r.readText("botanicalName"), stored.BotanicalName)
 		product.UnitsPerTray = cmp.Or(r.readInteger("unitsPerTray", 1, maxUnitsPerTray), stored.UnitsPerTray)
 		product.IconName = cmp.Or(r.readText("picture"), stored.IconName)
-		product.SKU = cmp.Or(stored.SKU, r.readText("sku"))
+		product.SKU = cmp.Or(stored.SKU, r.readCode("sku"))
 		if name, size := cmp.Or(r.readText("product"), stored.Name), r.readText("size"); normalizeName(name, size) != normalizeName(stored.Name, stored.Size) {
 			product.Name, product.Size = name, cmp.Or(size, stored.Size)
 		}
@@ -40,7 +40,7 @@ func (p *plan) planProducts(_ context.Context, records []*record) error {
 
 func (p *plan) planLocations(_ context.Context, records []*record) error {
 	for _, r := range records {
-		name, code, areaName := r.readName("location", "locationCode"), r.readText("locationCode"), r.readText("area")
+		name, code, areaName := r.readName("location", "locationCode"), r.readCode("locationCode"), r.readText("area")
 		if name == "" && code == "" {
 			requireValue[string](r, "location", nil)
 		}

@@ -35,7 +35,7 @@ type directory struct {
 var nameNormalizer = strings.NewReplacer(" ", "", "'", "", "‘", "", "’", "", `"`, "", "“", "", "”", "", ",", ".")
 
 func normalizeName(parts ...string) string {
-	return nameNormalizer.Replace(crop.NormalizeSearchText(strings.Join(parts, "")))
+	return strings.TrimSuffix(nameNormalizer.Replace(crop.NormalizeSearchText(strings.Join(parts, ""))), ".")
 }
 
 func (p *plan) loadDirectory(ctx context.Context, rows []spreadsheet.Row) error {
@@ -106,7 +106,7 @@ func (p *plan) ensureArea(r *record, name string) uuid.UUID {
 
 // readProduct returns the stored product that the row names, or a new one without an id, for ensureProduct.
 func (p *plan) readProduct(r *record) crop.Product {
-	named := crop.Product{Name: r.readName("product", "sku", "batchCode"), Size: r.readText("size"), SKU: r.readText("sku")}
+	named := crop.Product{Name: r.readName("product", "sku", "batchCode"), Size: r.readText("size"), SKU: r.readCode("sku")}
 	p.checkSKU(r, named)
 	if stored := p.productsBySKU[strings.ToLower(named.SKU)]; stored != nil {
 		if stored.ArchivedAt != nil {

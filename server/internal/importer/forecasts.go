@@ -80,6 +80,11 @@ func (p *plan) planForecasts(ctx context.Context, records []*record) error {
 		if r.refusal != nil {
 			continue
 		}
+		// A row without a figure, such as the heading "Perennials", must not become a product.
+		if len(forecasts) == 0 {
+			p.summary.UnchangedCount++
+			continue
+		}
 		// No earlier row can have claimed a product that this row creates.
 		product = p.ensureProduct(r, product, &p.summary.NewProducts)
 		keys := make([]string, len(forecasts))

@@ -112,6 +112,9 @@ func TestDoubtfulRowsAreRefused(t *testing.T) {
 		{"product,qty\nSalvia,-5", "2|qty|-5|transfer.not_a_number"},
 		{"product,qty\nSalvia,", "2|qty||common.required"},
 		{"product,qty\nSalvia,5\nTotal,5", "3|product|Total|transfer.summary_row"},
+		{"product,qty\n-----,5", "2|product|-----|transfer.summary_row"},
+		{"lot,product,qty\nA,Salvia,5\nlot,product,qty", "3|product|product|transfer.summary_row"},
+		{"lot,product,qty\n8.71235E+12,Salvia,5", "2|lot|8.71235E+12|transfer.truncated_code"},
 		{"product,qty,ready\nSalvia,5,2027-W53", "2|ready|2027-W53|transfer.not_a_week"},
 		{"product,qty,ready\nSalvia,5,2027", "2|ready|2027|transfer.not_a_week"},
 		{"product,qty,ready\nSalvia,5,14 weeks", "2|ready|14 weeks|transfer.not_a_week"},
@@ -203,4 +206,20 @@ func TestTitleAboveSingleColumnIsNotItsHeader(t *testing.T) {
 	summary := createOrganization(t).PreviewImport("members", "Staff\nName\nMarta\n")
 
 	assert.Equal(t, []importer.ImportChange{{Row: 3, Label: "Marta", Detail: "Worker"}}, summary.Created.Items)
+}
+
+func TestHeadingAmongWeekColumnsIsNoProduct(t *testing.T) {
+	t.Parallel()
+
+	summary := createOrganization(t).PreviewImport("forecasts", "plant;wk 14;wk 15\nPerennials\nSalvia;100;\n")
+
+	assert.Equal(t, []importer.ImportChange{{Row: 3, Label: "Salvia"}}, summary.NewProducts.Items)
+}
+
+func TestSpellingsOfOneNameAreOneProduct(t *testing.T) {
+	t.Parallel()
+
+	summary := createOrganization(t).PreviewImport("batches", "plant;qty\nÉrica 'Eva' 1,5 L;1\nerica ‘Eva’ 1.5L.;2\n")
+
+	assert.Equal(t, 1, summary.NewProducts.Count)
 }

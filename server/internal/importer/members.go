@@ -29,7 +29,7 @@ func (p *plan) planMembers(ctx context.Context, records []*record) error {
 		}
 	}
 	for _, r := range records {
-		name, number := strings.TrimSpace(r.readName("name", "roles")+" "+r.readText("lastName")), r.readText("payrollNumber")
+		name, number := strings.TrimSpace(r.readName("name", "roles")+" "+r.readText("lastName")), r.readCode("payrollNumber")
 		if name == "" {
 			r.refuse("name", apperror.ErrRequired)
 		}

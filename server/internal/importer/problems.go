@@ -26,6 +26,7 @@ var (
 	errNotAnAllocation  = defineProblem("transfer.not_an_allocation", "The cell is not a list of batch codes with quantities")
 	errUnknownBatch     = defineProblem("transfer.unknown_batch", "No active batch of the row's product has batchCode")
 	errTooManyStages    = defineProblem("transfer.too_many_stages", "The file names more new growth stages than limit")
+	errTruncatedCode    = defineProblem("transfer.truncated_code", "The cell is a code in scientific notation")
 	errExtraCells       = defineProblem("transfer.extra_cells", "The row has more cells than the header")
 	errSummaryRow       = defineProblem("transfer.summary_row", "The row is a total or a repeated header")
 	errRepeatedRow      = defineProblem("transfer.repeated_row", "An earlier row, firstRow, names the same record")

@@ -2,6 +2,7 @@ package importer
 
 import (
 	"cmp"
+	"regexp"
 	"slices"
 	"strings"
 	"unicode/utf8"
@@ -10,6 +11,8 @@ import (
 	"growbench/server/internal/calendar"
 	"growbench/server/internal/spreadsheet"
 )
+
+var truncatedCodePattern = regexp.MustCompile(`^\d([.,]\d+)?E\+\d+$`)
 
 // ImportRefusal says why a row cannot be imported.
 type ImportRefusal struct {
@@ -56,11 +59,20 @@ func (r *record) readText(field Field) string {
 	return text
 }
 
-// readName is readText for the cell that names a record, which a total or a repeated header must not become.
-// Neither has a value for one of recordOnlyFields, so a person named Suma or a customer named Total passes.
+// readCode is readText for an identifier. Saving as CSV cuts a long number down to "8.71235E+12", which loses its digits.
+func (r *record) readCode(field Field) string {
+	code := r.readText(field)
+	if !r.plan.parser.isWorkbook && truncatedCodePattern.MatchString(code) {
+		r.refuse(field, errTruncatedCode)
+	}
+	return code
+}
+
+// readName is readText for the cell that names a record, which a total, a repeated header or a rule such as "-----" must not become.
+// None of those has a value for one of recordOnlyFields, so a person named Suma or a customer named Total passes.
 func (r *record) readName(field Field, recordOnlyFields ...Field) string {
 	name := r.readText(field)
-	isSummary := name != "" && (r.repeatsHeader(field) || isTotal(name))
+	isSummary := name != "" && (r.repeatsHeader(field) || isTotal(name) || normalizeWord(name) == "")
 	if isSummary && !slices.ContainsFunc(recordOnlyFields, func(other Field) bool { return r.getText(other) != "" && !r.repeatsHeader(other) }) {
 		r.refuse(field, errSummaryRow)
 	}
