@@ -5,13 +5,14 @@ import { ArtDisc, getPicture, List, useFormat } from '@/components/common';
 import { useGetOutputReportQuery } from '@/services/api';
 import { joinParts } from '@/utils/text';
 
-import { PeriodChips, type PeriodState } from './PeriodChips';
+import { PeriodChips, usePeriodText, type PeriodState } from './PeriodChips';
 import { RankedRow, TotalCard } from './ReportParts';
 
 export function OutputReport(periodState: PeriodState) {
   const { t } = useTranslation();
-  const { formatNumber, formatDuration, formatDateRange, pickText } = useFormat();
+  const { formatNumber, formatDuration, pickText } = useFormat();
   const { from, to } = periodState.period;
+  const periodText = usePeriodText(periodState.period);
   const query = useGetOutputReportQuery({ from, to });
   const outputs = query.currentData ?? [];
   const totalMinutes = outputs.reduce((sum, output) => sum + output.minutes, 0);
@@ -28,7 +29,7 @@ export function OutputReport(periodState: PeriodState) {
           {totalMinutes > 0 && (
             <TotalCard
               figure={formatDuration(totalMinutes)}
-              caption={t('reports.totals.output', { period: formatDateRange(from, to) })}
+              caption={t('reports.totals.output', { period: periodText })}
             />
           )}
         </>

@@ -27,6 +27,12 @@ export function usePeriod(): PeriodState {
   return { period, setPeriod };
 }
 
+/** The period with its years, which a report of 52 weeks needs. */
+export function usePeriodText({ from, to }: Period): string {
+  const { formatDate } = useFormat();
+  return `${formatDate(from, 'full')} – ${formatDate(to, 'full')}`;
+}
+
 function PeriodSheet({ period, setPeriod, onClose }: PeriodState & { onClose: () => void }) {
   const { t } = useTranslation();
   const form = useForm({

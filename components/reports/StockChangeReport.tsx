@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BarChart, ChipField, List, useFormat, useIsNarrow } from '@/components/common';
 import { useGetStockChangeReportQuery } from '@/services/api';
 
-import { PeriodChips, type PeriodState } from './PeriodChips';
+import { PeriodChips, usePeriodText, type PeriodState } from './PeriodChips';
 import { RankedRow, TotalCard } from './ReportParts';
 import { buildWeekBars } from './weekBars';
 
@@ -13,10 +13,11 @@ const GROUPINGS = ['reason', 'product', 'location'] as const;
 
 export function StockChangeReport({ kind, ...periodState }: PeriodState & { kind: 'loss' | 'adjust' }) {
   const { t } = useTranslation();
-  const { formatNumber, formatSignedNumber, formatDateRange } = useFormat();
+  const { formatNumber, formatSignedNumber } = useFormat();
   const isNarrow = useIsNarrow();
   const [groupBy, setGroupBy] = useState<(typeof GROUPINGS)[number]>('reason');
   const { from, to } = periodState.period;
+  const periodText = usePeriodText(periodState.period);
   const query = useGetStockChangeReportQuery({ kind, groupBy, from, to });
   const report = query.currentData;
   // Losses are always negative, so they are shown as plain amounts.
@@ -37,7 +38,7 @@ export function StockChangeReport({ kind, ...periodState }: PeriodState & { kind
             <>
               <TotalCard
                 figure={formatDelta(report.delta)}
-                caption={t(`reports.totals.${kind}`, { period: formatDateRange(from, to) })}
+                caption={t(`reports.totals.${kind}`, { period: periodText })}
               >
                 <BarChart
                   bars={buildWeekBars(report.weeks, isNarrow).map(({ weekNumbers, delta }) => ({

@@ -71,7 +71,7 @@ func (p *plan) planBatches(ctx context.Context, records []*record) error {
 func estimateCreationCost(inputs []crop.CreateBatchInput) (cost int) {
 	for _, input := range inputs {
 		if cost++; input.IsInForecast {
-			cost += 2 * createCost
+			cost += updateCost
 		}
 	}
 	return cost

@@ -13,8 +13,8 @@ const (
 	// bulkSize is the number of rows that one bulk step stores.
 	bulkSize = 500
 	// A step's cost is its duration relative to storing one row in bulk, so that progress advances evenly with time.
-	createCost = 5
-	updateCost = 30
+	createCost = 2
+	updateCost = 5
 
 	progressInterval = 300 * time.Millisecond
 )
