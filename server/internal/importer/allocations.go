@@ -23,7 +23,7 @@ type allocatableBatch struct {
 
 func (p *plan) loadAllocatableBatches(ctx context.Context) (map[string]*allocatableBatch, error) {
 	if !p.hasColumn("assignedBatches") {
-		return nil, nil
+		return map[string]*allocatableBatch{}, nil
 	}
 	var batches []*allocatableBatch
 	err := p.db.Use(ctx).Raw(`SELECT id, product_id, code, normalized_code,
