@@ -5257,6 +5257,7 @@ components:
             - transfer.too_many_columns
             - transfer.too_many_rows
             - transfer.too_many_stages
+            - transfer.truncated_code
             - transfer.unknown_batch
             - transfer.unknown_choice
             - transfer.unknown_sku

@@ -3089,6 +3089,7 @@ export type Problem = {
     | "transfer.too_many_columns"
     | "transfer.too_many_rows"
     | "transfer.too_many_stages"
+    | "transfer.truncated_code"
     | "transfer.unknown_batch"
     | "transfer.unknown_choice"
     | "transfer.unknown_sku"
