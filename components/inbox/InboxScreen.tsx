@@ -1,4 +1,6 @@
-import { useState } from 'react';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation, type ParamListBase } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -50,11 +52,19 @@ function SegmentTab({ segment, unreadCount, isSelected, onPress }: SegmentTabPro
 
 export function InboxScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation<BottomTabNavigationProp<ParamListBase>>();
   const unreadCounts = useUnreadCounts();
   const hasDiscussions = usePermission('crop.read');
   const segments = (Object.keys(segmentIcons) as Segment[]).filter((name) => hasDiscussions || name !== 'discussions');
-  const [chosenSegment, setChosenSegment] = useState<Segment>();
+  const [chosenSegment, setChosenSegment] = useState(segments.find((name) => unreadCounts[name] > 0));
   const segment = segments.find((name) => name === chosenSegment) ?? 'notifications';
+
+  // Pressing the tab leads to what its badge counts.
+  const showUnreadSegment = useEffectEvent(() =>
+    setChosenSegment([segment, ...segments].find((name) => unreadCounts[name] > 0) ?? segment),
+  );
+  useEffect(() => navigation.addListener('tabPress', () => showUnreadSegment()), [navigation]);
+
   return (
     <Screen title={t('inbox.title')} isScrollable={false}>
       <View role="tablist" className="flex-row rounded-3xl bg-field p-1">

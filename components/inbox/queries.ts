@@ -17,7 +17,7 @@ export function useUnreadCounts() {
   const polling = useInboxPolling();
   return {
     notifications: useCountUnreadNotificationsQuery(undefined, polling).data?.count ?? 0,
-    updates: useOpenUpdateCount(),
+    updates: useOpenUpdateCount(polling),
     discussions: useUnreadThreadCount(polling),
   };
 }

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ArtDisc, getPicture, IconButton, List, ListRow, Screen, Tag, useFormat } from '@/components/common';
+import { useKnowledgeItems } from '@/components/knowledge';
 import { useListActivityTypesQuery } from '@/services/api';
-import { usePermission } from '@/store';
 import { joinParts } from '@/utils/text';
 
 import { useActivityTypes } from './useActivityTypes';
@@ -14,7 +14,7 @@ export function ActivityTypesScreen() {
   const { pickText } = useFormat();
   const query = useListActivityTypesQuery();
   const { activityTypes } = useActivityTypes();
-  const hasKnowledge = usePermission('knowledge.read');
+  const { safetyItems } = useKnowledgeItems();
   const addType = {
     label: t('planner.types.add'),
     icon: 'plus',
@@ -29,7 +29,7 @@ export function ActivityTypesScreen() {
         separator="line"
         empty={{ picture: getPicture(undefined), title: t('planner.types.emptyTitle'), action: addType }}
         renderItem={(activityType) => {
-          const count = hasKnowledge ? activityType.safetyItemIds.length : 0;
+          const count = safetyItems.filter(({ id }) => activityType.safetyItemIds.includes(id)).length;
           return (
             <ListRow
               title={pickText(activityType.name)}

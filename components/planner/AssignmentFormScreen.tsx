@@ -7,15 +7,12 @@ import {
   Button,
   Chip,
   ChipRow,
-  ConfirmSheet,
   Field,
   FormScreen,
   IconButton,
   Notice,
   NumberField,
-  ReasonSheet,
   SelectField,
-  showSuccess,
   Text,
   TextField,
   TimeField,
@@ -23,83 +20,22 @@ import {
   useFormat,
   type RouteProps,
 } from '@/components/common';
-import { useCancelAssignmentMutation, useGetDayPlanQuery, type Crew, type PlannedAssignment } from '@/services/api';
+import { useGetDayPlanQuery, type Crew, type PlannedAssignment } from '@/services/api';
 import { joinParts } from '@/utils/text';
 
 import { AssignmentRow } from './AssignmentRow';
 import { CropFields } from './CropFields';
+import { DurationField } from './DurationField';
 import { PeopleField } from './PeopleField';
+import { RemovalSheet } from './RemovalSheet';
+import { suggestStart } from './suggestStart';
 import { useActivityTypes } from './useActivityTypes';
-import { MAX_DURATION_MIN, useAssignmentForm } from './useAssignmentForm';
+import { useAssignmentForm } from './useAssignmentForm';
 import { useCrews } from './useCrews';
 import type { PlanKey } from './usePlanActions';
 import { useWarningText } from './useWarningText';
 
 type Params = PlanKey & { assignment?: PlannedAssignment; memberId?: string };
-
-function DurationField({ value, onChange }: { value: number; onChange: (minutes: number) => void }) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormat();
-  const getStep = (minutes: number) => (minutes < 60 ? 15 : 30);
-  return (
-    <Field label={t('planner.duration')}>
-      <View className="flex-row items-center gap-2">
-        <IconButton
-          label={t('common.decrease')}
-          icon="minus"
-          size={52}
-          onPress={() => onChange(Math.max(15, value - getStep(value - 1)))}
-        />
-        <Text variant="title" aria-live="polite" className="flex-1 text-center">
-          {formatDuration(value)}
-        </Text>
-        <IconButton
-          label={t('common.increase')}
-          icon="plus"
-          size={52}
-          onPress={() => onChange(Math.min(MAX_DURATION_MIN, value + getStep(value)))}
-        />
-      </View>
-    </Field>
-  );
-}
-
-interface RemovalSheetProps {
-  assignmentId: string;
-  baseRevision: number;
-  isPublished: boolean;
-  onRemoved: () => void;
-  onClose: () => void;
-}
-
-function RemovalSheet({ assignmentId, baseRevision, isPublished, onRemoved, onClose }: RemovalSheetProps) {
-  const { t } = useTranslation();
-  const [cancelAssignment] = useCancelAssignmentMutation();
-  const title = t('planner.removal.title');
-  async function removeAssignment(reason?: string) {
-    await cancelAssignment({ assignmentId, cancelAssignmentInput: { baseRevision, reason } }).unwrap();
-    onRemoved();
-    showSuccess(t('planner.removal.done'));
-  }
-  return isPublished ? (
-    <ReasonSheet
-      title={title}
-      subtitle={t('planner.editsAreSent')}
-      submitLabel={t('common.remove')}
-      onSubmit={removeAssignment}
-      onClose={onClose}
-    />
-  ) : (
-    <ConfirmSheet
-      isDestructive
-      title={title}
-      message={t('planner.removal.draftMessage')}
-      confirmLabel={t('common.remove')}
-      onConfirm={() => removeAssignment()}
-      onClose={onClose}
-    />
-  );
-}
 
 function AssignmentForm({
   assignment,
@@ -117,16 +53,22 @@ function AssignmentForm({
   const plan = useGetDayPlanQuery(planKey, { refetchOnMountOrArgChange: false }).currentData;
   const { form, baseRevision, setBaseRevision } = useAssignmentForm(planKey, assignment, memberId);
   const [isRemoving, setIsRemoving] = useState(false);
+  const [isStartChosen, setIsStartChosen] = useState(assignment !== undefined);
   const { activityTypeId, crewId } = form.values;
   const unit = getUnit(activityTypeId);
   const isPublished = plan?.status === 'published';
   const latest = plan?.assignments.find(({ id }) => id === assignment?.id);
   const hasConflict = latest !== undefined && latest.revision !== baseRevision && !form.isSubmitting;
 
-  function toggleCrew(crew: Crew) {
-    const isSelected = crew.id === crewId;
-    form.setValue('crewId', isSelected ? undefined : crew.id);
-    form.setValue('memberIds', isSelected ? [] : crew.memberIds);
+  function assignPeople(memberIds: string[], crew: Crew | undefined) {
+    form.setValue('memberIds', memberIds);
+    form.setValue('crewId', crew?.memberIds.some((id) => memberIds.includes(id)) ? crew.id : undefined);
+    if (!isStartChosen) form.setValue('start', suggestStart(plan?.assignments ?? [], memberIds));
+  }
+
+  function chooseStart(start: string) {
+    setIsStartChosen(true);
+    form.setValue('start', start);
   }
 
   const conflictChoice = hasConflict && (
@@ -186,14 +128,23 @@ function AssignmentForm({
                 role="checkbox"
                 label={crew.name}
                 isSelected={crew.id === crewId}
-                onPress={() => toggleCrew(crew)}
+                onPress={() => assignPeople(crew.id === crewId ? [] : crew.memberIds, crew)}
               />
             ))}
           </ChipRow>
         </Field>
       )}
-      <PeopleField planMembers={plan?.members} {...form.getField('memberIds')} />
-      <TimeField label={t('planner.start')} {...form.getField('start')} />
+      <PeopleField
+        planMembers={plan?.members}
+        {...form.getField('memberIds')}
+        onChange={(memberIds) =>
+          assignPeople(
+            memberIds,
+            crews.find(({ id }) => id === crewId),
+          )
+        }
+      />
+      <TimeField label={t('planner.start')} {...form.getField('start')} onChange={chooseStart} />
       <DurationField {...form.getField('durationMin')} />
       {unit !== '' && (
         <NumberField

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { MAX_QUANTITY, requiredList, showSuccess, useForm, yup } from '@/components/common';
 import { useCreateAssignmentMutation, useUpdateAssignmentMutation, type PlannedAssignment } from '@/services/api';
 
+import { DEFAULT_START } from './suggestStart';
 import { useActivityTypes } from './useActivityTypes';
 import type { PlanKey } from './usePlanActions';
-
-export const MAX_DURATION_MIN = 1440;
 
 const schema = yup.object({
   activityTypeId: yup.string().required(),
@@ -30,7 +29,7 @@ export function useAssignmentForm(planKey: PlanKey, assignment: PlannedAssignmen
       activityTypeId: assignment?.activityTypeId ?? '',
       memberIds: assignment?.memberIds ?? (memberId ? [memberId] : []),
       crewId: assignment?.crewId,
-      start: assignment?.start ?? '07:00',
+      start: assignment?.start ?? DEFAULT_START,
       durationMin: assignment?.durationMin ?? 240,
       targetQty: assignment?.targetQty,
       batchId: assignment?.batchId,

@@ -6,6 +6,6 @@ export const sentUpdates = createPagedQuery(api.endpoints.listSentUpdates, ['Sen
 export const updateReceipts = createPagedQuery(api.endpoints.listUpdateReceipts, ['SentUpdates']);
 
 /** Returns the number of updates that the member has yet to read or acknowledge. */
-export function useOpenUpdateCount(): number {
-  return useCountOpenUpdatesQuery(undefined, { skip: !usePermission('inbox.use') }).currentData?.count ?? 0;
+export function useOpenUpdateCount(options: { pollingInterval: number }): number {
+  return useCountOpenUpdatesQuery(undefined, { ...options, skip: !usePermission('inbox.use') }).currentData?.count ?? 0;
 }

@@ -4,7 +4,7 @@ import { buildProfile, createMemoryServer } from '@/dev/memoryServer';
 import { createUpdatesState } from '@/dev/memoryServer/updates';
 import { fillField, openTab, pressButton, renderApp } from '@/test/renderApp';
 
-async function openUpdate() {
+function createServerWithUpdate() {
   const server = createMemoryServer(buildProfile());
   server.getState(createUpdatesState).updates.push({
     id: 'update-1',
@@ -16,6 +16,11 @@ async function openUpdate() {
     createdAt: '2027-01-04T08:00:00Z',
     isOpen: true,
   });
+  return server;
+}
+
+async function openUpdate() {
+  const server = createServerWithUpdate();
   await renderApp({ server });
   await openTab('Inbox');
   await openTab('Updates');
@@ -23,6 +28,15 @@ async function openUpdate() {
   await waitFor(() => expect(server.listCalls('markUpdateRead')).toHaveLength(1));
   return server;
 }
+
+test('the Inbox opens on the updates when only they are new', async () => {
+  await renderApp({ server: createServerWithUpdate() });
+  await screen.findByRole('tab', { name: 'Inbox, 1 new' });
+
+  await openTab('Inbox');
+
+  expect(await screen.findByText('Frost tonight')).toBeOnTheScreen();
+});
 
 test('opening an update does not acknowledge it', async () => {
   const server = await openUpdate();

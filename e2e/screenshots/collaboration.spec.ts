@@ -113,6 +113,13 @@ test('review lists', async ({ openApp }) => {
   await capture(page, 'review-list-offline');
 });
 
+test('review list states', async ({ openApp }) => {
+  const page = await openApp(await signInToDemo('sanne'));
+  await openReviewLists(page);
+  await openTab(page, 'Finished');
+  await captureQueryStates(page, 'review-list-finished', '/review-lists/', () => pressButton(page, /Completed$/));
+});
+
 test('labels', async ({ openApp }) => {
   const page = await openApp(await signInToDemo('sanne'));
   await openFeaturedBatch(page);

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { fillField, goOffline, openTab, pressButton } from '../support/actions';
+import { fillField, findText, goOffline, openTab, pressButton } from '../support/actions';
 import { capture, captureQueryStates, signInToDemo } from '../support/capture';
 import { test } from '../support/fixtures';
+import { getDate } from '../support/planning';
 
 async function openAdminRow(page: Page, name: string) {
   await openTab(page, 'Me');
@@ -49,6 +50,12 @@ test('editing instructions', async ({ openApp }) => {
   await capture(page, 'knowledge-editor');
   await pressButton(page, 'Preview');
   await capture(page, 'knowledge-preview');
+});
+
+test('an empty checklist', async ({ openApp, nursery }) => {
+  const page = await openApp(await nursery.createMember('worker', 'Daria Melnyk', { startDate: getDate(5) }));
+  await findText(page, 'Nothing to read yet').waitFor();
+  await capture(page, 'onboarding-empty');
 });
 
 test('an empty knowledge bank', async ({ openApp, nursery }) => {

@@ -169,3 +169,13 @@ test('crews and activity types', async ({ openApp }) => {
   await pressButton(page, 'Trimming');
   await capture(page, 'planner-activity-type');
 });
+
+test('a supervisor without an area, and an organization without crews', async ({ openApp, nursery }) => {
+  const supervisorPage = await openApp(await nursery.createMember('supervisor', 'Sanne de Wit', { areaIds: [] }));
+  await pressButton(supervisorPage, 'Planner');
+  await capture(supervisorPage, 'planner-no-area');
+  const page = await openApp(nursery.admin);
+  await pressButton(page, 'Planner');
+  await pressButton(page, 'Crews');
+  await capture(page, 'planner-crews-empty');
+});

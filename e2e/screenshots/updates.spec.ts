@@ -1,4 +1,4 @@
-import { fillField, openTab, pressButton } from '../support/actions';
+import { fillField, findText, goOffline, openTab, pressButton } from '../support/actions';
 import { capture, captureQueryStates, signInToDemo } from '../support/capture';
 import { test } from '../support/fixtures';
 
@@ -12,6 +12,11 @@ test('received updates', async ({ openApp }) => {
   await pressButton(page, 'Reply');
   await fillField(page, 'Your reply', 'I can close Tunnel 2 and 3.');
   await capture(page, 'updates-reply');
+  await goOffline(page);
+  await openTab(page, 'Inbox');
+  await openTab(page, 'Updates');
+  await pressButton(page, /Night frost/);
+  await capture(page, 'updates-received-offline');
 });
 
 test('sent updates', async ({ openApp }) => {
@@ -41,4 +46,6 @@ test('no updates', async ({ openApp, nursery }) => {
   await openTab(page, 'Updates');
   await capture(page, 'updates-empty');
   await captureQueryStates(page, 'updates-sent', '/sent-updates', () => pressButton(page, 'Sent'));
+  await findText(page, 'Nothing sent yet').waitFor();
+  await capture(page, 'updates-sent-empty');
 });

@@ -37,6 +37,14 @@ func TestPublishingShowsWorkAndNotifiesEachAssignedMemberOnce(t *testing.T) {
 	assert.Empty(t, f.ion.ListNotifications())
 }
 
+func TestScheduleHoldsWorkPublishedWeeksAhead(t *testing.T) {
+	f := createFixture(t)
+
+	f.publishAssignment(today.AddDays(30), f.marta)
+
+	assert.Len(t, f.marta.GetSchedule().Assignments, 1)
+}
+
 func TestEmptyPlanCannotBePublished(t *testing.T) {
 	f := createFixture(t)
 

@@ -12,10 +12,7 @@ import (
 	"growbench/server/internal/calendar"
 )
 
-const (
-	scheduleDayCount     = 14
-	maxPlanRangeDayCount = 62
-)
+const maxPlanRangeDayCount = 62
 
 // CropNames names the batch and location of an assignment or activity entry. It is empty while the crop module is off.
 type CropNames struct {
@@ -81,8 +78,7 @@ func (s *Service) ListPlans(ctx context.Context, actor *access.Principal, input 
 func (s *Service) GetSchedule(ctx context.Context, actor *access.Principal) (schedule MemberSchedule, err error) {
 	query, today := s.db.Use(ctx), actor.Today()
 	err = selectPublishedDetails(query, actor).Joins("JOIN assignment_members own ON own.assignment_id = assignments.id").
-		Where("own.member_id = ? AND own.date BETWEEN ? AND ?", actor.MemberID, today.AddDays(-1), today.AddDays(scheduleDayCount)).
-		Find(&schedule.Assignments).Error
+		Where("own.member_id = ? AND own.date >= ?", actor.MemberID, today.AddDays(-1)).Find(&schedule.Assignments).Error
 	if err != nil {
 		return schedule, err
 	}
@@ -103,6 +99,7 @@ func selectPublishedDetails(query *gorm.DB, actor *access.Principal) *gorm.DB {
 }
 
 // selectDetails starts a query for AssignmentDetail rows that have not been cancelled, in the order of the day.
+// Work that starts together keeps its order in a copy of the plan.
 func selectDetails(query *gorm.DB, actor *access.Principal) *gorm.DB {
 	return query.Table("assignments").
 		Select(`assignments.*, plans.date, crews.name AS crew_name, locations.id AS work_location_id, locations.restricted_entry_until, (
@@ -112,5 +109,6 @@ func selectDetails(query *gorm.DB, actor *access.Principal) *gorm.DB {
 		Joins("JOIN plans ON plans.id = assignments.plan_id").
 		Joins("LEFT JOIN crews ON crews.id = assignments.crew_id").
 		Scopes(JoinCropNames(actor, "assignments")).
-		Where("assignments.cancelled_at IS NULL").Order("plans.date, assignments.start, assignments.id")
+		Where("assignments.cancelled_at IS NULL").
+		Order("plans.date, assignments.start, assignments.activity_type_id, assignments.member_ids, assignments.id")
 }
