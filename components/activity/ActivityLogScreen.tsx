@@ -95,7 +95,14 @@ export function ActivityLogScreen({ route: { params } }: RouteProps<{ assignment
         />
       )}
       {isBusy && <RunningCard running={running} />}
-      {!assignment && <WorkFields form={form} assignments={assignments} date={isStarting ? today : form.values.date} />}
+      {!assignment && (
+        <WorkFields
+          form={form}
+          assignments={assignments}
+          date={isStarting ? today : form.values.date}
+          onSelectAssignment={(selected) => form.applyPlannedPeriod(selected, loggedUntil)}
+        />
+      )}
       {safety.isRequired && (
         <Notice icon="shield-alert" message={t('activity.safetyFirst')} onPress={() => safety.openItems()} />
       )}

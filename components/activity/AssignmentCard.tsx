@@ -1,7 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AvatarStack, Card, ProgressBar, Tag, Text, useColleagues, useFormat, useNow } from '@/components/common';
+import {
+  AvatarStack,
+  Card,
+  ProgressBar,
+  Tag,
+  Text,
+  useColleagues,
+  useFormat,
+  useIsNarrow,
+  useNow,
+} from '@/components/common';
 import { useLocations } from '@/components/crop';
 import { useSafetyStatus } from '@/components/knowledge';
 import { describeCrop, useActivityTypes, WorkHeading } from '@/components/planner';
@@ -31,6 +41,7 @@ export function AssignmentCard({ assignment, isExpanded, onPress }: AssignmentCa
   const earliestStart = Math.max(useNow(), getPlannedPeriod(assignment, timeZone).start);
   const isRestricted = !isExpanded && Date.parse(restrictionEnd) > earliestStart;
   const names = assignment.memberIds.map(getName).sort();
+  const showsAvatars = !useIsNarrow() && names.length > 1 && !isExpanded && !isRestricted;
   const hasProgress = targetQty !== undefined && (doneQty > 0 || !needsSafety);
   const showsLogged = isLogged && !hasProgress;
   const duration = t('planner.aboutDuration', { duration: formatDuration(assignment.durationMin) });
@@ -39,16 +50,12 @@ export function AssignmentCard({ assignment, isExpanded, onPress }: AssignmentCa
       <WorkHeading
         activityTypeId={activityTypeId}
         subtitle={describeCrop(assignment) || duration}
-        trailing={
-          <Text variant="heading" isTabular>
-            {assignment.start}
-          </Text>
-        }
+        start={assignment.start}
       />
       {note !== '' && <Text numberOfLines={isExpanded ? undefined : 2}>{note}</Text>}
       {hasProgress && (
-        <View className="flex-row items-center gap-3">
-          <ProgressBar value={doneQty} total={targetQty} className="min-w-10 flex-1" />
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <ProgressBar value={doneQty} total={targetQty} className="min-w-24 flex-1" />
           <Text variant="caption" className="shrink">
             <Text variant="captionStrong">{formatNumber(doneQty)}</Text>
             {` ${t('activity.ofTarget', { target: formatQty(activityTypeId, targetQty) })}`}
@@ -69,7 +76,7 @@ export function AssignmentCard({ assignment, isExpanded, onPress }: AssignmentCa
             {isPending && <Tag label={t('common.waitingToSend')} tone="info" icon="cloud-upload-outline" />}
             {showsLogged && !isPending && <Tag label={t('activity.logged')} tone="success" icon="check" />}
           </View>
-          {names.length > 1 && !isExpanded && !isRestricted && <AvatarStack names={names} />}
+          {showsAvatars && <AvatarStack names={names} />}
         </View>
       )}
       {isExpanded && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen, Notice, showSuccess, useColleagues, type RouteProps } from '@/components/common';
 import { useSafetyStatus } from '@/components/knowledge';
 import { useActivityTypes } from '@/components/planner';
-import { useListTeamAssignmentsQuery } from '@/services/api';
+import { useListTeamAssignmentsQuery, type AssignmentDetail } from '@/services/api';
 import { getFirstName } from '@/utils/text';
 
 import { CrewPeopleField } from './CrewPeopleField';
@@ -43,6 +43,11 @@ export function CrewActivityScreen({ route: { params } }: RouteProps<{ memberIds
   );
   const needsBriefing = unbriefedIds.length > 0;
 
+  function applyAssignment(assignment: AssignmentDetail) {
+    if (memberIds.length === 0) form.setValue('memberIds', assignment.memberIds);
+    form.applyPlannedPeriod(assignment);
+  }
+
   function openBriefing() {
     const items = unbriefedIds.flatMap((memberId) => listUnacknowledged(requiredIds, memberId));
     navigation.navigate('CrewBriefing', { memberIds: unbriefedIds, itemIds: [...new Set(items.map(({ id }) => id))] });
@@ -60,7 +65,10 @@ export function CrewActivityScreen({ route: { params } }: RouteProps<{ memberIds
       <WorkFields
         form={form}
         date={form.values.date}
-        assignments={teamAssignments.filter((assignment) => assignment.memberIds.some((id) => memberIds.includes(id)))}
+        assignments={teamAssignments.filter(
+          (assignment) => memberIds.length === 0 || assignment.memberIds.some((id) => memberIds.includes(id)),
+        )}
+        onSelectAssignment={applyAssignment}
       />
       {needsBriefing && (
         <Notice

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   Chip,
   ChipRow,
+  Columns,
   DateField,
   Field,
   SelectField,
@@ -22,16 +22,15 @@ import { joinParts } from '@/utils/text';
 import { MINUTE_MS, toPeriod } from './periods';
 import { toWork, type EntryForm } from './useEntryForm';
 
-/** What was done: one of the day's assignments, or any activity type. */
-export function WorkFields({
-  form,
-  assignments,
-  date,
-}: {
+interface WorkFieldsProps {
   form: EntryForm;
   assignments: AssignmentDetail[];
   date: string;
-}) {
+  onSelectAssignment: (assignment: AssignmentDetail) => void;
+}
+
+/** What was done: one of the day's assignments, or any activity type. */
+export function WorkFields({ form, assignments, date, onSelectAssignment }: WorkFieldsProps) {
   const { t } = useTranslation();
   const { listOptions, getTypeName } = useActivityTypes();
   const { activityTypeId, assignmentId } = form.values;
@@ -43,6 +42,7 @@ export function WorkFields({
     form.setValue('activityTypeId', work.activityTypeId ?? '');
     form.setValue('batchId', work.batchId);
     form.setValue('locationId', work.locationId);
+    if (work.assignmentId) onSelectAssignment(assignment);
   }
 
   function changeType(changedTypeId: string) {
@@ -104,10 +104,10 @@ export function PeriodFields({ form }: { form: EntryForm }) {
   return (
     <>
       <Field error={form.getError('start') ?? form.getError('end')} hint={duration}>
-        <View className="flex-row gap-2">
-          <TimeField label={t('common.from')} className="flex-1" {...form.getField('start')} error={undefined} />
-          <TimeField label={t('common.to')} className="flex-1" {...form.getField('end')} error={undefined} />
-        </View>
+        <Columns>
+          <TimeField label={t('common.from')} {...form.getField('start')} error={undefined} />
+          <TimeField label={t('common.to')} {...form.getField('end')} error={undefined} />
+        </Columns>
       </Field>
       {(endsNextDay || end < start) && (
         <SwitchField label={t('activity.endsNextDay')} {...form.getField('endsNextDay')} />

@@ -4,7 +4,8 @@ import { buildProfile, createMemoryServer, ProblemError, type MemoryServer } fro
 import { createDirectoryState } from '@/dev/memoryServer/accounts';
 import { addKnowledgeItem } from '@/dev/memoryServer/knowledge';
 import { addAssignment, addPlanningRoutes, createPlanningState } from '@/dev/memoryServer/planning';
-import { fillField, pressButton, renderApp } from '@/test/renderApp';
+import { fillField, pickNativeDate, pressButton, renderApp } from '@/test/renderApp';
+import { addDays, getDateInZone } from '@/utils/dates';
 
 function createServer(profile = buildProfile()) {
   const server = createMemoryServer(profile);
@@ -15,6 +16,12 @@ function createServer(profile = buildProfile()) {
 async function openRecordForm() {
   await pressButton(/^Potting/);
   await fireEvent.press(await screen.findByRole('tab', { name: 'Already done' }));
+}
+
+async function openCrewForm() {
+  await pressButton(/^Work done/);
+  await fireEvent.press(await screen.findByRole('tab', { name: 'My team' }));
+  await pressButton('Log work');
 }
 
 async function saveQuantity(quantity: string) {
@@ -128,15 +135,31 @@ test('a rejected entry is edited and sent again', async () => {
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull());
 });
 
+test("choosing planned work fills in a crew's people and times", async () => {
+  const server = createMemoryServer(buildProfile('supervisor'));
+  const { colleagues } = server.getState(createDirectoryState);
+  colleagues.push({ ...server.profile.member, id: 'ion', displayName: 'Ion', hasAccount: false });
+  const date = addDays(getDateInZone(Date.now(), server.profile.organization.timeZone), -1);
+  addAssignment(server, { memberIds: ['ion'], date, start: '07:00', durationMin: 240 });
+  await renderApp({ server });
+  await openCrewForm();
+  await pressButton(/^Date/);
+  await pickNativeDate(new Date(`${date}T12:00`));
+
+  await fireEvent.press(await screen.findByRole('checkbox', { name: '07:00 · Potting' }));
+
+  for (const name of ['People: Ion', 'From: 07:00', 'To: 11:00']) {
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  }
+});
+
 test("a supervisor logs a crew's work offline as one shared quantity", async () => {
   const { server } = createServer(buildProfile('supervisor'));
   const colleague = { ...server.profile.member, roles: ['worker' as const], hasAccount: false };
   const { colleagues } = server.getState(createDirectoryState);
   colleagues.push({ ...colleague, id: 'ion', displayName: 'Ion' }, { ...colleague, id: 'bram', displayName: 'Bram' });
   await startAppOffline(server);
-  await pressButton(/^Work done/);
-  await fireEvent.press(await screen.findByRole('tab', { name: 'My team' }));
-  await pressButton('Log work');
+  await openCrewForm();
 
   await pressButton(/^People/);
   await fireEvent.press(await screen.findByRole('checkbox', { name: /Ion/ }));
@@ -165,9 +188,7 @@ test('a supervisor logs work for a deactivated member of their area, without a b
     { ...colleague, id: 'bram', displayName: 'Bram', areaIds: ['other'] },
   );
   await renderApp({ server });
-  await pressButton(/^Work done/);
-  await fireEvent.press(await screen.findByRole('tab', { name: 'My team' }));
-  await pressButton('Log work');
+  await openCrewForm();
 
   await pressButton(/^People/);
   await fireEvent.press(await screen.findByRole('checkbox', { name: /Ion/ }));

@@ -6,7 +6,7 @@ import { describeCrop, useActivityTypes } from '@/components/planner';
 import type { AssignmentDetail } from '@/services/api';
 
 import type { ActivityPayload } from './outboxKind';
-import { toPeriod, toPeriodFields, type Period } from './periods';
+import { getPlannedPeriod, suggestPeriod, toPeriod, toPeriodFields, type Period } from './periods';
 
 export type Work = Partial<
   Pick<ActivityPayload['input'], 'assignmentId' | 'activityTypeId' | 'batchId' | 'locationId'>
@@ -50,8 +50,9 @@ export function useEntryForm(createDraft: () => EntryDraft, onSubmit: (payload: 
   const { timeZone } = useFormat();
   const { getUnit } = useActivityTypes();
   const [draft] = useState(createDraft);
+  const [suggested, setSuggested] = useState(toPeriodFields(draft.period, timeZone));
   const getCropLabel = useCropLabel();
-  return useForm({
+  const form = useForm({
     initialValues: {
       memberIds: draft.memberIds,
       assignmentId: draft.assignmentId,
@@ -77,6 +78,21 @@ export function useEntryForm(createDraft: () => EntryDraft, onSubmit: (payload: 
       });
     },
   });
+
+  /** Sets the times to the past part of the assignment, unless the user has changed them or it has yet to start. */
+  function applyPlannedPeriod(assignment: AssignmentDetail, loggedUntil = 0) {
+    const planned = getPlannedPeriod(assignment, timeZone);
+    if (form.values.start !== suggested.start || form.values.end !== suggested.end || planned.start >= Date.now())
+      return;
+    const fields = toPeriodFields(
+      suggestPeriod(Date.now(), loggedUntil < planned.end ? loggedUntil : 0, planned),
+      timeZone,
+    );
+    setSuggested(fields);
+    for (const name of ['date', 'start', 'end', 'endsNextDay'] as const) form.setValue(name, fields[name]);
+  }
+
+  return { ...form, applyPlannedPeriod };
 }
 
 export type EntryForm = ReturnType<typeof useEntryForm>;

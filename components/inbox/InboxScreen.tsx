@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { cardShadow, CountBadge, Icon, Screen, Text, type IconName } from '@/components/common';
+import { cardShadow, CountBadge, Icon, Screen, Text, useIsNarrow, type IconName } from '@/components/common';
 import { ThreadList } from '@/components/discussions';
 import { UpdateList } from '@/components/updates';
 import { usePermission } from '@/store';
@@ -29,6 +29,7 @@ interface SegmentTabProps {
 
 function SegmentTab({ segment, unreadCount, isSelected, onPress }: SegmentTabProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const label = t(`inbox.segments.${segment}`);
   return (
     <Pressable
@@ -43,7 +44,12 @@ function SegmentTab({ segment, unreadCount, isSelected, onPress }: SegmentTabPro
         <Icon name={segmentIcons[segment]} size={22} color={isSelected ? 'success' : 'muted'} />
         <CountBadge count={unreadCount} className="absolute -top-0.5 left-6" />
       </View>
-      <Text variant={isSelected ? 'captionStrong' : 'caption'} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant={isSelected ? 'captionStrong' : 'caption'}
+        numberOfLines={1}
+        allowFontScaling={!isNarrow}
+        maxFontSizeMultiplier={1.2}
+      >
         {label}
       </Text>
     </Pressable>

@@ -29,9 +29,9 @@ export function CrewBriefingScreen({ route }: RouteProps<{ memberIds: string[]; 
         items={rows}
         getKey={({ item }) => item.id}
         header={
-          <View className="flex-row items-center gap-3">
+          <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
             <AvatarStack names={memberIds.map(getName)} />
-            <Text variant="detail" className="flex-1">
+            <Text variant="detail" className="min-w-48 flex-1">
               {t('knowledge.briefing.chooseHint')}
             </Text>
           </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ArtDisc, Card, Icon, Text, useFormat } from '@/components/common';
+import { ArtDisc, Card, Icon, Text, useFormat, useIsNarrow } from '@/components/common';
 import type { KnowledgeItem } from '@/services/api';
 
 import { getItemPicture } from './pictures';
@@ -16,6 +16,7 @@ interface ItemCardProps {
 
 export function ItemCard({ item, children, trailing, onPress }: ItemCardProps) {
   const { pickText } = useFormat();
+  const isNarrow = useIsNarrow();
   return (
     <Card className="flex-row items-center gap-3" onPress={onPress}>
       <ArtDisc picture={getItemPicture(item)} />
@@ -23,7 +24,7 @@ export function ItemCard({ item, children, trailing, onPress }: ItemCardProps) {
         <Text variant="heading">{pickText(item.title)}</Text>
         <View className="flex-row">{children}</View>
       </View>
-      {trailing ?? <Icon name="chevron-right" color="muted" />}
+      {trailing ?? (!isNarrow && <Icon name="chevron-right" color="muted" />)}
     </Card>
   );
 }

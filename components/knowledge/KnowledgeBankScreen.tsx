@@ -69,9 +69,11 @@ export function KnowledgeBankScreen() {
     <Screen
       title={t('knowledge.title')}
       isScrollable={false}
-      actions={canEdit && <IconButton {...addAction} icon="plus" isDark />}
+      actions={canEdit && <IconButton {...addAction} icon="plus" />}
     >
-      <SearchField placeholder={t('knowledge.search')} onSearch={setSearch} />
+      {items.length + archivedItems.length > 0 && (
+        <SearchField placeholder={t('knowledge.search')} onSearch={setSearch} />
+      )}
       {filters.length > 1 && (
         <ChipRow>
           {filters.map((name) => (

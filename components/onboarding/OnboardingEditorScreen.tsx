@@ -15,6 +15,7 @@ import {
   toggleValue,
   useForm,
   useFormat,
+  useIsNarrow,
 } from '@/components/common';
 import { getItemPicture, useKnowledgeItems } from '@/components/knowledge';
 import { useReplaceOnboardingItemsMutation } from '@/services/api';
@@ -30,6 +31,7 @@ export function OnboardingEditorScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pickText } = useFormat();
+  const isNarrow = useIsNarrow();
   const { items, getItem } = useKnowledgeItems();
   const { steps } = useOnboarding();
   const [replaceItems] = useReplaceOnboardingItemsMutation();
@@ -54,7 +56,7 @@ export function OnboardingEditorScreen() {
         <Text variant="heading" className="flex-1">
           {title}
         </Text>
-        <View className="flex-row gap-1.5">
+        <View className={`gap-1.5 ${isNarrow ? '' : 'flex-row'}`}>
           <IconButton
             label={t('onboarding.admin.moveUp', { title })}
             icon="arrow-up"

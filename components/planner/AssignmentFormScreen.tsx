@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   Button,
   Chip,
   ChipRow,
+  Columns,
   Field,
   FormScreen,
   IconButton,
@@ -75,20 +75,14 @@ function AssignmentForm({
     <>
       <Notice message={t('planner.conflict.message')} />
       <AssignmentRow assignment={{ ...latest, warnings: [] }} />
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          label={t('planner.conflict.useTheirs')}
-          variant="outline"
-          className="grow"
-          onPress={() => onReplace(latest)}
-        />
+      <Columns>
+        <Button label={t('planner.conflict.useTheirs')} variant="outline" onPress={() => onReplace(latest)} />
         <Button
           label={t('planner.conflict.keepMine')}
           variant="secondary"
-          className="grow"
           onPress={() => setBaseRevision(latest.revision)}
         />
-      </View>
+      </Columns>
     </>
   );
   const publishedHint = isPublished && (

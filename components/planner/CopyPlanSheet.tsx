@@ -41,7 +41,7 @@ export function CopyPlanSheet({ planKey, plan, onClose }: { planKey: PlanKey; pl
                 activityTypeId={assignment.activityTypeId}
                 titleSuffix={assignment.crewName}
                 subtitle={describeCrop(assignment)}
-                trailing={<Text variant="label">{assignment.start}</Text>}
+                start={assignment.start}
               />
             ))
           )

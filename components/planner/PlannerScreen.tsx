@@ -67,12 +67,12 @@ function AreaPlanner({ areaId, onAreaChange }: { areaId: string; onAreaChange: (
         items={plan?.assignments}
         getKey={({ id }) => id}
         header={
-          <View className="flex-row items-center gap-3">
+          <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
             <SelectField
               isLabelHidden
               label={t('common.area')}
               icon="map-marker-outline"
-              className="flex-1"
+              className="min-w-44 flex-1"
               options={supervisedAreas.map(toAreaOption)}
               value={areaId}
               onChange={onAreaChange}

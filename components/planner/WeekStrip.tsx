@@ -43,10 +43,10 @@ function Day({ date, status, isSelected, onPress }: DayProps) {
       className={`flex-1 items-center rounded-3xl pb-2 pt-2.5 active:opacity-70 ${isSelected ? 'bg-primary' : ''}`}
       onPress={onPress}
     >
-      <Text variant="caption" color={color} numberOfLines={1}>
+      <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {formatDate(date, 'weekday')}
       </Text>
-      <Text variant="header" color={color}>
+      <Text variant="header" color={color} maxFontSizeMultiplier={1.1}>
         {Number(date.slice(-2))}
       </Text>
       <View className={`mt-0.5 h-1.5 w-1.5 rounded-full ${status && !isSelected ? DOT_CLASSES[status] : ''}`} />
@@ -79,7 +79,7 @@ export function WeekStrip({ areaId, date, onChange }: WeekStripProps) {
           className="min-h-12 flex-1 items-center justify-center active:opacity-70"
           onPress={() => setIsPicking(true)}
         >
-          <Text variant="label" color="muted" className="text-center">
+          <Text variant="label" color="muted" className="text-center" maxFontSizeMultiplier={1.1}>
             {caption}
           </Text>
         </Pressable>

@@ -5,6 +5,7 @@ import {
   ArtDisc,
   Button,
   Card,
+  Columns,
   getPicture,
   IconDisc,
   pickTone,
@@ -73,16 +74,10 @@ export function ItemCard({ item, onPress, onMark }: ItemCardProps) {
         </View>
       </Pressable>
       {onMark && item.status === 'open' && (
-        <View className="flex-row flex-wrap gap-2">
-          <Button label={t('reviewLists.skip')} variant="outline" className="grow" onPress={() => onMark('skipped')} />
-          <Button
-            label={t('common.done')}
-            icon="check"
-            variant="secondary"
-            className="grow"
-            onPress={() => onMark('done')}
-          />
-        </View>
+        <Columns>
+          <Button label={t('reviewLists.skip')} variant="outline" onPress={() => onMark('skipped')} />
+          <Button label={t('common.done')} icon="check" variant="secondary" onPress={() => onMark('done')} />
+        </Columns>
       )}
     </Card>
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Sheet, Text, useFormat } from '@/components/common';
+import { Button, Columns, Sheet, Text, useFormat } from '@/components/common';
 import { CountSheet, RestrictionNotice, useBatch } from '@/components/crop';
 import { joinParts } from '@/utils/text';
 
@@ -48,20 +48,18 @@ export function ItemSheet({ item, onMark, onClose }: ItemSheetProps) {
           onPress={() => setIsCounting(true)}
         />
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <Columns>
         <Button
           label={isOpen ? t('reviewLists.skip') : t('reviewLists.reopen')}
           variant="outline"
-          className="grow"
           onPress={closeAfter(() => onMark(isOpen ? 'skipped' : 'open'))}
         />
         <Button
           label={t('reviewLists.openBatch')}
           variant="outline"
-          className="grow"
           onPress={closeAfter(() => navigation.navigate('BatchDetail', { batchId: item.batchId }))}
         />
-      </View>
+      </Columns>
       {isCounting && batch && <CountSheet batch={batch} onRecorded={markDone} onClose={() => setIsCounting(false)} />}
     </Sheet>
   );

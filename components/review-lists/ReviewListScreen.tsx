@@ -15,6 +15,7 @@ import {
   SegmentedControl,
   showSuccess,
   useColleagues,
+  useIsNarrow,
   type RouteProps,
 } from '@/components/common';
 import { RestrictionNotice } from '@/components/crop';
@@ -76,19 +77,22 @@ export function ReviewListScreen({ route }: RouteProps<ReviewListParams>) {
 
   const openItems = items.filter((item) => item.status === 'open');
   const scannedItems = items.filter((item) => scannedBatchIds.includes(item.batchId));
-  const isNarrowed = scannedItems.length > 1;
+  const showsScanOnly = scannedItems.length > 1;
   const filteredItems = filter === 'all' ? items : openItems;
   const sheetItem = scannedItems.length === 1 ? scannedItems[0] : items.find((item) => item.batchId === pressedBatchId);
+  // On a narrow screen the progress scrolls away with the list, to leave it room.
+  const isNarrow = useIsNarrow();
+  const progress = list && <ListProgress {...list} {...countProgress(items)} />;
   const clearScan = () => navigation.dispatch(CommonActions.setParams({ scannedBatchIds: undefined }));
 
   function closeSheet() {
     setPressedBatchId(undefined);
-    if (!isNarrowed) clearScan();
+    if (!showsScanOnly) clearScan();
   }
 
   function renderFilter() {
     if (list?.cancelReason) return <Notice title={getName(list.cancelledBy)} message={list.cancelReason} />;
-    if (isNarrowed)
+    if (showsScanOnly)
       return (
         <Button label={t('reviewLists.showAll')} icon="filter-remove-outline" variant="outline" onPress={clearScan} />
       );
@@ -114,14 +118,21 @@ export function ReviewListScreen({ route }: RouteProps<ReviewListParams>) {
         )
       }
     >
-      {list && <ListProgress {...list} {...countProgress(items)} />}
+      {!isNarrow && progress}
       <List
         // A new key returns to the top when a scan narrows the list.
-        key={isNarrowed ? scannedBatchIds.join() : ''}
+        key={showsScanOnly ? scannedBatchIds.join() : ''}
         query={query}
-        items={toRows(isNarrowed ? scannedItems : filteredItems)}
+        items={toRows(showsScanOnly ? scannedItems : filteredItems)}
         getKey={({ item }) => item.batchId}
-        header={list && renderFilter()}
+        header={
+          list && (
+            <>
+              {isNarrow && progress}
+              {renderFilter()}
+            </>
+          )
+        }
         renderItem={({ item, startsLocation }) => (
           <View className="gap-2.5">
             {startsLocation && <SectionHeader title={item.locationName} />}

@@ -16,7 +16,7 @@ export function SentUpdatesScreen() {
     <Screen
       title={t('updates.sent.title')}
       isScrollable={false}
-      actions={<IconButton {...composeAction} icon="plus" isDark />}
+      actions={<IconButton {...composeAction} icon="plus" />}
     >
       <List
         query={query}
