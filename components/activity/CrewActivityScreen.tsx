@@ -1,13 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, Notice, showSuccess, useColleagues, type RouteProps } from '@/components/common';
+import {
+  FormScreen,
+  MultiSelectField,
+  Notice,
+  showSuccess,
+  useColleagues,
+  useSupervisedOptions,
+  type RouteProps,
+} from '@/components/common';
 import { useSafetyStatus } from '@/components/knowledge';
 import { useActivityTypes } from '@/components/planner';
 import { useListTeamAssignmentsQuery, type AssignmentDetail } from '@/services/api';
 import { getFirstName } from '@/utils/text';
 
-import { CrewPeopleField } from './CrewPeopleField';
 import { EntryCropFields, NoteField, PeriodFields, QuantityField, WorkFields } from './EntryFields';
 import { suggestPeriod } from './periods';
 import { useEntryForm } from './useEntryForm';
@@ -35,6 +42,7 @@ export function CrewActivityScreen({ route: { params } }: RouteProps<{ memberIds
     },
   );
   const { memberIds, activityTypeId } = form.values;
+  const peopleOptions = useSupervisedOptions(memberIds);
   const requiredIds = getSafetyItemIds(activityTypeId);
   // A deactivated member cannot be briefed. The server flags their entry if an acknowledgement is missing.
   const deactivatedIds = new Set(colleagues.filter(({ active }) => !active).map(({ id }) => id));
@@ -61,7 +69,12 @@ export function CrewActivityScreen({ route: { params } }: RouteProps<{ memberIds
       form={{ ...form, submit: needsBriefing ? openBriefing : form.submit }}
       submitLabel={needsBriefing ? t('activity.crew.briefFirst') : undefined}
     >
-      <CrewPeopleField {...form.getField('memberIds')} />
+      <MultiSelectField
+        label={t('planner.people')}
+        icon="account-multiple-outline"
+        options={peopleOptions}
+        {...form.getField('memberIds')}
+      />
       <WorkFields
         form={form}
         date={form.values.date}

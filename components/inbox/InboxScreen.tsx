@@ -1,6 +1,5 @@
-import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-import { useNavigation, type ParamListBase } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -58,18 +57,19 @@ function SegmentTab({ segment, unreadCount, isSelected, onPress }: SegmentTabPro
 
 export function InboxScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation<BottomTabNavigationProp<ParamListBase>>();
   const unreadCounts = useUnreadCounts();
   const hasDiscussions = usePermission('crop.read');
   const segments = (Object.keys(segmentIcons) as Segment[]).filter((name) => hasDiscussions || name !== 'discussions');
-  const [chosenSegment, setChosenSegment] = useState(segments.find((name) => unreadCounts[name] > 0));
+  const [chosenSegment, setChosenSegment] = useState<Segment>();
   const segment = segments.find((name) => name === chosenSegment) ?? 'notifications';
 
-  // Pressing the tab leads to what its badge counts.
-  const showUnreadSegment = useEffectEvent(() =>
-    setChosenSegment([segment, ...segments].find((name) => unreadCounts[name] > 0) ?? segment),
-  );
-  useEffect(() => navigation.addListener('tabPress', () => showUnreadSegment()), [navigation]);
+  // Selecting the tab leads to what its badge counts. Returning from a record does not select it again.
+  const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.name === 'Inbox');
+  const [wasTabSelected, setWasTabSelected] = useState(false);
+  if (isTabSelected !== wasTabSelected) {
+    setWasTabSelected(isTabSelected);
+    if (isTabSelected) setChosenSegment([segment, ...segments].find((name) => unreadCounts[name] > 0) ?? segment);
+  }
 
   return (
     <Screen title={t('inbox.title')} isScrollable={false}>

@@ -1,16 +1,13 @@
 import bustsInSilhouette from '@iconify-icons/fluent-emoji-flat/busts-in-silhouette';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   AvatarStack,
+  EditableListScreen,
   FormSheet,
-  IconButton,
   IconDisc,
-  List,
   ListRow,
   requiredText,
-  Screen,
   showSuccess,
   SwitchField,
   Tag,
@@ -57,9 +54,7 @@ export function CrewsScreen() {
   const { t } = useTranslation();
   const query = useListCrewsQuery();
   const { getName } = useColleagues();
-  const [editor, setEditor] = useState<{ crew?: Crew }>();
-  const addCrew = { label: t('planner.crews.add'), icon: 'plus', onPress: () => setEditor({}) } as const;
-  const renderCrew = (crew: Crew) => (
+  const renderCrew = (crew: Crew, openEditor: () => void) => (
     <ListRow
       title={crew.name}
       subtitle={t('planner.peopleCount', { count: crew.memberIds.length })}
@@ -71,25 +66,21 @@ export function CrewsScreen() {
           crew.memberIds.length > 0 && <AvatarStack names={crew.memberIds.map(getName).sort()} />
         )
       }
-      onPress={() => setEditor({ crew })}
+      onPress={openEditor}
     />
   );
   return (
-    <Screen title={t('planner.crews.title')} actions={<IconButton {...addCrew} />} isScrollable={false}>
-      <List
-        query={query}
-        items={query.currentData}
-        getKey={({ id }) => id}
-        renderItem={renderCrew}
-        separator="line"
-        empty={{
-          picture: bustsInSilhouette,
-          title: t('planner.crews.emptyTitle'),
-          message: t('planner.crews.emptyMessage'),
-          action: addCrew,
-        }}
-      />
-      {editor && <CrewSheet crew={editor.crew} onClose={() => setEditor(undefined)} />}
-    </Screen>
+    <EditableListScreen
+      title={t('planner.crews.title')}
+      addLabel={t('planner.crews.add')}
+      query={query}
+      empty={{
+        picture: bustsInSilhouette,
+        title: t('planner.crews.emptyTitle'),
+        message: t('planner.crews.emptyMessage'),
+      }}
+      renderRow={renderCrew}
+      renderEditor={(crew, closeEditor) => <CrewSheet crew={crew} onClose={closeEditor} />}
+    />
   );
 }

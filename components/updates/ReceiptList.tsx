@@ -39,7 +39,7 @@ export function ReceiptList({ update, header, pollingInterval }: ReceiptListProp
 
   const options: { value: Status; label: string }[] = [
     { value: 'missing', label: t('updates.receipts.missing') },
-    { value: 'done', label: update.requiresAck ? t('updates.acknowledged') : t('updates.receipts.read') },
+    { value: 'done', label: update.requiresAck ? t('updates.receipts.acknowledged') : t('updates.receipts.read') },
   ];
   if (update.allowsReply) options.push({ value: 'replied', label: t('updates.receipts.replies') });
 

@@ -32,6 +32,9 @@ async function openUpdate() {
 test('the Inbox opens on the updates when only they are new', async () => {
   await renderApp({ server: createServerWithUpdate() });
   await screen.findByRole('tab', { name: 'Inbox, 1 new' });
+  await openTab('Inbox');
+  await openTab('Notifications');
+  await openTab('Today');
 
   await openTab('Inbox');
 

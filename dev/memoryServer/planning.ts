@@ -3,7 +3,7 @@ import { getDateInZone } from '@/utils/dates';
 
 import { ProblemError, type MemoryServer } from './MemoryServer';
 
-export const POTTING_ID = '00000000-0000-4000-8000-000000000701';
+const POTTING_ID = '00000000-0000-4000-8000-000000000701';
 
 export const createPlanningState = () => ({
   activityTypes: [
