@@ -2,9 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, OptionSheet, Screen, SegmentedControl, type RouteProps } from '@/components/common';
-import { LeaveApprovals, usePendingLeaveCount, useSupervisedOptions } from '@/components/leave';
-import { useIsOnline, usePermission } from '@/store';
+import {
+  IconButton,
+  OptionSheet,
+  Screen,
+  SegmentedControl,
+  useSupervisedOptions,
+  type RouteProps,
+} from '@/components/common';
+import { LeaveApprovals, usePendingLeaveCount } from '@/components/leave';
+import { useIsOnline, usePermission, useProfile } from '@/store';
 
 import { BulkApproval } from './BulkApproval';
 import { TimesheetApprovals } from './TimesheetApprovals';
@@ -23,7 +30,8 @@ function appendCount(label: string, count = 0): string {
 export function ApprovalsScreen({ route: { params } }: RouteProps<{ segment?: Segment }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const memberOptions = useSupervisedOptions();
+  const ownId = useProfile().member.id;
+  const memberOptions = useSupervisedOptions().filter(({ value }) => value !== ownId);
   const managesTime = usePermission('time.manage');
   const managesLeave = usePermission('leave.manage');
   const isOnline = useIsOnline();

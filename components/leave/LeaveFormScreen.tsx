@@ -17,13 +17,14 @@ import {
   useFormat,
   useIsNarrow,
   useQueryFallback,
+  useSupervisedOptions,
   type RouteProps,
 } from '@/components/common';
 import { useListLeaveTypesQuery, type LeaveQuote, type LeaveType } from '@/services/api';
+import { useProfile } from '@/store';
 import { joinParts } from '@/utils/text';
 
 import { useLeaveForm } from './useLeaveForm';
-import { useSupervisedOptions } from './useSupervisedOptions';
 
 interface LeaveFormParams {
   /** A supervisor records approved leave for another member, instead of asking for their own. */
@@ -68,7 +69,8 @@ function LeaveForm({ title, leaveTypes, ...params }: LeaveFormParams & { title: 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pickText } = useFormat();
-  const memberOptions = useSupervisedOptions();
+  const ownId = useProfile().member.id;
+  const memberOptions = useSupervisedOptions().filter(({ value }) => value !== ownId);
   const form = useLeaveForm({ ...params, defaultTypeId: leaveTypes[0]?.id ?? '', onSaved: () => navigation.goBack() });
   const { values, quote } = form;
   return (

@@ -1,3 +1,2 @@
 export { LeaveApprovals } from './LeaveApprovals';
 export { usePendingLeaveCount } from './queries';
-export { useSupervisedOptions } from './useSupervisedOptions';

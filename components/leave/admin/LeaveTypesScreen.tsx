@@ -1,17 +1,14 @@
 import beach from '@iconify-icons/fluent-emoji-flat/beach-with-umbrella';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   ArtDisc,
-  Button,
   ChipField,
+  EditableListScreen,
   FormSheet,
-  List,
   ListRow,
   PictureField,
   requiredTranslatedText,
-  Screen,
   showSuccess,
   SwitchField,
   TranslatedTextField,
@@ -92,37 +89,29 @@ export function LeaveTypesScreen() {
   const { t } = useTranslation();
   const { pickText } = useFormat();
   const query = useListLeaveTypesQuery();
-  const [editor, setEditor] = useState<{ leaveType?: LeaveType }>();
   return (
-    <Screen
+    <EditableListScreen
       title={t('leave.admin.types')}
-      isScrollable={false}
-      footer={<Button label={t('leave.admin.addType')} icon="plus" onPress={() => setEditor({})} />}
-    >
-      <List
-        query={query}
-        items={query.currentData}
-        getKey={(leaveType) => leaveType.id}
-        renderItem={(leaveType) => (
-          <ListRow
-            title={pickText(leaveType.name)}
-            subtitle={joinParts(
-              leaveType.archivedAt && t('common.archived'),
-              t(`leave.admin.typeDescriptions.${getTypeKind(leaveType)}`),
-            )}
-            leading={
-              <ArtDisc
-                picture={getLeavePicture(leaveType.iconName)}
-                tone={leaveType.archivedAt ? 'neutral' : undefined}
-              />
-            }
-            onPress={() => setEditor({ leaveType })}
-          />
-        )}
-        separator="line"
-        empty={{ picture: beach, title: t('common.noMatches') }}
-      />
-      {editor && <LeaveTypeSheet {...editor} onClose={() => setEditor(undefined)} />}
-    </Screen>
+      addLabel={t('leave.admin.addType')}
+      query={query}
+      empty={{ picture: beach, title: t('common.noMatches') }}
+      renderRow={(leaveType, openEditor) => (
+        <ListRow
+          title={pickText(leaveType.name)}
+          subtitle={joinParts(
+            leaveType.archivedAt && t('common.archived'),
+            t(`leave.admin.typeDescriptions.${getTypeKind(leaveType)}`),
+          )}
+          leading={
+            <ArtDisc
+              picture={getLeavePicture(leaveType.iconName)}
+              tone={leaveType.archivedAt ? 'neutral' : undefined}
+            />
+          }
+          onPress={openEditor}
+        />
+      )}
+      renderEditor={(leaveType, onClose) => <LeaveTypeSheet leaveType={leaveType} onClose={onClose} />}
+    />
   );
 }
