@@ -13,7 +13,7 @@ const GROUPINGS = ['reason', 'product', 'location'] as const;
 
 export function StockChangeReport({ kind, ...periodState }: PeriodState & { kind: 'loss' | 'adjust' }) {
   const { t } = useTranslation();
-  const { formatNumber, formatSignedNumber } = useFormat();
+  const { formatNumber, formatCompactNumber, formatSignedNumber } = useFormat();
   const isNarrow = useIsNarrow();
   const [groupBy, setGroupBy] = useState<(typeof GROUPINGS)[number]>('reason');
   const { from, to } = periodState.period;
@@ -44,7 +44,7 @@ export function StockChangeReport({ kind, ...periodState }: PeriodState & { kind
                   bars={buildWeekBars(report.weeks, isNarrow).map(({ weekNumbers, delta }) => ({
                     label: t('reports.shortWeek', { number: weekNumbers }),
                     value: sign * delta,
-                    valueLabel: formatDelta(delta),
+                    valueLabel: formatCompactNumber(sign * delta),
                   }))}
                 />
               </TotalCard>
