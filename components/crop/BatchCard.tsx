@@ -17,7 +17,7 @@ import {
 } from '@/components/common';
 import { PhotoThumbnail } from '@/components/media';
 import type { Batch } from '@/services/api';
-import { getWeekNumber, getWeekOfDate } from '@/utils/dates';
+import { getWeekOfDate } from '@/utils/dates';
 import { joinParts } from '@/utils/text';
 
 import { useBatchCatalogue } from './catalogue/hooks';
@@ -37,10 +37,11 @@ export function BatchPicture({ batch, size = 52 }: { batch: Pick<Batch, 'product
 
 function useStatusText({ allocatedQty, readyWeek }: Batch): string | undefined {
   const { t } = useTranslation();
+  const { formatWeekNumber } = useFormat();
   const currentWeek = getWeekOfDate(useToday());
   if (allocatedQty) return t('crop.assigned', { qty: allocatedQty });
   if (!readyWeek) return undefined;
-  return t(readyWeek < currentWeek ? 'crop.sinceWeek' : 'crop.readyInWeek', { number: getWeekNumber(readyWeek) });
+  return t(readyWeek < currentWeek ? 'crop.sinceWeek' : 'crop.readyInWeek', { number: formatWeekNumber(readyWeek) });
 }
 
 interface BatchCardProps {

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  Button,
   IconButton,
   List,
   MenuSheet,
@@ -35,6 +36,7 @@ export function CropScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canManage = usePermission('crop.manage');
+  const canImport = usePermission('organization.administer');
   const canRecord = usePermission('crop.record');
   const isNarrow = useIsNarrow();
   const { activeLocations } = useLocations();
@@ -50,6 +52,7 @@ export function CropScreen() {
 
   const hasActiveBatches = !showsEmpty && Boolean(batches?.length);
   const hasFilter = showsEmpty || Object.values(filter).some(Boolean);
+  const isFiltered = hasFilter || q.trim() !== '';
   const locationMatches = q.trim() ? filterBySearch(activeLocations, q, ({ name, code }) => `${name} ${code}`) : [];
   const addAction = {
     label: t('crop.batchForm.add'),
@@ -63,20 +66,19 @@ export function CropScreen() {
       setShowsEmpty(false);
     },
   };
-  const empty: EmptyStateProps =
-    hasFilter || q.trim()
-      ? {
-          picture: magnifyingGlass,
-          title: t('crop.noMatches'),
-          message: t('crop.noMatchesHint'),
-          action: hasFilter ? clearAction : undefined,
-        }
-      : {
-          picture: seedling,
-          title: t('crop.noBatches'),
-          message: t(canManage ? 'crop.noBatchesHint' : 'crop.noBatchesWorkerHint'),
-          action: canManage ? addAction : undefined,
-        };
+  const empty: EmptyStateProps = isFiltered
+    ? {
+        picture: magnifyingGlass,
+        title: t('crop.noMatches'),
+        message: t('crop.noMatchesHint'),
+        action: hasFilter ? clearAction : undefined,
+      }
+    : {
+        picture: seedling,
+        title: t('crop.noBatches'),
+        message: t(canManage ? 'crop.noBatchesHint' : 'crop.noBatchesWorkerHint'),
+        action: canManage ? addAction : undefined,
+      };
   const countTitle = batches && !showsEmpty ? t('crop.batchCount', { count: batches.length }) : t('crop.batches');
 
   return (
@@ -137,6 +139,18 @@ export function CropScreen() {
               <IconButton label={t('common.more')} icon="dots-horizontal" onPress={() => setIsMenuOpen(true)} />
             </View>
           </>
+        }
+        footer={
+          canImport &&
+          !isFiltered &&
+          batches?.length === 0 && (
+            <Button
+              label={t('admin.members.import')}
+              variant="outline"
+              className="self-center"
+              onPress={() => navigation.navigate('ImportFile', { kind: 'batches' })}
+            />
+          )
         }
         renderItem={(batch) => (
           <BatchCard batch={batch} onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })} />

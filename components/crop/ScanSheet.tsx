@@ -1,10 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
-import { Button, ListRow, Notice, Sheet, Text, useFormat, useServices } from '@/components/common';
+import { Button, ListRow, Notice, Sheet, Text, useCameraPermission, useFormat, useServices } from '@/components/common';
 import type { Batch } from '@/services/api';
-import type { PermissionStatus } from '@/services/device/adapters';
 
 import { BatchPicture } from './BatchCard';
 import { useLocations, useProducts } from './directory';
@@ -52,11 +51,10 @@ export function ScanSheet({ kind, onPick, onClose }: ScanSheetProps) {
   const { t } = useTranslation();
   const { scanner } = useServices().adapters;
   const resolveScan = useResolveScan();
-  const [permission, setPermission] = useState<PermissionStatus>();
+  const permission = useCameraPermission();
   const [result, setResult] = useState<ScanResult>();
   // The camera reports a visible code up to 30 times a second.
   const lastText = useRef<string>(undefined);
-  useEffect(() => void scanner.requestPermission().then(setPermission), [scanner]);
 
   function pickId(id: string) {
     onClose();
@@ -76,16 +74,20 @@ export function ScanSheet({ kind, onPick, onClose }: ScanSheetProps) {
 
   if (result && 'batches' in result)
     return <BatchChoiceSheet batches={result.batches} onChoose={({ id }) => pickId(id)} onClose={onClose} />;
+  const grantAction =
+    permission.status === 'blocked'
+      ? { label: t('common.openSettings'), onPress: () => Linking.openSettings() }
+      : { label: t('common.camera.allow'), onPress: permission.request };
   return (
     <Sheet title={t('crop.scan.title')} onClose={onClose}>
-      {permission === 'denied' || permission === 'blocked' ? (
+      {permission.status === 'denied' || permission.status === 'blocked' ? (
         <>
           <Notice title={t('common.camera.deniedTitle')} message={t('common.camera.deniedMessage')} />
-          <Button label={t('common.openSettings')} variant="secondary" onPress={() => Linking.openSettings()} />
+          <Button {...grantAction} variant="secondary" />
         </>
       ) : (
         <View className="h-96 overflow-hidden rounded-3xl bg-tab-bar">
-          {permission === 'granted' && <scanner.View isTorchOn={false} onScan={handleScan} />}
+          {permission.status === 'granted' && <scanner.View isTorchOn={false} onScan={handleScan} />}
         </View>
       )}
       {result && 'refusal' in result && <Notice tone="danger" message={result.refusal} />}

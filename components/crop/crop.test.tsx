@@ -228,3 +228,26 @@ test('potting on offers the other sizes of the same plant first', async () => {
   const [firstOption] = await screen.findAllByRole('radio', { name: /Aster|Lavender/ });
   expect(firstOption).toHaveTextContent(/Lavender 5\sL/);
 });
+
+test('a denied camera can be allowed from a form', async () => {
+  setCameraPermission('denied');
+  await openBatch(createServerWithBatch().server);
+  await pressButton(/Move$/);
+  await pressButton('Scan a location');
+  await screen.findByRole('button', { name: 'Allow camera' });
+
+  setCameraPermission('granted');
+  await pressButton('Allow camera');
+
+  expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+});
+
+test('a ready week in a distant year shows the year', async () => {
+  const server = createMemoryServer(buildProfile());
+  addBatch(server, { readyWeek: '2099-W18' });
+  await renderApp({ server });
+
+  await openTab('Crop');
+
+  expect(await screen.findByText('Ready week 18, 2099')).toBeOnTheScreen();
+});

@@ -1,7 +1,8 @@
 import { useToday } from '@/components/common';
 import { t } from '@/i18n';
+import type { Formatter } from '@/i18n/format';
 import type { WeekRange } from '@/services/api';
-import { addWeeks, getWeekNumber, getWeekOfDate } from '@/utils/dates';
+import { addWeeks, getWeekOfDate } from '@/utils/dates';
 
 export function useCurrentWeek(): string {
   return getWeekOfDate(useToday());
@@ -12,8 +13,8 @@ export function buildWeekRange(fromWeek: string, weekCount: number): WeekRange {
 }
 
 /** "Week 15", or "Weeks 15 to 20". */
-export function formatWeekRange({ fromWeek, toWeek }: WeekRange): string {
-  const [from, to] = [getWeekNumber(fromWeek), getWeekNumber(toWeek)];
+export function formatWeekRange({ fromWeek, toWeek }: WeekRange, format: Formatter): string {
+  const [from, to] = [format.formatWeekNumber(fromWeek), format.formatWeekNumber(toWeek)];
   return fromWeek === toWeek ? t('common.week', { number: from }) : t('sales.weekRange', { from, to });
 }
 

@@ -38,10 +38,10 @@ export function useBatchDetail(batchId: string) {
   const activeRelatives = listActiveBatches().filter(
     ({ id, ancestorIds }) => id !== batchId && (ancestorIds?.[0] ?? id) === rootId,
   );
-  const emptyRelatives = (detail.currentData?.relatedBatches ?? []).filter(
-    ({ id, quantity }) => (getBatch(id)?.quantity ?? quantity) === 0,
+  // The catalogue lacks the empty relatives, and those that a colleague made since its last sync.
+  const otherRelatives = (detail.currentData?.relatedBatches ?? []).filter(
+    ({ id }) => !activeRelatives.some((relative) => relative.id === id),
   );
-
   const refetch = () => !skip && Promise.all([detail.refetch(), history.refetch()]);
   return {
     batchQuery: { currentData: batch, error: batch ? undefined : detail.error, refetch },
@@ -54,7 +54,7 @@ export function useBatchDetail(batchId: string) {
     isOnServer: !skip,
     isPending: (eventId: string) => pendingEvents.some(({ id }) => id === eventId),
     quantityPoints: detail.currentData ? [...detail.currentData.quantityPoints, ...pendingPoints] : [],
-    relatedBatches: [...activeRelatives, ...emptyRelatives.map((relative) => getBatch(relative.id) ?? relative)],
+    relatedBatches: [...activeRelatives, ...otherRelatives.map((relative) => getBatch(relative.id) ?? relative)],
     failedEntries: selectEntriesOfKind(failedEntries, batchEventKind).filter(
       ({ payload }) => payload.batchId === batchId,
     ),

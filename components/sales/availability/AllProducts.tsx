@@ -8,7 +8,6 @@ import { Keyboard, View } from 'react-native';
 import { Card, List, Notice, SearchField, Tag, Text, useFormat, useIsNarrow } from '@/components/common';
 import { formatProductName, ProductPicture, useStockPolling } from '@/components/crop';
 import { api, createPagedQuery, type CommitmentSummary, type ProductAvailability } from '@/services/api';
-import { getWeekNumber } from '@/utils/dates';
 
 import { Figure, getAvailabilityColor } from '../Figure';
 import { useShortages } from '../useShortages';
@@ -17,6 +16,7 @@ const { usePages } = createPagedQuery(api.endpoints.listProductAvailability, ['A
 
 function ProductCard({ row, onPress }: { row: ProductAvailability; onPress: () => void }) {
   const { t } = useTranslation();
+  const { formatWeekNumber } = useFormat();
   const isNarrow = useIsNarrow();
   const { product, available, nextIncrease, firstShortage } = row;
   return (
@@ -26,7 +26,7 @@ function ProductCard({ row, onPress }: { row: ProductAvailability; onPress: () =
         <Text variant="heading">{formatProductName(product)}</Text>
         {nextIncrease && (
           <Text variant="detail">
-            {t('sales.availability.next', { qty: nextIncrease.available, week: getWeekNumber(nextIncrease.week) })}
+            {t('sales.availability.next', { qty: nextIncrease.available, week: formatWeekNumber(nextIncrease.week) })}
           </Text>
         )}
         {firstShortage && (
@@ -34,7 +34,7 @@ function ProductCard({ row, onPress }: { row: ProductAvailability; onPress: () =
             tone="danger"
             label={t('sales.availability.short', {
               qty: -firstShortage.available,
-              week: getWeekNumber(firstShortage.week),
+              week: formatWeekNumber(firstShortage.week),
             })}
           />
         )}

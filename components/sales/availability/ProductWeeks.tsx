@@ -46,6 +46,7 @@ interface ProductWeeksProps {
 export function ProductWeeks({ productId, onSelectProduct }: ProductWeeksProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const format = useFormat();
   const [selection, setSelection] = useState<WeekSelection>({ fromWeek: useCurrentWeek(), weekCount: 6 });
   const [isChoosing, setIsChoosing] = useState(false);
   const range = buildWeekRange(selection.fromWeek, selection.weekCount);
@@ -63,7 +64,7 @@ export function ProductWeeks({ productId, onSelectProduct }: ProductWeeksProps) 
           onPress={() => onSelectProduct(undefined)}
         >
           <Icon name="chevron-left" color="muted" />
-          <ProductHeading productId={productId} detail={formatWeekRange(range)} />
+          <ProductHeading productId={productId} detail={formatWeekRange(range, format)} />
         </Pressable>
         <IconButton label={t('sales.availability.choose')} icon="tune-variant" onPress={() => setIsChoosing(true)} />
       </View>

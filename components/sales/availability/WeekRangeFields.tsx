@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChipField, WeekField } from '@/components/common';
+import { ChipField, useFormat, WeekField } from '@/components/common';
 
 import { buildWeekRange, formatWeekRange } from '../weeks';
 
@@ -17,6 +17,7 @@ interface WeekRangeFieldsProps {
 
 export function WeekRangeFields({ value, weekCounts, onChange }: WeekRangeFieldsProps) {
   const { t } = useTranslation();
+  const format = useFormat();
   return (
     <>
       <WeekField
@@ -26,7 +27,7 @@ export function WeekRangeFields({ value, weekCounts, onChange }: WeekRangeFields
       />
       <ChipField
         label={t('sales.availability.weekCount')}
-        hint={formatWeekRange(buildWeekRange(value.fromWeek, value.weekCount))}
+        hint={formatWeekRange(buildWeekRange(value.fromWeek, value.weekCount), format)}
         options={weekCounts.map((weekCount) => ({ value: weekCount, label: String(weekCount) }))}
         value={value.weekCount}
         onChange={(weekCount) => onChange({ ...value, weekCount })}

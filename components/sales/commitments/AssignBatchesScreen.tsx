@@ -18,7 +18,6 @@ import {
   type RouteProps,
 } from '@/components/common';
 import { useGetCommitmentQuery, useSetAllocationsMutation, type CommitmentDetail } from '@/services/api';
-import { getWeekNumber } from '@/utils/dates';
 import { joinParts } from '@/utils/text';
 
 import { ChunkedRows } from '../ChunkedRows';
@@ -31,7 +30,7 @@ import { useSaveOutcome } from './useSaveOutcome';
 function AssignmentForm({ detail }: { detail: CommitmentDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatWeek } = useFormat();
+  const { formatWeek, formatWeekNumber } = useFormat();
   const [setAllocations] = useSetAllocationsMutation();
   const { reportSaved, warningSheet } = useSaveOutcome(() => navigation.goBack());
   const { commitment } = detail;
@@ -91,7 +90,9 @@ function AssignmentForm({ detail }: { detail: CommitmentDetail }) {
             onChange={(qty) => form.setValue('quantities', replaceQuantity(quantities, index, qty))}
           >
             <Text variant="caption">
-              {readyWeek ? t('sales.assign.ready', { week: getWeekNumber(readyWeek) }) : t('sales.assign.noReadyWeek')}
+              {readyWeek
+                ? t('sales.assign.ready', { week: formatWeekNumber(readyWeek) })
+                : t('sales.assign.noReadyWeek')}
             </Text>
             {isLate && <Tag tone="warning" label={t('sales.assign.late')} />}
           </QuantityRow>

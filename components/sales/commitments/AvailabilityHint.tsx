@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Notice, useFormat } from '@/components/common';
 import { useGetAvailabilityQuery } from '@/services/api';
 import { useIsOnline } from '@/store';
-import { getWeekNumber } from '@/utils/dates';
 import { joinParts } from '@/utils/text';
 
 interface AvailabilityHintProps {
@@ -16,7 +15,7 @@ interface AvailabilityHintProps {
 /** Shows the available figure while a quantity is typed. */
 export function AvailabilityHint({ productId, week, addedQty }: AvailabilityHintProps) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
+  const { formatNumber, formatWeekNumber } = useFormat();
   const isOnline = useIsOnline();
   const row = useGetAvailabilityQuery({ productId, fromWeek: week, toWeek: week }).currentData?.[0];
   if (!row || !isOnline) return null;
@@ -26,7 +25,7 @@ export function AvailabilityHint({ productId, week, addedQty }: AvailabilityHint
       tone={remainingQty < 0 ? 'warning' : 'success'}
       icon={remainingQty < 0 ? undefined : 'check-circle-outline'}
       message={joinParts(
-        t('sales.form.available', { qty: formatNumber(row.available), week: getWeekNumber(week) }),
+        t('sales.form.available', { qty: formatNumber(row.available), week: formatWeekNumber(week) }),
         addedQty !== 0 && t('sales.form.after', { qty: formatNumber(remainingQty) }),
       )}
     />

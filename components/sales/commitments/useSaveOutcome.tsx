@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, RowCard, Sheet, showSuccess } from '@/components/common';
+import { Button, ListRow, RowCard, Sheet, showSuccess, useFormat } from '@/components/common';
 import { ProductPicture, useProducts } from '@/components/crop';
 import type { AvailabilityWarning } from '@/services/api';
 
@@ -10,6 +10,7 @@ import { formatWeekRange, groupConsecutiveWeeks } from '../weeks';
 
 function WarningSheet({ warnings, onClose }: { warnings: AvailabilityWarning[]; onClose: () => void }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const { getProductName } = useProducts();
   return (
     <Sheet
@@ -23,7 +24,9 @@ function WarningSheet({ warnings, onClose }: { warnings: AvailabilityWarning[]; 
           <ListRow
             key={index}
             title={getProductName(productId)}
-            subtitle={groupConsecutiveWeeks(weeks).map(formatWeekRange).join(', ')}
+            subtitle={groupConsecutiveWeeks(weeks)
+              .map((range) => formatWeekRange(range, format))
+              .join(', ')}
             leading={<ProductPicture productId={productId} />}
             trailing={<Figure value={-shortQty} color="danger" />}
           />
