@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { findText, goOffline, openDocument, openTab, pickDate, pressButton, scanCode } from '../support/actions';
+import {
+  findText,
+  goOffline,
+  openDocument,
+  openTab,
+  pickDate,
+  pressButton,
+  restartWithoutStoredData,
+  scanCode,
+} from '../support/actions';
 import { capture, captureQueryStates, signInToDemo } from '../support/capture';
 import { createSiteCode, recordClockEvent } from '../support/clock';
 import { expect, test } from '../support/fixtures';
@@ -13,10 +22,7 @@ async function captureDocument(page: Page, buttonName: string, name: string) {
 }
 
 async function openWithoutStoredData(page: Page, tileName: RegExp) {
-  await page.addInitScript(() => {
-    for (const key of Object.keys(localStorage)) if (key.startsWith('dev:file:')) localStorage.removeItem(key);
-  });
-  await page.reload();
+  await restartWithoutStoredData(page);
   await pressButton(page, tileName);
 }
 

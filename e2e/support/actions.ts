@@ -55,6 +55,13 @@ export async function goOffline(page: Page): Promise<void> {
   await expect(findText(page, 'You’re offline')).toBeVisible();
 }
 
+export async function restartWithoutStoredData(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) if (key.startsWith('dev:file:')) localStorage.removeItem(key);
+  });
+  await page.reload();
+}
+
 export async function goOnline(page: Page): Promise<void> {
   await page.unroute(`${API_URL}/**`);
   await expect(findText(page, 'You’re offline')).toBeHidden();

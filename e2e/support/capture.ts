@@ -87,14 +87,18 @@ export async function capture(page: Page, name: string, { isLoading = false } = 
   await page.setViewportSize({ width: 390, height: 844 });
 }
 
-/** Captures the loading, error and offline states of the screen that `open` shows, whose data comes from `pathPrefix`. */
+/**
+ * Captures the loading, error and offline states of the screen that `open` shows, whose data comes from
+ * `path`, a prefix or a pattern.
+ */
 export async function captureQueryStates(
   page: Page,
   name: string,
-  pathPrefix: string,
+  path: string | RegExp,
   open: () => Promise<void>,
 ): Promise<void> {
-  const matchesPath = (url: URL) => url.origin === API_URL && url.pathname.startsWith(pathPrefix);
+  const matchesPath = (url: URL) =>
+    url.origin === API_URL && (typeof path === 'string' ? url.pathname.startsWith(path) : path.test(url.pathname));
   const problem = { status: 500, code: 'common.internal', title: 'Internal server error' };
   let releaseResponse = () => {};
   const isReleased = new Promise<void>((resolve) => (releaseResponse = resolve));
