@@ -1,7 +1,7 @@
 // Screens stay out of this file: they import labels and discussions, which import it.
 export { ProductPicture } from './BatchCard';
 export { BatchField } from './BatchField';
-export { useBatch, useBatchCatalogue } from './catalogue/hooks';
+export { useBatch, useBatchCatalogue, useBatchSearch } from './catalogue/hooks';
 export { formatProductName, useLocations, useProducts } from './directory';
 export { CountSheet } from './events/CountSheet';
 export { getBatchCreationKey } from './events/outboxKinds';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { buildProfile, createMemoryServer } from '@/dev/memoryServer';
-import { addLocation } from '@/dev/memoryServer/crop';
+import { addBatch, addLocation, addProduct } from '@/dev/memoryServer/crop';
 import { buildCommitment, createSalesState } from '@/dev/memoryServer/sales';
 import type { CommitmentSummary, Location, Product } from '@/services/api';
 import type { Documents } from '@/services/device/adapters';
@@ -24,7 +24,7 @@ const row = {
 function createSalesServer(commitments = [buildCommitment({ productId: product.id })]) {
   const server = createMemoryServer(buildProfile('sales'));
   Object.assign(server.getState(createSalesState), { commitments, weeks: [row] });
-  server.handle('listProducts', () => [product]);
+  addProduct(server, product);
   server.handle('listProductAvailability', () => ({ items: [{ product, available: 200 }] }));
   return server;
 }
@@ -70,6 +70,17 @@ test('going back from a product, with the back button on Android, shows all prod
   else await pressButton(/Lavender/);
 
   expect(screen.getByRole('searchbox', { name: 'Search products' })).toBeOnTheScreen();
+});
+
+test('availability names the plants that have no ready week', async () => {
+  const server = createSalesServer();
+  addBatch(server, { productId: product.id, quantity: 1200 });
+  addBatch(server, { productId: product.id, readyWeek: row.week });
+  await openSales(server);
+
+  await pressButton(/Lavender/);
+
+  expect(await screen.findByText('Plants without a ready week are not counted: 1,200')).toBeOnTheScreen();
 });
 
 test('the figure that remains is shown while a quantity is typed', async () => {

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
-import { BarChart, Button, Card, Icon, IconButton, List, Sheet, useFormat } from '@/components/common';
-import { ProductField, useStockPolling } from '@/components/crop';
+import { BarChart, Button, Card, Icon, IconButton, List, Notice, Sheet, useFormat } from '@/components/common';
+import { ProductField, useBatchSearch, useStockPolling } from '@/components/crop';
 import { useGetAvailabilityQuery, type WeekAvailability } from '@/services/api';
 import { useIsOnline } from '@/store';
 import { getWeekNumber } from '@/utils/dates';
@@ -36,6 +36,14 @@ function AvailabilityChart({ rows }: { rows: WeekAvailability[] }) {
       </ScrollView>
     </Card>
   );
+}
+
+/** Explains the plants that the table leaves out. */
+function UndatedStockNotice({ productId }: { productId: string }) {
+  const { t } = useTranslation();
+  const batches = useBatchSearch({ productId }).currentData ?? [];
+  const qty = batches.reduce((total, batch) => total + (batch.readyWeek ? 0 : batch.quantity), 0);
+  return qty > 0 && <Notice tone="info" message={t('sales.availability.undated', { qty })} />;
 }
 
 interface ProductWeeksProps {
@@ -86,6 +94,7 @@ export function ProductWeeks({ productId, onSelectProduct }: ProductWeeksProps) 
         header={
           rows && (
             <>
+              <UndatedStockNotice productId={productId} />
               <AvailabilityChart rows={rows} />
               <TableHeader isStacked={isStacked} />
             </>
