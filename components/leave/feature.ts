@@ -6,6 +6,7 @@ import type { Feature, Navigation } from '@/components/common';
 import { useListLeaveBalancesQuery } from '@/services/api';
 
 import { requestPages } from './queries';
+import { TodayLeave } from './TodayLeave';
 
 function LeaveSync() {
   useListLeaveBalancesQuery({});
@@ -20,6 +21,7 @@ function openRequest(navigation: Navigation, { requestId }: Record<string, unkno
 export const leaveFeature: Feature = {
   background: { permission: 'leave.request', Component: LeaveSync },
   offlineEndpoints: ['listLeaveBalances', requestPages.endpointName],
+  todaySection: { permission: 'leave.request', Component: TodayLeave },
   todayTiles: [
     {
       permission: 'leave.request',

@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildProfile, createMemoryServer, type MemoryServer } from '@/dev/memoryServer';
 import { ANNUAL_LEAVE, createLeaveState } from '@/dev/memoryServer/leave';
-import { pickNativeDate, pressButton, renderApp } from '@/test/renderApp';
+import { createApiClient } from '@/dev/apiClient';
+import { API_URL, pickNativeDate, pressButton, renderApp } from '@/test/renderApp';
+import { addDays, getDateInZone } from '@/utils/dates';
 
 function createServerWithBalance(): MemoryServer {
   const server = createMemoryServer(buildProfile());
@@ -67,4 +69,28 @@ test('balances and requests stay readable after an offline restart, and asking w
   expect(screen.getByText('96 h')).toBeOnTheScreen();
   expect(screen.getByText('No leave requests')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Request leave' })).toBeDisabled();
+});
+
+test('Today shows only approved leave that includes today', async () => {
+  const server = createServerWithBalance();
+  const client = createApiClient(API_URL, 'member-token', { adapter: server.adapter });
+  const today = getDateInZone(Date.now(), server.profile.organization.timeZone);
+  const cases = [
+    ['Current leave', 'approved', -1],
+    ['Pending leave', 'pending', -1],
+    ['Future leave', 'approved', 7],
+    ['Past leave', 'approved', -7],
+  ] as const;
+  for (const [name, status, dayOffset] of cases) {
+    const period = { from: addDays(today, dayOffset), to: addDays(today, dayOffset + 2) };
+    await client.call('requestLeave', {
+      leaveRequestInput: { clientId: name, leaveTypeId: ANNUAL_LEAVE.id, ...period },
+    });
+    Object.assign(server.getState(createLeaveState).requests.at(-1)!, { status, typeName: { en: name } });
+  }
+
+  await renderApp({ server });
+
+  expect(await screen.findByRole('button', { name: /Current leave/ })).toBeOnTheScreen();
+  expect(screen.queryByText(/(Pending|Future|Past) leave/)).toBeNull();
 });
