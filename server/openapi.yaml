@@ -3054,6 +3054,15 @@ components:
         expiresAt:
           format: date-time
           type: string
+        language:
+          enum:
+            - en
+            - es
+            - nl
+            - pl
+            - ro
+            - uk
+          type: string
         mailStatus:
           enum:
             - none
@@ -5964,6 +5973,10 @@ components:
           type: boolean
         hasColleague:
           type: boolean
+        hasKnowledgeItem:
+          type: boolean
+        hasLeaveGrant:
+          type: boolean
         hasSite:
           type: boolean
       required:
@@ -5971,6 +5984,8 @@ components:
         - hasSite
         - hasColleague
         - hasBatch
+        - hasLeaveGrant
+        - hasKnowledgeItem
       type: object
     Site:
       additionalProperties: false
@@ -11937,6 +11952,8 @@ paths:
         - Sites
         - Members
         - Batches
+        - Leave
+        - Knowledge
       x-permission: organization.administer
   /payroll/exports:
     post:

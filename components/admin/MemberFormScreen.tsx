@@ -9,6 +9,7 @@ import {
   FormScreen,
   HoursField,
   MultiChipField,
+  Notice,
   optionalEmail,
   requiredList,
   requiredText,
@@ -19,6 +20,7 @@ import {
   toAreaOption,
   useAreas,
   useForm,
+  useFormat,
   useIsNarrow,
   useToday,
   yup,
@@ -72,6 +74,21 @@ function WorkingWeekField({ value, onChange, ...frame }: FieldProps<(number | un
       </View>
     </Field>
   );
+}
+
+interface ContractValues {
+  contractMin?: number;
+  workingMinutes: (number | undefined)[];
+}
+
+/** Leave is priced by the working week, so a week that differs from the contract is usually an oversight. */
+function ContractMismatchNotice({ contractMin, workingMinutes }: ContractValues) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormat();
+  const weekMin = workingMinutes.reduce<number>((sum, minutes = 0) => sum + minutes, 0);
+  if (!contractMin || !Number.isFinite(weekMin) || weekMin === contractMin) return null;
+  const durations = { week: formatDuration(weekMin), contract: formatDuration(contractMin) };
+  return <Notice tone="warning" message={t('admin.members.contractMismatch', durations)} />;
 }
 
 function useMemberForm(member: Member | undefined) {
@@ -163,12 +180,13 @@ export function MemberFormScreen({ route }: RouteProps<{ member?: Member }>) {
         hint={t('admin.members.contractHint')}
         {...form.getField('contractMin')}
       />
-      <TextField label={t('admin.members.payrollNumber')} autoCapitalize="none" {...form.getField('payrollNumber')} />
+      <ContractMismatchNotice contractMin={form.values.contractMin} workingMinutes={form.values.workingMinutes} />
       <WorkingWeekField
         label={t('admin.members.workingWeek')}
         hint={t('admin.members.workingWeekHint')}
         {...form.getField('workingMinutes')}
       />
+      <TextField label={t('admin.members.payrollNumber')} autoCapitalize="none" {...form.getField('payrollNumber')} />
     </FormScreen>
   );
 }

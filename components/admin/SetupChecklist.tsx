@@ -42,6 +42,20 @@ function useSetupSteps() {
       isDone: progress.hasBatch,
       open: () => navigation.navigate('Home', { screen: 'Crop' }, { pop: true }),
     },
+    {
+      name: 'leave',
+      icon: 'beach',
+      isNeeded: modules.includes('leave'),
+      isDone: progress.hasLeaveGrant,
+      open: () => navigation.navigate('LeaveBalances'),
+    },
+    {
+      name: 'knowledge',
+      icon: 'shield-check-outline',
+      isNeeded: modules.includes('knowledge'),
+      isDone: progress.hasKnowledgeItem,
+      open: () => navigation.navigate('KnowledgeBank'),
+    },
   ] as const;
 }
 

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, useFormat, useServices } from '@/components/common';
+import { ConfirmSheet, useServices } from '@/components/common';
 import { useInviteMembersMutation, type Invitation } from '@/services/api';
 import { useProfile } from '@/store';
+import { getDateInZone, getTimeInZone, moment } from '@/utils/dates';
 import { html, renderDocument, renderQrCode } from '@/utils/html';
 
 const SLIP_STYLES = `
@@ -11,21 +12,27 @@ const SLIP_STYLES = `
   .slip h2, .slip p { margin: 0 0 1.5mm; }
   .code { font: bold 18pt monospace; letter-spacing: 0.5mm; }`;
 
+/** Each slip is in the language of the person whom it invites. */
 export function usePrintInvitationSlips() {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
   const { documents } = useServices().adapters;
-  const organization = useProfile().organization.name;
-  const renderSlip = ({ displayName, code, expiresAt }: Invitation) =>
-    html`<div class="slip">
+  const { name: organization, defaultLanguage, timeZone } = useProfile().organization;
+  const renderSlip = ({ displayName, code, expiresAt, language: lng = defaultLanguage }: Invitation) => {
+    const date = moment
+      .utc(getDateInZone(expiresAt, timeZone))
+      .locale(lng)
+      .format(t('common.dateFormats.dayMonthLong', { lng }));
+    const time = `${date} ${getTimeInZone(expiresAt, timeZone)}`;
+    return html`<div class="slip">
       ${renderQrCode(code)}
       <div>
         <h2>${displayName}</h2>
-        <p>${t('admin.invitation.slipInstruction', { organization })}</p>
+        <p>${t('admin.invitation.slipInstruction', { organization, lng })}</p>
         <p class="code">${code}</p>
-        <p class="muted">${t('admin.invitation.validUntil', { time: formatDateTime(expiresAt) })}</p>
+        <p class="muted">${t('admin.invitation.validUntil', { time, lng })}</p>
       </div>
     </div>`;
+  };
   return (invitations: Invitation[]) =>
     documents.print(renderDocument(t('admin.invitation.title'), html`${invitations.map(renderSlip)}`, SLIP_STYLES));
 }

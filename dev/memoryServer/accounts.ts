@@ -26,7 +26,14 @@ export function addAccountsRoutes(server: MemoryServer) {
     return {};
   });
   server.handle('signOut', () => ({}));
-  server.handle('getSetupProgress', () => ({ hasArea: true, hasSite: true, hasColleague: true, hasBatch: true }));
+  server.handle('getSetupProgress', () => ({
+    hasArea: true,
+    hasSite: true,
+    hasColleague: true,
+    hasBatch: true,
+    hasLeaveGrant: true,
+    hasKnowledgeItem: true,
+  }));
   server.handle('listAreas', () => areas);
   server.handle('listColleagues', () => [{ ...server.profile.member, hasAccount: true }, ...colleagues]);
 }

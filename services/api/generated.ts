@@ -1465,7 +1465,14 @@ const injectedRtkApi = api
         GetSetupProgressApiArg
       >({
         query: () => ({ url: `/organization/setup` }),
-        providesTags: ["Areas", "Sites", "Members", "Batches"],
+        providesTags: [
+          "Areas",
+          "Sites",
+          "Members",
+          "Batches",
+          "Leave",
+          "Knowledge",
+        ],
       }),
       exportPayroll: build.mutation<
         ExportPayrollApiResponse,
@@ -4263,6 +4270,7 @@ export type Invitation = {
   code: string;
   displayName: string;
   expiresAt: string;
+  language?: "en" | "es" | "nl" | "pl" | "ro" | "uk";
   mailStatus: "none" | "queued" | "failed";
   memberId: string;
 };
@@ -5034,6 +5042,8 @@ export type SetupProgress = {
   hasArea: boolean;
   hasBatch: boolean;
   hasColleague: boolean;
+  hasKnowledgeItem: boolean;
+  hasLeaveGrant: boolean;
   hasSite: boolean;
 };
 export type PayrollExportInput = {

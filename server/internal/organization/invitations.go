@@ -50,11 +50,12 @@ type BulkInvitationInput struct {
 
 // Invitation is a newly issued invitation. Only the hash of its code is stored.
 type Invitation struct {
-	MemberID    uuid.UUID `json:"memberId"`
-	DisplayName string    `json:"displayName"`
-	Code        string    `json:"code"`
-	ExpiresAt   time.Time `json:"expiresAt"`
-	MailStatus  string    `json:"mailStatus" enum:"none,queued,failed"`
+	MemberID    uuid.UUID             `json:"memberId"`
+	DisplayName string                `json:"displayName"`
+	Language    *translation.Language `json:"language,omitempty"`
+	Code        string                `json:"code"`
+	ExpiresAt   time.Time             `json:"expiresAt"`
+	MailStatus  string                `json:"mailStatus" enum:"none,queued,failed"`
 }
 
 // InvitationPreview tells the invited person what a code is for.
@@ -85,7 +86,7 @@ func (s *Service) InviteMembers(ctx context.Context, actor *access.Principal, me
 		}
 		random := rand.Text()
 		code, expiresAt := random[0:4]+"-"+random[4:8]+"-"+random[8:12], actor.Now.Add(invitationLifetime)
-		issued[index] = Invitation{MemberID: member.ID, DisplayName: member.DisplayName, Code: code, ExpiresAt: expiresAt, MailStatus: "none"}
+		issued[index] = Invitation{MemberID: member.ID, DisplayName: member.DisplayName, Language: member.Language, Code: code, ExpiresAt: expiresAt, MailStatus: "none"}
 		rows[index] = invitation{MemberID: member.ID, OrgID: member.OrgID, CodeHash: hashInvitationCode(code), ExpiresAt: expiresAt}
 	}
 	return issued, query.Clauses(clause.OnConflict{UpdateAll: true}).Create(&rows).Error
@@ -110,19 +111,15 @@ func (s *Service) InviteMember(ctx context.Context, actor *access.Principal, mem
 }
 
 func (s *Service) mailInvitation(ctx context.Context, actor *access.Principal, issued Invitation, address string) error {
-	member, err := database.Find[Member](s.db.Use(ctx), actor.OrgID, issued.MemberID)
-	if err != nil {
-		return err
-	}
-	employer, err := s.Get(ctx, member.OrgID)
+	employer, err := s.Get(ctx, actor.OrgID)
 	if err != nil {
 		return err
 	}
 	language := employer.DefaultLanguage
-	if member.Language != nil {
-		language = *member.Language
+	if issued.Language != nil {
+		language = *issued.Language
 	}
-	placeholders := []string{"{name}", member.DisplayName, "{organization}", employer.Name, "{code}", issued.Code}
+	placeholders := []string{"{name}", issued.DisplayName, "{organization}", employer.Name, "{code}", issued.Code}
 	return s.enqueueMail(ctx, mail.Message{
 		To:      address,
 		Subject: messages.Format(language, "invitationSubject", placeholders...),

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"growbench/server/internal/access"
 	"growbench/server/internal/apitest"
@@ -106,4 +107,14 @@ func TestDirectoryChangeReachesOtherPhones(t *testing.T) {
 	for _, expectedTag := range []string{"Members", "Members", "Areas", "Areas"} {
 		assert.Contains(t, socket.WaitForEvent("data:changed")["tags"], expectedTag)
 	}
+}
+
+func TestInvitationCarriesTheMembersLanguage(t *testing.T) {
+	nursery := createTestOrganization(t)
+	worker := nursery.CreateMember(access.Worker, apitest.Body{"language": "pl"})
+
+	invitation := nursery.Invite(worker.ID)
+
+	require.NotNil(t, invitation.Language)
+	assert.EqualValues(t, "pl", *invitation.Language)
 }
