@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Art, type Picture } from './Art';
 import { Button, type Action } from './Button';
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 
 export interface EmptyStateProps {
   picture: Picture;
@@ -14,9 +15,12 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ picture, title, message, action, isCompact }: EmptyStateProps) {
-  const size = isCompact ? 104 : 164;
+  const isNarrow = useIsNarrow();
+  const size = isCompact || isNarrow ? 104 : 164;
   return (
-    <View className={`items-center justify-center gap-1.5 ${isCompact ? 'py-3' : 'grow py-10'}`}>
+    <View
+      className={`items-center justify-center gap-1.5 ${isCompact ? '' : 'grow'} ${isCompact || isNarrow ? 'py-3' : 'py-10'}`}
+    >
       <View
         className="mb-2 items-center justify-center rounded-full bg-success-soft/50"
         style={{ width: size, height: size }}

@@ -19,7 +19,7 @@ export function SitesScreen() {
   const openSite = ({ id }: Site) => navigation.navigate('SitePoster', { siteId: id });
 
   return (
-    <Screen title={t('clock.sites.title')} isScrollable={false} actions={<IconButton isDark {...addAction} />}>
+    <Screen title={t('clock.sites.title')} isScrollable={false} actions={<IconButton {...addAction} />}>
       <List
         query={query}
         items={[...sites.filter((site) => !site.archivedAt), ...sites.filter((site) => site.archivedAt)]}

@@ -99,12 +99,9 @@ export function HolidaysScreen() {
   const [year, setYear] = useState(getYear(today));
   const [editor, setEditor] = useState<{ holiday?: Holiday }>();
   const query = useListHolidaysQuery({ from: `${year}-01-01`, to: `${year}-12-31` });
+  const addAction = { label: t('leave.admin.addHoliday'), icon: 'plus', onPress: () => setEditor({}) } as const;
   return (
-    <Screen
-      title={t('leave.admin.holidays')}
-      isScrollable={false}
-      footer={<Button label={t('leave.admin.addHoliday')} icon="plus" onPress={() => setEditor({})} />}
-    >
+    <Screen title={t('leave.admin.holidays')} isScrollable={false} actions={<IconButton {...addAction} />}>
       <View className="flex-row items-center justify-center gap-6">
         <IconButton label={t('leave.admin.previousYear')} icon="chevron-left" onPress={() => setYear(year - 1)} />
         <Text isTabular variant="title">
@@ -129,6 +126,7 @@ export function HolidaysScreen() {
           picture: partyPopper,
           title: t('leave.admin.noHolidays', { year }),
           message: t('leave.admin.noHolidaysMessage'),
+          action: addAction,
         }}
       />
       {editor && (
