@@ -79,10 +79,14 @@ func (s *operationSampler) takeSample() {
 	s.durations, s.byteCount = append(s.durations, response.Duration.Seconds()*1000), len(response.Body)
 }
 
+// countStatements takes the lower of two counts, since one can include a statement of a periodic job.
 func (s *operationSampler) countStatements() int64 {
-	countBefore := s.data.proxy.StatementCount.Load()
-	s.send(s.data.countedProcess)
-	return s.data.proxy.StatementCount.Load() - countBefore
+	countOnce := func() int64 {
+		countBefore := s.data.proxy.StatementCount.Load()
+		s.send(s.data.countedProcess)
+		return s.data.proxy.StatementCount.Load() - countBefore
+	}
+	return min(countOnce(), countOnce())
 }
 
 func measureOperations(b *testing.B, baseline, large dataset) map[string]operationResult {
