@@ -75,13 +75,17 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
 
 export function HomeTabs() {
   const profile = useProfile();
+  const tabs = allTabs.filter((tab) => tab.isVisible(profile));
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {allTabs
-        .filter((tab) => tab.isVisible(profile))
-        .map((tab) => (
-          <Tabs.Screen key={tab.name} name={tab.name} component={tab.Screen} />
-        ))}
+    <Tabs.Navigator
+      initialRouteName={tabs.find((tab) => tab.isHome)?.name}
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {tabs.map((tab) => (
+        <Tabs.Screen key={tab.name} name={tab.name} component={tab.Screen} />
+      ))}
     </Tabs.Navigator>
   );
 }

@@ -43,7 +43,7 @@ test('a loss after scanning takes three taps and the number', async ({ nursery, 
 test('a supervisor creates a product, a location and a batch from one form', async ({ nursery, openApp }) => {
   const page = await openApp(await nursery.createMember('supervisor', 'Sanne de Wit'));
   await openTab(page, 'Crop');
-  await expect(findText(page, 'No batches yet')).toBeVisible();
+  await expect(findText(page, 'No batches in stock')).toBeVisible();
   await pressButton(page, 'New batch');
   await pressButton(page, 'Add a product');
   await fillField(page, 'Name', 'Salvia');

@@ -19,6 +19,8 @@ export interface RouteProps<Params> {
 export type TabName = 'Today' | 'Onboarding' | 'Crop' | 'Sales' | 'Inbox' | 'Knowledge' | 'Me';
 
 export interface Tab {
+  /** The app opens on the first visible tab that has this, or else on the first visible tab. */
+  isHome?: boolean;
   name: TabName;
   icon: IconName;
   Screen: ComponentType;

@@ -6,6 +6,7 @@ import { useShortages } from './useShortages';
 export const salesFeature: Feature = {
   tab: {
     name: 'Sales',
+    isHome: true,
     icon: 'chart-box',
     Screen: SalesScreen,
     getLabel: (t) => t('sales.tab'),

@@ -5,6 +5,7 @@ import { TodayScreen } from './TodayScreen';
 export const todayFeature: Feature = {
   tab: {
     name: 'Today',
+    isHome: true,
     icon: 'calendar-today',
     Screen: TodayScreen,
     getLabel: (t) => t('today.tab'),

@@ -2,7 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { PARTLY_DISPATCHED_CUSTOMER, SHORT_CUSTOMER, UNASSIGNED_CUSTOMER } from '@/dev/demo/sales';
 
-import { fillField, findText, openDocument, openTab, pressButton, selectOption } from '../support/actions';
+import {
+  fillField,
+  findText,
+  openDocument,
+  openTab,
+  pressButton,
+  restartWithoutStoredData,
+  selectOption,
+} from '../support/actions';
 import { capture, captureQueryStates, signInToDemo } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 
@@ -52,7 +60,7 @@ test('availability', async ({ openApp }) => {
 
 test('availability states', async ({ openApp }) => {
   const page = await openApp(await signInToDemo('tom'));
-  await captureQueryStates(page, 'sales-states', '/availability', () => openTab(page, 'Sales'));
+  await captureQueryStates(page, 'sales-states', '/availability', () => restartWithoutStoredData(page));
 });
 
 test('commitments and demand', async ({ openApp }) => {
