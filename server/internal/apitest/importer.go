@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"archive/zip"
 	"bytes"
 	"mime/multipart"
 
@@ -16,6 +17,20 @@ func BuildFileBody(fileName string, content []byte) RawBody {
 	_, _ = part.Write(content)
 	_ = writer.Close()
 	return RawBody{ContentType: writer.FormDataContentType(), Content: body.Bytes()}
+}
+
+// BuildZipBomb returns a small workbook whose sheet unpacks to megabyteCount megabytes.
+func BuildZipBomb(megabyteCount int) []byte {
+	var content bytes.Buffer
+	archive := zip.NewWriter(&content)
+	// Writing to a buffer cannot fail.
+	sheet, _ := archive.Create("xl/worksheets/sheet1.xml")
+	megabyte := make([]byte, 1<<20)
+	for range megabyteCount {
+		_, _ = sheet.Write(megabyte)
+	}
+	_ = archive.Close()
+	return content.Bytes()
 }
 
 // SendImport posts CSV or XLSX content. query is the kind and any further options, such as "batches&weekYear=2028".

@@ -1,7 +1,6 @@
 package httpserver_test
 
 import (
-	"archive/zip"
 	"bytes"
 	"net/http"
 	"runtime"
@@ -17,21 +16,6 @@ import (
 )
 
 const memoryCapMiB = 256
-
-// buildZipBomb returns a workbook of 300 KB that unpacks to 300 MB.
-func buildZipBomb(t *testing.T) []byte {
-	var content bytes.Buffer
-	archive := zip.NewWriter(&content)
-	sheet, err := archive.Create("xl/worksheets/sheet1.xml")
-	require.NoError(t, err)
-	megabyte := make([]byte, 1<<20)
-	for range 300 {
-		_, err = sheet.Write(megabyte)
-		require.NoError(t, err)
-	}
-	require.NoError(t, archive.Close())
-	return content.Bytes()
-}
 
 func TestInputPastEachLimitIsRefusedUnderAMemoryCap(t *testing.T) {
 	if runtime.GOOS != "linux" {
@@ -60,7 +44,7 @@ func TestInputPastEachLimitIsRefusedUnderAMemoryCap(t *testing.T) {
 		{"photo pixels", http.MethodPost, "/media", apitest.BuildPhotoBody(uuid.New(), "crop", apitest.EncodePNG(10_000, 5_001)), "media.too_many_pixels"},
 		{"import size", http.MethodPost, importPath, apitest.BuildFileBody("a.csv", make([]byte, 10<<20+1)), "common.body_too_large"},
 		{"import rows", http.MethodPost, importPath, apitest.BuildFileBody("a.csv", bytes.Repeat([]byte("a,1\n"), 2_000_000)), "transfer.too_many_rows"},
-		{"unpacked size", http.MethodPost, importPath, apitest.BuildFileBody("a.xlsx", buildZipBomb(t)), "transfer.unpacks_too_large"},
+		{"unpacked size", http.MethodPost, importPath, apitest.BuildFileBody("a.xlsx", apitest.BuildZipBomb(300)), "transfer.unpacks_too_large"},
 		{"page", http.MethodGet, "/batches?limit=201", nil, "common.too_high"},
 		{"sync page", http.MethodGet, "/batch-sync?limit=2001", nil, "common.too_high"},
 		{"weeks", http.MethodGet, "/availability/" + batch.ProductID.String() + "?fromWeek=2027-W01&toWeek=2999-W01", nil, "common.too_high"},

@@ -1,7 +1,6 @@
 package importer_test
 
 import (
-	"archive/zip"
 	"bytes"
 	"fmt"
 	"net/http"
@@ -52,18 +51,8 @@ func TestTooManyColumnsAreRefused(t *testing.T) {
 
 func TestWorkbookThatUnpacksFarBeyondItsSizeIsRefused(t *testing.T) {
 	t.Parallel()
-	var content bytes.Buffer
-	archive := zip.NewWriter(&content)
-	sheet, err := archive.Create("xl/worksheets/sheet1.xml")
-	require.NoError(t, err)
-	megabyte := make([]byte, 1<<20)
-	for range 101 {
-		_, err = sheet.Write(megabyte)
-		require.NoError(t, err)
-	}
-	require.NoError(t, archive.Close())
 
-	assert.Equal(t, "transfer.unpacks_too_large", createOrganization(t).SendImport("batches", content.String()).ProblemCode())
+	assert.Equal(t, "transfer.unpacks_too_large", createOrganization(t).SendImport("batches", string(apitest.BuildZipBomb(101))).ProblemCode())
 }
 
 func TestWorkbookThatRepeatsOneLongTextIsRefused(t *testing.T) {
