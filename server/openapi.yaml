@@ -963,6 +963,45 @@ components:
         - clientId
         - reason
       type: object
+    BatchSummary:
+      additionalProperties: false
+      properties:
+        allocatedQty:
+          description: Plants assigned to commitments.
+          format: int64
+          type: integer
+        code:
+          type: string
+        id:
+          format: uuid
+          type: string
+        locationId:
+          format: uuid
+          type: string
+        photoKey:
+          description: The latest photo.
+          type: string
+        productId:
+          format: uuid
+          type: string
+        quantity:
+          format: int64
+          type: integer
+        readyWeek:
+          pattern: ^2\d{3}-W\d{2}$
+          type: string
+        stage:
+          description: The id of a growth stage.
+          format: uuid
+          type: string
+      required:
+        - id
+        - productId
+        - code
+        - quantity
+        - locationId
+        - stage
+      type: object
     BatchSyncPage:
       additionalProperties: false
       properties:
@@ -4375,12 +4414,12 @@ components:
       required:
         - items
       type: object
-    PageBatch:
+    PageBatchEvent:
       additionalProperties: false
       properties:
         items:
           items:
-            $ref: "#/components/schemas/Batch"
+            $ref: "#/components/schemas/BatchEvent"
           type: array
         nextCursor:
           description: Absent on the last page.
@@ -4388,12 +4427,12 @@ components:
       required:
         - items
       type: object
-    PageBatchEvent:
+    PageBatchSummary:
       additionalProperties: false
       properties:
         items:
           items:
-            $ref: "#/components/schemas/BatchEvent"
+            $ref: "#/components/schemas/BatchSummary"
           type: array
         nextCursor:
           description: Absent on the last page.
@@ -8315,7 +8354,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/PageBatch"
+                $ref: "#/components/schemas/PageBatchSummary"
           description: OK
         default:
           content:

@@ -16,7 +16,7 @@ import {
   useToday,
 } from '@/components/common';
 import { PhotoThumbnail } from '@/components/media';
-import type { Batch } from '@/services/api';
+import type { BatchSummary } from '@/services/api';
 import { getWeekOfDate } from '@/utils/dates';
 import { joinParts } from '@/utils/text';
 
@@ -30,12 +30,18 @@ export function ProductPicture({ productId, size = 40 }: { productId: string | u
 }
 
 /** The batch's latest photo, or its product's picture. */
-export function BatchPicture({ batch, size = 52 }: { batch: Pick<Batch, 'productId' | 'photoKey'>; size?: number }) {
+export function BatchPicture({
+  batch,
+  size = 52,
+}: {
+  batch: Pick<BatchSummary, 'productId' | 'photoKey'>;
+  size?: number;
+}) {
   const picture = <ProductPicture productId={batch.productId} size={size} />;
   return batch.photoKey ? <PhotoThumbnail isRound photoKey={batch.photoKey} size={size} fallback={picture} /> : picture;
 }
 
-function useStatusText({ allocatedQty, readyWeek }: Batch): string | undefined {
+function useStatusText({ allocatedQty, readyWeek }: BatchSummary): string | undefined {
   const { t } = useTranslation();
   const { formatWeekNumber } = useFormat();
   const currentWeek = getWeekOfDate(useToday());
@@ -45,7 +51,7 @@ function useStatusText({ allocatedQty, readyWeek }: Batch): string | undefined {
 }
 
 interface BatchCardProps {
-  batch: Batch;
+  batch: BatchSummary;
   onPress?: () => void;
   /** Shown under the batch, inside the card. */
   children?: ReactNode;

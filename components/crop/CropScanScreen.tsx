@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FormSheet, requiredText, ScannerScreen, TextField, useForm, yup } from '@/components/common';
-import type { Batch } from '@/services/api';
+import type { BatchSummary } from '@/services/api';
 
 import { BatchChoiceSheet } from './ScanSheet';
 import { useResolveScan } from './useResolveScan';
@@ -52,11 +52,11 @@ export function CropScanScreen() {
   const navigation = useNavigation();
   const resolveScan = useResolveScan();
   const [isTyping, setIsTyping] = useState(false);
-  const [choices, setChoices] = useState<Batch[]>();
+  const [choices, setChoices] = useState<BatchSummary[]>();
   // A new key unlocks the scanner after a choice was dismissed.
   const [attemptNumber, setAttemptNumber] = useState(1);
 
-  function openBatch({ id }: Batch) {
+  function openBatch({ id }: BatchSummary) {
     setChoices(undefined);
     navigation.dispatch(StackActions.replace('BatchDetail', { batchId: id }));
   }

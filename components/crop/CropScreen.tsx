@@ -49,6 +49,7 @@ export function CropScreen() {
   const emptySearch = batchPages.usePages({ ...filter, q, status: 'empty' }, { skip: !showsEmpty });
   const search = showsEmpty ? emptySearch : activeSearch;
   const batches = search.currentData;
+  const activeBatches = activeSearch.currentData;
 
   const hasActiveBatches = !showsEmpty && Boolean(batches?.length);
   const hasFilter = showsEmpty || Object.values(filter).some(Boolean);
@@ -156,7 +157,7 @@ export function CropScreen() {
           <BatchCard batch={batch} onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })} />
         )}
       />
-      {isPrinting && <BatchLabelSheet batches={batches} onClose={() => setIsPrinting(false)} />}
+      {isPrinting && <BatchLabelSheet batches={activeBatches} onClose={() => setIsPrinting(false)} />}
       {isMenuOpen && (
         <MenuSheet
           title={countTitle}
@@ -171,7 +172,9 @@ export function CropScreen() {
                 label: t('crop.createReviewList'),
                 icon: 'clipboard-check-outline',
                 onPress: () =>
-                  navigation.navigate('ReviewListForm', { batchIds: listStoredBatches(batches).map(({ id }) => id) }),
+                  navigation.navigate('ReviewListForm', {
+                    batchIds: listStoredBatches(activeBatches).map(({ id }) => id),
+                  }),
               },
             {
               label: t('crop.locations.title'),

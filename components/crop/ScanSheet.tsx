@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
 import { Button, ListRow, Notice, Sheet, Text, useCameraPermission, useFormat, useServices } from '@/components/common';
-import type { Batch } from '@/services/api';
+import type { BatchSummary } from '@/services/api';
 
 import { BatchPicture } from './BatchCard';
 import { useLocations, useProducts } from './directory';
 import { useResolveScan, type ScanResult } from './useResolveScan';
 
 interface BatchChoiceSheetProps {
-  batches: Batch[];
-  onChoose: (batch: Batch) => void;
+  batches: BatchSummary[];
+  onChoose: (batch: BatchSummary) => void;
   onClose: () => void;
 }
 

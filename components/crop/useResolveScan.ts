@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { translateError } from '@/i18n';
-import { api, getProblem, type Batch, type Location } from '@/services/api';
+import { api, getProblem, type Batch, type BatchSummary, type Location } from '@/services/api';
 import { useAppDispatch, useIsOnline, useProfile } from '@/store';
 import { normalizeSearchText } from '@/utils/text';
 
@@ -11,10 +11,10 @@ import { PENDING_UPDATED_AT } from './events/outboxKinds';
 import { parseLabelPayload } from './labelCodes';
 
 /** `batches` has more than one when the label's plants now stand in several locations. */
-export type ScanResult = { batches: Batch[] } | { location: Location } | { refusal: string };
+export type ScanResult = { batches: BatchSummary[] } | { location: Location } | { refusal: string };
 
 /** Plants that were split off may still carry the parent's label. */
-function listLabelledBatches(labelled: Batch, activeBatches: readonly Batch[]): Batch[] {
+function listLabelledBatches(labelled: BatchSummary, activeBatches: readonly Batch[]): BatchSummary[] {
   const descendants = activeBatches.filter(
     ({ productId, ancestorIds }) => productId === labelled.productId && ancestorIds?.includes(labelled.id),
   );
@@ -39,7 +39,7 @@ export function useResolveScan(): (text: string) => Promise<ScanResult> {
     return catalogue.getBatch(batch.ancestorIds?.findLast((id) => catalogue.getStoredBatch(id))) ?? batch;
   }
 
-  async function fetchBatch(batchId: string | undefined, code: string): Promise<Batch | undefined> {
+  async function fetchBatch(batchId: string | undefined, code: string): Promise<BatchSummary | undefined> {
     const options = { subscribe: false, forceRefetch: true };
     if (batchId) return (await dispatch(api.endpoints.getBatch.initiate({ batchId }, options)).unwrap()).batch;
     return (await dispatch(api.endpoints.searchBatches.initiate({ code, status: 'all' }, options)).unwrap()).items[0];

@@ -1,4 +1,4 @@
-import type { ActivityType, Assignment, Batch, Crew, Location, Product } from '@/services/api';
+import type { ActivityType, Assignment, BatchSummary, Crew, Location, Product } from '@/services/api';
 import { addDays, countDaysBetween, getStartOfWeek, moment } from '@/utils/dates';
 
 import type { ApiClient } from '../apiClient';
@@ -29,7 +29,7 @@ const safetyTitles: Record<string, string> = {
 interface PlanningDemo extends Demo {
   activityTypes: ActivityType[];
   crews: Crew[];
-  batches: Batch[];
+  batches: BatchSummary[];
   products: Product[];
   locations: Location[];
   /** Today's distance from this week's Monday. */
@@ -56,7 +56,7 @@ function createCrews({ admin, people }: Demo): Promise<Crew[]> {
   );
 }
 
-function findBatch(demo: PlanningDemo, areaName: AreaName, job: DemoJob, dayOffset: number): Batch | undefined {
+function findBatch(demo: PlanningDemo, areaName: AreaName, job: DemoJob, dayOffset: number): BatchSummary | undefined {
   const { batches, products, locations, areaIds } = demo;
   if (job === pottingJob) return batches.find(({ code }) => code === FEATURED_BATCH_CODE);
   if (job.locationCode || !job.targetQty) return undefined;

@@ -2140,7 +2140,7 @@ export type SyncBatchesApiArg = {
   cursor?: string;
   limit?: number;
 };
-export type SearchBatchesApiResponse = /** status 200 OK */ PageBatch;
+export type SearchBatchesApiResponse = /** status 200 OK */ PageBatchSummary;
 export type SearchBatchesApiArg = {
   /** Words that must all occur in searchText. */
   q?: string;
@@ -3599,8 +3599,22 @@ export type BatchSyncPage = {
   isReset: boolean;
   items: Batch[];
 };
-export type PageBatch = {
-  items: Batch[];
+export type BatchSummary = {
+  /** Plants assigned to commitments. */
+  allocatedQty?: number;
+  code: string;
+  id: string;
+  locationId: string;
+  /** The latest photo. */
+  photoKey?: string;
+  productId: string;
+  quantity: number;
+  readyWeek?: string;
+  /** The id of a growth stage. */
+  stage: string;
+};
+export type PageBatchSummary = {
+  items: BatchSummary[];
   /** Absent on the last page. */
   nextCursor?: string;
 };

@@ -3,16 +3,13 @@ package crop
 import (
 	"context"
 	"slices"
-	"strings"
 	"time"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"growbench/server/internal/access"
 	"growbench/server/internal/apperror"
-	"growbench/server/internal/calendar"
 	"growbench/server/internal/database"
 )
 
@@ -21,23 +18,7 @@ const (
 		EXISTS (SELECT FROM batch_events AS reversals WHERE reversals.reversed_event_id = batch_events.id) AS is_reversed`
 	maxRelatedBatches = 200
 	maxChartPoints    = 100
-	// A shorter search word matches only the start of a word, so that the 4 of "tunnel 4" does not find B-2416.
-	minInfixLength = 3
 )
-
-var likeEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
-
-// BatchFilter selects batches. Empty fields match everything.
-type BatchFilter struct {
-	Query      string        `query:"q" maxLength:"200" doc:"Words that must all occur in searchText."`
-	Code       string        `query:"code" maxLength:"200" doc:"An exact code, such as a scanned barcode."`
-	ProductID  uuid.UUID     `query:"productId"`
-	LocationID uuid.UUID     `query:"locationId"`
-	Stage      uuid.UUID     `query:"stage"`
-	SownFrom   calendar.Date `query:"sownFrom"`
-	SownTo     calendar.Date `query:"sownTo"`
-	Status     string        `query:"status" enum:"active,empty,all" default:"active"`
-}
 
 // QuantityPoint is a batch's quantity after one change.
 type QuantityPoint struct {
@@ -61,58 +42,6 @@ type BatchChanges struct {
 
 func (s *Service) selectEvents(ctx context.Context, orgID uuid.UUID) *gorm.DB {
 	return s.db.Use(ctx).Table("batch_events").Select(eventColumns).Where("org_id = ?", orgID)
-}
-
-// Apply adds the filter's conditions to a query on the batches table.
-func (f BatchFilter) Apply(query *gorm.DB) *gorm.DB {
-	for word := range strings.FieldsSeq(buildSearchText(f.Query)) {
-		pattern := likeEscaper.Replace(word) + "%"
-		if utf8.RuneCountInString(word) < minInfixLength {
-			query = query.Where("' ' || batches.search_text LIKE ?", "% "+pattern)
-		} else {
-			query = query.Where("batches.search_text LIKE ?", "%"+pattern)
-		}
-	}
-	for _, condition := range []struct {
-		isSet bool
-		sql   string
-		value any
-	}{
-		{f.Code != "", "batches.normalized_code = ?", NormalizeSearchText(strings.TrimSpace(f.Code))},
-		{f.ProductID != uuid.Nil, "batches.product_id = ?", f.ProductID},
-		{f.LocationID != uuid.Nil, "batches.location_id = ?", f.LocationID},
-		{f.Stage != uuid.Nil, "batches.stage = ?", f.Stage},
-		{f.SownFrom != "", "batches.sown_on >= ?", f.SownFrom},
-		{f.SownTo != "", "batches.sown_on <= ?", f.SownTo},
-	} {
-		if condition.isSet {
-			query = query.Where(condition.sql, condition.value)
-		}
-	}
-	switch f.Status {
-	case "all":
-		return query
-	case "empty":
-		return query.Where("batches.quantity = 0")
-	default:
-		return query.Where("batches.quantity > 0")
-	}
-}
-
-// SearchBatches returns a page of the matching batches, by code.
-func (s *Service) SearchBatches(ctx context.Context, actor *access.Principal, filter BatchFilter, page database.PageRequest) (database.Page[Batch], error) {
-	query := filter.Apply(s.selectBatches(ctx, actor.OrgID))
-	var lastCode string
-	if hasCursor, err := page.DecodeCursor(&lastCode); err != nil {
-		return database.Page[Batch]{}, err
-	} else if hasCursor {
-		query = query.Where("normalized_code > ?", lastCode)
-	}
-	batches, err := findBatches(query.Order("normalized_code"), page.Limit+1)
-	if err != nil {
-		return database.Page[Batch]{}, err
-	}
-	return database.NewPage(page, batches, func(batch Batch) string { return batch.NormalizedCode })
 }
 
 // GetBatchDetail returns a batch with its relatives and the points of its quantity chart.

@@ -10,10 +10,11 @@ import (
 	"growbench/server/internal/database"
 )
 
+const allocatedQtyColumn = "(SELECT coalesce(sum(qty), 0) FROM allocations WHERE batch_id = batches.id) AS allocated_qty"
+
 // batchColumns and listScanTargets must stay in the same order.
 const batchColumns = `id, org_id, product_id, code, normalized_code, quantity, location_id, stage, sown_on, potted_on, ready_week, ancestor_ids,
-	photo_key, search_text, updated_at, last_event_id, revision,
-	(SELECT coalesce(sum(qty), 0) FROM allocations WHERE batch_id = batches.id) AS allocated_qty`
+	photo_key, search_text, updated_at, last_event_id, revision, ` + allocatedQtyColumn
 
 func (b *Batch) listScanTargets() []any {
 	return []any{

@@ -45,8 +45,15 @@ func (f fixture) sendReversal(eventID uuid.UUID) apitest.Response {
 	return f.Admin.Post("/batch-events/"+eventID.String()+"/reversal", body{"clientId": uuid.New(), "reason": "Mistake"})
 }
 
-func (f fixture) searchCodes(query string) []string {
-	return listCodes(apitest.Decode[database.Page[crop.Batch]](f.worker.Get("/batches?" + query)).Items)
+func (f fixture) searchBatches(query string) database.Page[crop.BatchSummary] {
+	return apitest.Decode[database.Page[crop.BatchSummary]](f.worker.Get("/batches?" + query))
+}
+
+func (f fixture) searchCodes(query string) (codes []string) {
+	for _, batch := range f.searchBatches(query).Items {
+		codes = append(codes, batch.Code)
+	}
+	return codes
 }
 
 func (f fixture) getForecastQty(productID uuid.UUID) int {

@@ -101,7 +101,7 @@ func (s *Service) registerBatchReads(router *endpoint.Router) {
 		func(ctx context.Context, actor *access.Principal, input *struct {
 			BatchFilter
 			database.PageRequest
-		}) (database.Page[Batch], error) {
+		}) (database.Page[BatchSummary], error) {
 			return s.SearchBatches(ctx, actor, input.BatchFilter, input.PageRequest)
 		})
 	// It has no tag because the app keeps its pages in the batch catalogue, outside the query cache.
