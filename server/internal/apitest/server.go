@@ -93,6 +93,16 @@ func (s *Server) WaitForMail() mail.Message {
 	return receive(s.t, s.SentMail, "a mail")
 }
 
+// WaitForBlockedQuery returns once a statement on the server's database waits for a lock.
+func (s *Server) WaitForBlockedQuery() {
+	s.t.Helper()
+	require.Eventually(s.t, func() bool {
+		var blockedCount int64
+		err := s.DB.Use(s.t.Context()).Table("pg_stat_activity").Where("datname = current_database() AND wait_event_type = 'Lock'").Count(&blockedCount).Error
+		return err == nil && blockedCount > 0
+	}, WaitTimeout, 10*time.Millisecond, "no statement waited for a lock")
+}
+
 func receive[Value any](t testing.TB, channel <-chan Value, description string) (value Value) {
 	t.Helper()
 	select {
@@ -116,7 +126,7 @@ func startServer(t testing.TB, redis *miniredis.Miniredis, now *atomic.Pointer[t
 	dependencies.Clock = func(context.Context) time.Time { return server.Now() }
 	dependencies.PasswordHashCost = bcrypt.MinCost
 	server.Server = httpserver.New(dependencies)
-	server.routes = listRoutes(server.Router.API.OpenAPI())
+	server.routes = listRoutes(server.Router.BuildOpenAPI())
 
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)

@@ -39,6 +39,14 @@ type Router struct {
 	API          huma.API
 	clock        calendar.Clock
 	authenticate Authenticator
+	results      []operationResult
+}
+
+// operationResult is a response body whose schema BuildOpenAPI fills in.
+type operationResult struct {
+	operationID string
+	bodyType    reflect.Type
+	mediaType   *huma.MediaType
 }
 
 // Operation describes one route.
@@ -66,7 +74,7 @@ type File struct {
 
 type principalKey struct{}
 
-type response[Result any] struct{ Body Result }
+type response struct{ Body any }
 
 // uuidSchema describes uuid.UUID, which Huma would take for any string.
 type uuidSchema string
@@ -112,6 +120,9 @@ func (r *Router) Authorize(ctx context.Context, header string, permission access
 // A handler that loses a deadlock has been rolled back, and runs once more.
 func Register[Input, Result any](router *Router, operation Operation, handle func(context.Context, *access.Principal, *Input) (Result, error)) {
 	description := Describe(operation)
+	result := operationResult{operationID: operation.ID, bodyType: reflect.TypeFor[Result](), mediaType: &huma.MediaType{}}
+	router.results = append(router.results, result)
+	description.Responses = map[string]*huma.Response{"200": {Content: map[string]*huma.MediaType{"application/json": result.mediaType}}}
 	description.Middlewares = huma.Middlewares{func(request huma.Context, next func(huma.Context)) {
 		principal, err := router.Authorize(request.Context(), request.Header("Authorization"), operation.Permission)
 		if err != nil {
@@ -121,7 +132,7 @@ func Register[Input, Result any](router *Router, operation Operation, handle fun
 		}
 		next(huma.WithValue(request, principalKey{}, principal))
 	}}
-	huma.Register(router.API, description, func(ctx context.Context, input *Input) (*response[Result], error) {
+	huma.Register(router.API, description, func(ctx context.Context, input *Input) (*response, error) {
 		principal := ctx.Value(principalKey{}).(*access.Principal)
 		result, err := handle(ctx, principal, input)
 		if database.IsDeadlock(err) {
@@ -130,8 +141,18 @@ func Register[Input, Result any](router *Router, operation Operation, handle fun
 		if err != nil {
 			return nil, apperror.Convert(err)
 		}
-		return &response[Result]{Body: result}, nil
+		return &response{Body: result}, nil
 	})
+}
+
+// BuildOpenAPI adds the response schemas to the description and returns it.
+// Serving does not need them, and they would be a third of the heap that every garbage collection scans.
+func (r *Router) BuildOpenAPI() *huma.OpenAPI {
+	description := r.API.OpenAPI()
+	for _, result := range r.results {
+		result.mediaType.Schema = description.Components.Schemas.Schema(result.bodyType, true, result.operationID+"Response")
+	}
+	return description
 }
 
 // Describe returns the OpenAPI description of an operation. Plain Fiber routes add theirs to API.OpenAPI().
