@@ -106,7 +106,7 @@ func (s *Service) AcceptInvitation(ctx context.Context, actor *access.Principal,
 		if err != nil {
 			return err
 		}
-		if result.Token, err = s.signToken(actor.SessionID, member.ID); err != nil {
+		if result.Token, err = s.tokens.sign(actor.SessionID, member.ID); err != nil {
 			return err
 		}
 		return organization.LinkAccount(s.db.Use(ctx), member.ID, actor.AccountID)

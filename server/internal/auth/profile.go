@@ -50,7 +50,7 @@ func (s *Service) SelectOrganization(ctx context.Context, actor *access.Principa
 	if err := s.db.Use(ctx).Where("user_id = ? AND org_id = ? AND active", actor.AccountID, orgID).Take(&member).Error; err != nil {
 		return result, err
 	}
-	result.Token, err = s.signToken(actor.SessionID, member.ID)
+	result.Token, err = s.tokens.sign(actor.SessionID, member.ID)
 	return result, err
 }
 

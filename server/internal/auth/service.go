@@ -27,11 +27,12 @@ type Service struct {
 	organizations *organization.Service
 	enqueueMail   mail.Sender
 	settings      Settings
+	tokens        tokenSigner
 }
 
 // NewService creates the service.
 func NewService(db *database.DB, clock calendar.Clock, organizations *organization.Service, enqueueMail mail.Sender, settings Settings) *Service {
-	return &Service{db: db, clock: clock, organizations: organizations, enqueueMail: enqueueMail, settings: settings}
+	return &Service{db: db, clock: clock, organizations: organizations, enqueueMail: enqueueMail, settings: settings, tokens: newTokenSigner(settings.SessionSecret)}
 }
 
 // DeleteExpired removes expired sessions, authorization codes, reset tokens and attempt counters.

@@ -6,7 +6,6 @@ import (
 	"errors"
 	"time"
 
-	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -29,32 +28,19 @@ type session struct {
 	LastUsedAt time.Time
 }
 
-// sessionClaims name a session row. The member is in the token and not in the row,
-// so that a request in flight during an organization switch still reaches the organization it was made for.
-type sessionClaims struct {
-	jwt.RegisteredClaims
-	SessionID uuid.UUID `json:"sid"`
-	MemberID  uuid.UUID `json:"mid,omitzero"`
-}
-
 // CreateSession starts a session and returns its token. memberID is uuid.Nil until an organization is selected.
 func (s *Service) CreateSession(ctx context.Context, accountID, memberID uuid.UUID) (string, error) {
 	created := session{ID: uuid.New(), AccountID: accountID, LastUsedAt: s.clock(ctx)}
 	if err := s.db.Use(ctx).Create(&created).Error; err != nil {
 		return "", err
 	}
-	return s.signToken(created.ID, memberID)
-}
-
-func (s *Service) signToken(sessionID, memberID uuid.UUID) (string, error) {
-	return jwt.NewWithClaims(jwt.SigningMethodHS256, sessionClaims{SessionID: sessionID, MemberID: memberID}).SignedString([]byte(s.settings.SessionSecret))
+	return s.tokens.sign(created.ID, memberID)
 }
 
 // Authenticate resolves a token with one query, so that revocations and role changes apply to the next request.
 func (s *Service) Authenticate(ctx context.Context, token string) (*access.Principal, error) {
-	var claims sessionClaims
-	getKey := func(*jwt.Token) (any, error) { return []byte(s.settings.SessionSecret), nil }
-	if _, err := jwt.ParseWithClaims(token, &claims, getKey, jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name})); err != nil {
+	claims, err := s.tokens.verify(token)
+	if err != nil {
 		return nil, apperror.ErrUnauthenticated
 	}
 	principal := &access.Principal{Now: s.clock(ctx), SessionID: claims.SessionID, MemberID: claims.MemberID, Zone: time.UTC}

@@ -3,6 +3,7 @@ package auth_test
 import (
 	"context"
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -19,6 +20,17 @@ func TestSignOutRevokesTheToken(t *testing.T) {
 	worker.Delete("/me/session").RequireOK()
 
 	assert.Equal(t, http.StatusUnauthorized, worker.Get("/me").Status)
+}
+
+func TestVerifiedTokenWithAnotherSignatureIsRefused(t *testing.T) {
+	worker := createWorker(t)
+	worker.Get("/me").RequireOK()
+	parts, adminParts := strings.Split(worker.Token, "."), strings.Split(worker.Organization.Admin.Token, ".")
+
+	worker.Token = strings.Join([]string{parts[0], parts[1], adminParts[2]}, ".")
+
+	assert.Equal(t, http.StatusUnauthorized, worker.Get("/me").Status)
+	assert.Equal(t, http.StatusUnauthorized, worker.Get("/me").Status, "repeated request")
 }
 
 func TestSignOutClosesTheSocket(t *testing.T) {
