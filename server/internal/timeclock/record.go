@@ -145,11 +145,11 @@ func (s *Service) storeEvent(ctx context.Context, actor *access.Principal, event
 		// A live event follows the latest one even when that came from a clock that runs slightly ahead.
 		event.setAdjustedTime(state.latest.At)
 	}
-	return s.appendEvent(ctx, actor, event, state.latest)
+	return s.appendEvent(ctx, actor, event, state)
 }
 
-func (s *Service) appendEvent(ctx context.Context, actor *access.Principal, event *ClockEvent, latest ClockEvent) error {
-	shiftStart := event.At
+func (s *Service) appendEvent(ctx context.Context, actor *access.Principal, event *ClockEvent, state clockState) error {
+	latest, shiftStart := state.latest, event.At
 	switch {
 	case event.Kind == KindIn && latest.Kind == KindIn:
 		return ErrAlreadyClockedIn
@@ -158,15 +158,19 @@ func (s *Service) appendEvent(ctx context.Context, actor *access.Principal, even
 	case event.Kind == KindOut:
 		shiftStart = latest.At
 	}
-	if err := s.db.Use(ctx).Create(event).Error; err != nil {
+	if err := insertEvent(s.db.Use(ctx), event); err != nil {
 		return err
 	}
-	return s.notifyListener(ctx, actor, event.MemberID, calendar.DateOf(shiftStart, actor.Zone))
+	workDate := calendar.DateOf(shiftStart, actor.Zone)
+	if state.unapprovedWeekStart != nil && *state.unapprovedWeekStart == workDate.StartOfWeek(actor.WeekStartsOn) {
+		return nil
+	}
+	return s.notifyListener(ctx, actor, event.MemberID, workDate)
 }
 
 func (s *Service) insertEarlierEvent(ctx context.Context, actor *access.Principal, event *ClockEvent) error {
 	query := s.db.Use(ctx)
-	_, err := s.rewriteHistory(ctx, actor, event.MemberID, []time.Time{event.At}, func() error { return query.Create(event).Error })
+	_, err := s.rewriteHistory(ctx, actor, event.MemberID, []time.Time{event.At}, func() error { return insertEvent(query, event) })
 	if err != nil {
 		return err
 	}
@@ -174,20 +178,30 @@ func (s *Service) insertEarlierEvent(ctx context.Context, actor *access.Principa
 	return err
 }
 
+// insertEvent stores an event that no correction has touched. Create, which binds every column, adds 8% to a request.
+func insertEvent(query *gorm.DB, event *ClockEvent) error {
+	return query.Exec(`INSERT INTO clock_events (id, org_id, member_id, kind, at, raw_at, received_at, site_id, manual, flags, entered_by, reason, void_reason)
+		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, '', '')`,
+		event.ID, event.OrgID, event.MemberID, event.Kind, event.At, event.RawAt, event.ReceivedAt, event.SiteID, event.Manual, event.Flags, event.EnteredBy).Error
+}
+
 // clockState is what a new event is judged by.
 type clockState struct {
 	isDuplicate bool
 	// latest has the kind and time of the member's latest event, or zero values.
 	latest ClockEvent
+	// unapprovedWeekStart is the week of the member's latest timesheet, or nil when that is approved or there is none.
+	// An approval takes the same lock on the member, so it holds until the transaction ends.
+	unapprovedWeekStart *calendar.Date
 	// site has an empty secret when the organization has no such site.
 	site organization.Site
 }
 
 func lockClockState(query *gorm.DB, event ClockEvent, siteID uuid.UUID) (state clockState, err error) {
 	var latestAt *time.Time
-	err = query.Raw(`SELECT is_duplicate, coalesce(latest_kind, ''), latest_at, coalesce(qr_secret, ''), archived_at
+	err = query.Raw(`SELECT is_duplicate, coalesce(latest_kind, ''), latest_at, unapproved_week_start, coalesce(qr_secret, ''), archived_at
 		FROM lock_clock_state(?, ?) LEFT JOIN sites ON org_id = ? AND id = ?`, event.MemberID, event.ID, event.OrgID, siteID).
-		Row().Scan(&state.isDuplicate, &state.latest.Kind, &latestAt, &state.site.QRSecret, &state.site.ArchivedAt)
+		Row().Scan(&state.isDuplicate, &state.latest.Kind, &latestAt, &state.unapprovedWeekStart, &state.site.QRSecret, &state.site.ArchivedAt)
 	if latestAt != nil {
 		state.latest.At = latestAt.UTC()
 	}

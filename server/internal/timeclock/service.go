@@ -21,6 +21,7 @@ const boardPublishDelay = 500 * time.Millisecond
 
 // ChangeListener runs once per write, in its transaction and under the lock on the member's row, after the events are stored.
 // workDates holds each date whose shifts changed, ascending and without repeats.
+// It is skipped for an event appended to a week whose timesheet exists and is not approved, which needs no update.
 type ChangeListener func(ctx context.Context, actor *access.Principal, memberID uuid.UUID, workDates []calendar.Date) error
 
 // Service implements the package's use cases.

@@ -1,6 +1,7 @@
 package timesheet_test
 
 import (
+	"context"
 	"net/http"
 	"testing"
 
@@ -150,6 +151,47 @@ func TestEventInAnApprovedWeekReturnsItToSubmitted(t *testing.T) {
 	assert.Equal(t, []timesheet.Issue{timesheet.Changed}, detail.Timesheet.Issues)
 	assert.Equal(t, []string{"changed", "approved"}, []string{detail.History[0].Kind, detail.History[1].Kind})
 	assert.Equal(t, 120, f.getToilMin())
+}
+
+func TestEventInAnApprovedWeekReturnsItWhileALaterSheetIsOpen(t *testing.T) {
+	f := newFixture(t)
+	f.worker.RecordWeek(firstWeek, 2400)
+	f.supervisor.ApproveTimesheet(f.worker, firstWeek).RequireOK()
+	f.endFirstWeek()
+	f.worker.ReportTime(secondWeek)
+
+	f.worker.RecordShift("2027-02-06 08:00", "2027-02-06 09:00")
+
+	assert.Equal(t, timesheet.Submitted, f.worker.GetTimesheet(firstWeek).Status)
+}
+
+func TestEventThatWaitsForAnApprovalReturnsTheWeekToSubmitted(t *testing.T) {
+	f := newFixture(t)
+	f.worker.RecordWeek(firstWeek, 2400)
+	f.setLocalTime("2027-02-06 08:00")
+	responses := make(chan apitest.Response, 1)
+
+	err := f.Server.DB.Transact(t.Context(), func(ctx context.Context) error {
+		transaction := f.Server.DB.Use(ctx)
+		require.NoError(t, transaction.Exec("SELECT FROM members WHERE id = ? FOR NO KEY UPDATE", f.worker.ID).Error)
+		go func() { responses <- f.worker.SendClockEvent(timeclock.KindIn) }()
+		f.Server.WaitForBlockedQuery()
+		return transaction.Exec("UPDATE timesheets SET status = 'approved', approved_min = 2400 WHERE member_id = ?", f.worker.ID).Error
+	})
+
+	require.NoError(t, err)
+	(<-responses).RequireOK()
+	assert.Equal(t, timesheet.Submitted, f.worker.GetTimesheet(firstWeek).Status)
+}
+
+func TestFirstEventOfAWeekCreatesItsSheetWhileTheLastIsOpen(t *testing.T) {
+	f := newFixture(t)
+	f.worker.RecordWeek(firstWeek, 2400)
+
+	f.worker.RecordShift("2027-02-08 07:00", "2027-02-08 15:00")
+
+	f.setLocalTime("2027-02-15 09:00")
+	assert.Len(t, f.listApprovals(), 2)
 }
 
 func TestEventInTheNextWeekLeavesAnApprovedWeekAlone(t *testing.T) {
