@@ -72,7 +72,7 @@ func (db *DB) Use(ctx context.Context) *gorm.DB {
 	if transaction, isInTransaction := ctx.Value(transactionKey{}).(*gorm.DB); isInTransaction {
 		return transaction
 	}
-	return db.pool.WithContext(ctx)
+	return db.pool.Session(&gorm.Session{Context: ctx, NewDB: true})
 }
 
 // Transact runs work in a transaction. Inside another Transact call it joins the outer transaction.
@@ -80,7 +80,7 @@ func (db *DB) Transact(ctx context.Context, work func(ctx context.Context) error
 	if ctx.Value(transactionKey{}) != nil {
 		return work(ctx)
 	}
-	return db.pool.WithContext(ctx).Transaction(func(transaction *gorm.DB) error {
+	return db.Use(ctx).Transaction(func(transaction *gorm.DB) error {
 		return work(context.WithValue(ctx, transactionKey{}, transaction))
 	})
 }

@@ -60,21 +60,28 @@ func RequireAll(query *gorm.DB, table string, orgID uuid.UUID, ids UUIDArray) er
 // ScanRows reads up to maxRowCount rows into the pointers that listTargets returns for a record.
 // It is for hot queries with many rows, where the reflection of GORM's Find costs more than the query.
 func ScanRows[Record any](query *gorm.DB, maxRowCount int, listTargets func(*Record) []any) ([]Record, error) {
-	rows, err := query.Limit(maxRowCount).Rows()
-	if err != nil {
-		return nil, err
-	}
-	defer rows.Close()
 	records := make([]Record, 0, maxRowCount)
 	var record, zero Record
-	targets := listTargets(&record)
-	for ; rows.Next(); record = zero {
-		if err := rows.Scan(targets...); err != nil {
-			return nil, err
-		}
-		records = append(records, record)
+	err := ScanEachRow(query.Limit(maxRowCount), listTargets(&record), func() {
+		records, record = append(records, record), zero
+	})
+	return records, err
+}
+
+// ScanEachRow reads each row of query into targets, and then calls handleRow.
+func ScanEachRow(query *gorm.DB, targets []any, handleRow func()) error {
+	rows, err := query.Rows()
+	if err != nil {
+		return err
 	}
-	return records, rows.Err()
+	defer rows.Close()
+	for rows.Next() {
+		if err := rows.Scan(targets...); err != nil {
+			return err
+		}
+		handleRow()
+	}
+	return rows.Err()
 }
 
 // IsDeadlock reports whether PostgreSQL rolled the transaction back to end a deadlock.

@@ -11,10 +11,12 @@ import (
 	"growbench/server/internal/database"
 )
 
-// positionsSQL returns every input of CalculateAvailability, and at least one row for each product.
+// totalColumns and positionTotal.listScanTargets must stay in the same order.
+const totalColumns = "coalesce(totals.source, ''), coalesce(totals.week, ''), coalesce(totals.ready_week, ''), coalesce(totals.qty, 0)"
+
+// totalsSQL yields every input of CalculateAvailability, and at least one row for each product.
 // The condition on products.id is appended to it.
-const positionsSQL = `
-SELECT products.id, coalesce(totals.source, ''), coalesce(totals.week, ''), coalesce(totals.ready_week, ''), coalesce(totals.qty, 0)
+const totalsSQL = `
 FROM products LEFT JOIN LATERAL (
 	SELECT 'batch' AS source, ready_week AS week, NULL::text COLLATE "C" AS ready_week, sum(quantity) AS qty
 	FROM batches WHERE product_id = products.id AND quantity > 0 AND ready_week IS NOT NULL GROUP BY batches.ready_week
@@ -31,50 +33,56 @@ FROM products LEFT JOIN LATERAL (
 ) totals ON true
 WHERE products.org_id = ? AND `
 
+// positionTotal is one row of totalsSQL. Its source is "batch", "forecast" or a commitment type.
+type positionTotal struct {
+	source, week, readyWeek string
+	qty                     int
+}
+
+func (t *positionTotal) listScanTargets() []any {
+	return []any{&t.source, &t.week, &t.readyWeek, &t.qty}
+}
+
 // loadPosition loads one product's position in one statement.
 func (s *Service) loadPosition(ctx context.Context, actor *access.Principal, productID uuid.UUID) (Position, error) {
-	positions, err := s.queryPositions(ctx, actor, "products.id = ?", productID)
-	if err == nil && len(positions) == 0 {
+	query := s.db.Use(ctx).Raw("SELECT "+totalColumns+totalsSQL+"products.id = ?", actor.Today().Week(), actor.OrgID, productID)
+	var position Position
+	var total positionTotal
+	err := database.ScanEachRow(query, total.listScanTargets(), func() { position.add(total) })
+	if err == nil && position.Totals == nil {
 		err = apperror.ErrNotFound
 	}
-	return positions[productID], err
+	return position, err
 }
 
 func (s *Service) loadPositions(ctx context.Context, actor *access.Principal, productIDs database.UUIDArray) (map[uuid.UUID]Position, error) {
-	return s.queryPositions(ctx, actor, "products.id = ANY(?)", productIDs)
-}
-
-func (s *Service) queryPositions(ctx context.Context, actor *access.Principal, condition string, argument any) (map[uuid.UUID]Position, error) {
-	rows, err := s.db.Use(ctx).Raw(positionsSQL+condition, actor.Today().Week(), actor.OrgID, argument).Rows()
-	if err != nil {
-		return nil, err
-	}
-	defer rows.Close()
+	query := s.db.Use(ctx).Raw("SELECT "+totalColumns+", products.id"+totalsSQL+"products.id = ANY(?)", actor.Today().Week(), actor.OrgID, productIDs)
 	positions := map[uuid.UUID]Position{}
 	var productID uuid.UUID
-	var source, week, readyWeek string
-	var qty int
-	for rows.Next() {
-		if err := rows.Scan(&productID, &source, &week, &readyWeek, &qty); err != nil {
-			return nil, err
-		}
-		position, exists := positions[productID]
-		if !exists {
-			position.Totals = map[calendar.Week]WeekTotals{}
-		}
-		switch {
-		case source == "batch":
-			position.AddTotals(calendar.Week(week), WeekTotals{Ready: qty})
-		case source == "forecast":
-			position.AddTotals(calendar.Week(week), WeekTotals{Forecast: qty})
-		case readyWeek != "":
-			position.Allocations = append(position.Allocations, AllocationTotal{calendar.Week(readyWeek), calendar.Week(week), CommitmentType(source), qty})
-		default:
-			position.addDemand(calendar.Week(week), CommitmentType(source), qty)
-		}
+	var total positionTotal
+	err := database.ScanEachRow(query, append(total.listScanTargets(), &productID), func() {
+		position := positions[productID]
+		position.add(total)
 		positions[productID] = position
+	})
+	return positions, err
+}
+
+func (p *Position) add(total positionTotal) {
+	if p.Totals == nil {
+		p.Totals = map[calendar.Week]WeekTotals{}
 	}
-	return positions, rows.Err()
+	week := calendar.Week(total.week)
+	switch {
+	case total.source == "batch":
+		p.AddTotals(week, WeekTotals{Ready: total.qty})
+	case total.source == "forecast":
+		p.AddTotals(week, WeekTotals{Forecast: total.qty})
+	case total.readyWeek != "":
+		p.Allocations = append(p.Allocations, AllocationTotal{calendar.Week(total.readyWeek), week, CommitmentType(total.source), total.qty})
+	default:
+		p.addDemand(week, CommitmentType(total.source), total.qty)
+	}
 }
 
 // addDemand adds an open quantity. The type commitment holds nothing but its allocations.
