@@ -1,6 +1,7 @@
 package httpserver_test
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -10,6 +11,7 @@ import (
 	"os/exec"
 	"path/filepath"
 	"regexp"
+	"slices"
 	"strconv"
 	"strings"
 	"sync"
@@ -29,7 +31,7 @@ import (
 
 const (
 	clientCount        = 8
-	roundCount         = 5
+	roundCount         = 11
 	latencySampleCount = 400
 	throughputSeconds  = 2
 )
@@ -128,7 +130,18 @@ func createLoadClients(b *testing.B, data dataset) []*loadClient {
 	return clients
 }
 
-// measureJobs alternates between the server and pgbench, and reports the median of the rounds.
+// comparison holds a figure of the server and pgbench's, measured one after the other.
+type comparison struct{ server, sql float64 }
+
+func (c comparison) getRatio() float64 { return c.server / c.sql }
+
+// findMedianComparison compares within each round, because a machine's speed drifts between rounds.
+func findMedianComparison(rounds []comparison) comparison {
+	byRatio := func(left, right comparison) int { return cmp.Compare(left.getRatio(), right.getRatio()) }
+	return slices.SortedFunc(slices.Values(rounds), byRatio)[len(rounds)/2]
+}
+
+// measureJobs alternates between the server and pgbench, and reports the round with the median ratio.
 func measureJobs(b *testing.B, data dataset) map[string]jobResult {
 	clients := createLoadClients(b, data)
 	results := map[string]jobResult{}
@@ -138,17 +151,20 @@ func measureJobs(b *testing.B, data dataset) map[string]jobResult {
 			continue
 		}
 		runOnce := func(client *loadClient) float64 { return job.run(client, client.random.IntN(len(client.tokens))) }
-		var latencies, sqlLatencies, throughputs, sqlThroughputs []float64
+		var latencyRounds, throughputRounds []comparison
 		for range roundCount {
-			for range latencySampleCount {
-				latencies = append(latencies, runOnce(clients[0]))
+			latencies := make([]float64, latencySampleCount)
+			for index := range latencies {
+				latencies[index] = runOnce(clients[0])
 			}
-			sqlLatencies = append(sqlLatencies, measureSQLLatencies(b, data, job.name)...)
-			throughputs = append(throughputs, measureThroughput(clients, runOnce))
-			sqlThroughputs = append(sqlThroughputs, measureSQLThroughput(b, data, job.name))
+			latencyRounds = append(latencyRounds, comparison{findMedian(latencies), findMedian(measureSQLLatencies(b, data, job.name))})
+			throughputRounds = append(throughputRounds, comparison{measureThroughput(clients, runOnce), measureSQLThroughput(b, data, job.name)})
 		}
-		result := jobResult{P50Ms: findMedian(latencies), SQLP50Ms: findMedian(sqlLatencies), Throughput: findMedian(throughputs), SQLThroughput: findMedian(sqlThroughputs)}
-		result.P50Ratio, result.ThroughputRatio = result.P50Ms/result.SQLP50Ms, result.Throughput/result.SQLThroughput
+		latency, throughput := findMedianComparison(latencyRounds), findMedianComparison(throughputRounds)
+		result := jobResult{
+			P50Ms: latency.server, SQLP50Ms: latency.sql, P50Ratio: latency.getRatio(),
+			Throughput: throughput.server, SQLThroughput: throughput.sql, ThroughputRatio: throughput.getRatio(),
+		}
 		results[job.name] = result
 		fmt.Printf("%-22s %8.2f %8.2f %6.2f %9.0f %9.0f %6.2f\n", job.name, result.P50Ms, result.SQLP50Ms, result.P50Ratio, result.Throughput, result.SQLThroughput, result.ThroughputRatio)
 	}
