@@ -12,8 +12,6 @@ import (
 	"growbench/server/internal/translation"
 )
 
-const entryMinutes = "extract(epoch FROM end_at - start_at) / 60"
-
 // ActivityOutput is the work logged on one activity type.
 type ActivityOutput struct {
 	ActivityTypeID uuid.UUID        `json:"activityTypeId"`
@@ -45,12 +43,15 @@ func (s *Service) GetOutput(ctx context.Context, actor *access.Principal, period
 	if err := period.validate(); err != nil {
 		return nil, err
 	}
-	err = s.db.Use(ctx).Table("activity_entries entries").
-		Select(`types.id AS activity_type_id, types.name, types.unit, types.icon_name, round(sum(`+entryMinutes+`))::bigint AS minutes,
-			coalesce(sum(qty), 0) AS qty, 60 * sum(qty) / sum(`+entryMinutes+`) FILTER (WHERE qty IS NOT NULL) AS qty_per_hour`).
-		Joins("JOIN activity_types types ON types.id = entries.activity_type_id").
-		Where("entries.org_id = ? AND entries.date BETWEEN ? AND ? AND entries.voided_at IS NULL", actor.OrgID, period.From, period.To).
-		Group("types.id").Order("minutes DESC, types.id").Scan(&outputs).Error
+	// Summing intervals spares a conversion to numeric for each entry.
+	err = s.db.Use(ctx).Raw(`SELECT id AS activity_type_id, name, unit, icon_name, round(extract(epoch FROM duration) / 60)::bigint AS minutes,
+			coalesce(qty, 0) AS qty, 3600 * qty / extract(epoch FROM counted_duration) AS qty_per_hour
+		FROM (
+			SELECT activity_type_id, sum(qty) AS qty, sum(end_at - start_at) AS duration,
+				sum(end_at - start_at) FILTER (WHERE qty IS NOT NULL) AS counted_duration
+			FROM activity_entries WHERE org_id = ? AND date BETWEEN ? AND ? AND voided_at IS NULL GROUP BY activity_type_id
+		) totals JOIN activity_types ON id = activity_type_id
+		ORDER BY minutes DESC, id`, actor.OrgID, period.From, period.To).Scan(&outputs).Error
 	return outputs, err
 }
 
@@ -63,7 +64,7 @@ func (s *Service) GetBatchLabour(ctx context.Context, actor *access.Principal, b
 	}
 	lineage := slices.Concat(batch.AncestorIDs, database.UUIDArray{batch.ID})
 	var steps []labourStep
-	err = query.Raw(`SELECT batch_id, `+entryMinutes+` AS minutes, 0 AS leaving_share, NULL AS child_id, start_at AS at, 0 AS sequence
+	err = query.Raw(`SELECT batch_id, extract(epoch FROM end_at - start_at) / 60 AS minutes, 0 AS leaving_share, NULL AS child_id, start_at AS at, 0 AS sequence
 		FROM activity_entries WHERE batch_id = ANY(?) AND voided_at IS NULL
 		UNION ALL
 		SELECT batch_id, 0, -delta::float / (quantity_after - delta), related_batch_id, at, sequence
