@@ -11,29 +11,10 @@ import (
 	"growbench/server/internal/database"
 )
 
-// totalColumns and positionTotal.listScanTargets must stay in the same order.
-const totalColumns = "coalesce(totals.source, ''), coalesce(totals.week, ''), coalesce(totals.ready_week, ''), coalesce(totals.qty, 0)"
+// typicalWeekCount sizes Position.Totals, so that it seldom grows while it is loaded.
+const typicalWeekCount = 26
 
-// totalsSQL yields every input of CalculateAvailability, and at least one row for each product.
-// The condition on products.id is appended to it.
-const totalsSQL = `
-FROM products LEFT JOIN LATERAL (
-	SELECT 'batch' AS source, ready_week AS week, NULL::text COLLATE "C" AS ready_week, sum(quantity) AS qty
-	FROM batches WHERE product_id = products.id AND quantity > 0 AND ready_week IS NOT NULL GROUP BY batches.ready_week
-	UNION ALL
-	SELECT 'forecast', week, NULL, qty
-	FROM forecasts WHERE product_id = products.id AND week >= ? AND qty > 0
-	UNION ALL
-	SELECT type, week, NULL, sum(qty - dispatched_qty)
-	FROM commitments WHERE product_id = products.id AND status = 'open' AND type <> 'commitment' GROUP BY type, week
-	UNION ALL
-	SELECT commitments.type, commitments.week, batches.ready_week, sum(allocations.qty)
-	FROM commitments JOIN allocations ON allocations.commitment_id = commitments.id JOIN batches ON batches.id = allocations.batch_id
-	WHERE commitments.product_id = products.id AND commitments.status = 'open' AND batches.ready_week IS NOT NULL GROUP BY 1, 2, 3
-) totals ON true
-WHERE products.org_id = ? AND `
-
-// positionTotal is one row of totalsSQL. Its source is "batch", "forecast" or a commitment type.
+// positionTotal is one row of the SQL function list_position_totals.
 type positionTotal struct {
 	source, week, readyWeek string
 	qty                     int
@@ -45,7 +26,8 @@ func (t *positionTotal) listScanTargets() []any {
 
 // loadPosition loads one product's position in one statement.
 func (s *Service) loadPosition(ctx context.Context, actor *access.Principal, productID uuid.UUID) (Position, error) {
-	query := s.db.Use(ctx).Raw("SELECT "+totalColumns+totalsSQL+"products.id = ?", actor.Today().Week(), actor.OrgID, productID)
+	query := s.db.Use(ctx).Raw("SELECT totals.* FROM products, list_position_totals(id, ?) totals WHERE org_id = ? AND id = ?",
+		actor.Today().Week(), actor.OrgID, productID)
 	var position Position
 	var total positionTotal
 	err := database.ScanEachRow(query, total.listScanTargets(), func() { position.add(total) })
@@ -56,7 +38,8 @@ func (s *Service) loadPosition(ctx context.Context, actor *access.Principal, pro
 }
 
 func (s *Service) loadPositions(ctx context.Context, actor *access.Principal, productIDs database.UUIDArray) (map[uuid.UUID]Position, error) {
-	query := s.db.Use(ctx).Raw("SELECT "+totalColumns+", products.id"+totalsSQL+"products.id = ANY(?)", actor.Today().Week(), actor.OrgID, productIDs)
+	query := s.db.Use(ctx).Raw("SELECT totals.*, id FROM products, list_position_totals(id, ?) totals WHERE org_id = ? AND id = ANY(?)",
+		actor.Today().Week(), actor.OrgID, productIDs)
 	positions := map[uuid.UUID]Position{}
 	var productID uuid.UUID
 	var total positionTotal
@@ -70,7 +53,7 @@ func (s *Service) loadPositions(ctx context.Context, actor *access.Principal, pr
 
 func (p *Position) add(total positionTotal) {
 	if p.Totals == nil {
-		p.Totals = map[calendar.Week]WeekTotals{}
+		p.Totals = make(map[calendar.Week]WeekTotals, typicalWeekCount)
 	}
 	week := calendar.Week(total.week)
 	switch {
