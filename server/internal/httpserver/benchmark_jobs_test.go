@@ -31,7 +31,7 @@ import (
 
 const (
 	clientCount        = 8
-	roundCount         = 11
+	roundCount         = 21
 	latencySampleCount = 400
 	throughputSeconds  = 2
 )
@@ -158,7 +158,9 @@ func measureJobs(b *testing.B, data dataset) map[string]jobResult {
 				latencies[index] = runOnce(clients[0])
 			}
 			latencyRounds = append(latencyRounds, comparison{findMedian(latencies), findMedian(measureSQLLatencies(b, data, job.name))})
-			throughputRounds = append(throughputRounds, comparison{measureThroughput(clients, runOnce), measureSQLThroughput(b, data, job.name)})
+			// Half of the server's time comes before pgbench's and half after, which cancels a steady drift.
+			before, sqlThroughput, after := measureThroughput(clients, runOnce), measureSQLThroughput(b, data, job.name), measureThroughput(clients, runOnce)
+			throughputRounds = append(throughputRounds, comparison{(before + after) / 2, sqlThroughput})
 		}
 		latency, throughput := findMedianComparison(latencyRounds), findMedianComparison(throughputRounds)
 		result := jobResult{
@@ -177,7 +179,7 @@ func measureThroughput(clients []*loadClient, runOnce func(*loadClient) float64)
 	startTime := time.Now()
 	for _, client := range clients {
 		group.Go(func() {
-			for time.Since(startTime) < throughputSeconds*time.Second && !client.b.Failed() {
+			for time.Since(startTime) < throughputSeconds*time.Second/2 && !client.b.Failed() {
 				runOnce(client)
 				requestCount.Add(1)
 			}
